@@ -1,0 +1,60 @@
+export type MeasurementSystem = 'metric' | 'imperial';
+
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+const RELATIVE_DATE_UNITS = [
+  { name: 'year', durationMs: 365 * DAY_MS },
+  { name: 'month', durationMs: 30.5 * DAY_MS },
+  { name: 'week', durationMs: 7 * DAY_MS },
+  { name: 'day', durationMs: DAY_MS },
+  { name: 'hour', durationMs: HOUR_MS },
+  { name: 'minute', durationMs: MINUTE_MS },
+];
+
+function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 place", "2 places", "1,200 places". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+function roundToTens(value: number): number {
+  return Math.max(10, Math.round(value / 10) * 10);
+}
+
+function formatLargeUnit(value: number): string {
+  return value < 10 ? String(Math.round(value * 10) / 10) : formatInteger(Math.round(value));
+}
+
+/** "350 m", "1.2 km", "15 km"; or "330 ft", "0.7 mi". */
+export function formatDistance(meters: number, system: MeasurementSystem): string {
+  if (system === 'imperial') {
+    const feet = roundToTens(meters / METERS_PER_FOOT);
+    return feet < 1000 ? `${feet} ft` : `${formatLargeUnit(meters / METERS_PER_MILE)} mi`;
+  }
+  const roundedMeters = roundToTens(meters);
+  return roundedMeters < 1000 ? `${roundedMeters} m` : `${formatLargeUnit(meters / 1000)} km`;
+}
+
+/** "12 min", "1 h", "1 h 5 min". Never less than a minute. */
+export function formatDuration(seconds: number): string {
+  const totalMinutes = Math.max(1, Math.round(seconds / 60));
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "Just now", "5 minutes ago", "3 weeks ago". A future `timestamp` (clock skew) is "Just now". */
+export function formatRelativeDate(timestamp: string, nowMs: number): string {
+  const elapsedMs = nowMs - Date.parse(timestamp);
+  const unit = RELATIVE_DATE_UNITS.find(({ durationMs }) => elapsedMs >= durationMs);
+  if (!unit) return 'Just now';
+  return `${formatCount(Math.floor(elapsedMs / unit.durationMs), unit.name)} ago`;
+}

@@ -1,0 +1,41 @@
+import { formatCount } from './formatting';
+
+export interface LikeInSummary {
+  /** Names of the friends who like the venue, in display order. */
+  friendNames: readonly string[];
+  isLikedByViewer: boolean;
+  /** The venue's count, which includes the viewer and people who are not the viewer's friends. */
+  likeInCount: number;
+}
+
+const MAX_NAME_COUNT = 2;
+
+export function getFirstName(displayName: string): string {
+  return displayName.trim().split(/\s+/)[0] ?? displayName;
+}
+
+/** Friends are named before the viewer, who already knows about their own like-in. */
+function selectNames({ friendNames, isLikedByViewer, likeInCount }: LikeInSummary) {
+  const names = friendNames.slice(0, MAX_NAME_COUNT);
+  if (isLikedByViewer && names.length < MAX_NAME_COUNT) names.unshift('You');
+  return { names, remainingCount: Math.max(0, likeInCount - names.length) };
+}
+
+/** "Marco likes it", "You and Marco like it", "Marco, Leila and 3 more like it". */
+export function formatLikeInSentence(summary: LikeInSummary): string {
+  const { names, remainingCount } = selectNames(summary);
+  if (names.length === 0) {
+    if (remainingCount === 0) return 'No like-ins yet';
+    return `${formatCount(remainingCount, 'person likes', 'people like')} it`;
+  }
+  if (remainingCount > 0) return `${names.join(', ')} and ${remainingCount} more like it`;
+  const isThirdPersonSingular = names.length === 1 && !summary.isLikedByViewer;
+  return `${names.join(' and ')} ${isThirdPersonSingular ? 'likes' : 'like'} it`;
+}
+
+/** The short form for a card: "Marco, Leila + 3". */
+export function formatLikeInNames(summary: LikeInSummary): string {
+  const { names, remainingCount } = selectNames(summary);
+  if (names.length === 0) return formatLikeInSentence(summary);
+  return remainingCount > 0 ? `${names.join(', ')} + ${remainingCount}` : names.join(', ');
+}
