@@ -1,0 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+
+/** Sets the status bar's content colour while the enclosing screen is focused. */
+export function FocusedStatusBar({ contentStyle }: { contentStyle: 'light' | 'dark' }) {
+  return useIsFocused() ? <StatusBar style={contentStyle} /> : null;
+}

@@ -1,0 +1,200 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, useTheme, type ColorName } from '@/theme';
+
+import { AppText } from './AppText';
+import { DISCARD_CHANGES_OPTIONS, useConfirm } from './ConfirmDialog';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+
+const MAX_WIDTH = 560;
+const HORIZONTAL_PADDING = 20;
+const ANIMATION_CONFIG = { duration: 240 };
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. The caller must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Makes dismissal ask for confirmation. */
+  hasUnsavedInput?: boolean;
+  /** Uses all available height, for content whose length changes as the user types. */
+  isFullHeight?: boolean;
+  /** Actions pinned below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet. `children` are mounted only while it is visible. */
+export function Sheet(props: SheetProps) {
+  const [isMounted, setIsMounted] = useState(props.isOpen);
+  if (props.isOpen && !isMounted) setIsMounted(true);
+  return isMounted ? <MountedSheet {...props} onHidden={() => setIsMounted(false)} /> : null;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      enableTouchThrough
+      pressBehavior="none"
+      style={[props.style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+function MountedSheet({
+  isOpen,
+  onClose,
+  onHidden,
+  title,
+  icon,
+  iconColor = 'primary',
+  hasUnsavedInput = false,
+  isFullHeight = false,
+  footer,
+  children,
+}: SheetProps & { onHidden: () => void }) {
+  const { colors } = useTheme();
+  const confirm = useConfirm();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const maxHeight = window.height - insets.top - keyboardHeight - spacing.xl;
+  const bottomPadding = insets.bottom + spacing.lg;
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.snapToIndex(0);
+    else {
+      Keyboard.dismiss();
+      sheetRef.current?.close();
+    }
+  }, [isOpen]);
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedInput || (await confirm(DISCARD_CHANGES_OPTIONS))) onClose();
+  }
+
+  function handleHidden(): void {
+    if (isOpen) onClose();
+    onHidden();
+  }
+
+  return (
+    <ModalLayer label={title} onRequestClose={requestClose}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={requestClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.layer}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? [maxHeight] : undefined}
+          maxDynamicContentSize={maxHeight}
+          enablePanDownToClose={!hasUnsavedInput}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          onChange={(index) => {
+            // `close` is ignored before the first layout, so repeat it once the sheet has opened.
+            if (index === 0 && !isOpen) sheetRef.current?.close();
+          }}
+          onClose={handleHidden}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface },
+            { marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) },
+          ]}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+            <View style={[styles.header, { backgroundColor: colors.surface }]}>
+              <View style={[styles.handle, { backgroundColor: colors.border }]} />
+              <View style={styles.titleRow}>
+                {icon && <Icon name={icon} size={28} color={iconColor} />}
+                <AppText
+                  role="heading"
+                  aria-level={2}
+                  variant="sectionTitle"
+                  color="textHeading"
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" onPress={requestClose} />
+              </View>
+            </View>
+            <View
+              style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          {footer ? (
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={[
+                styles.footer,
+                { backgroundColor: colors.surface, paddingBottom: bottomPadding },
+              ]}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </BottomSheet>
+      </KeyboardStickyView>
+    </ModalLayer>
+  );
+}
+
+const topCorners = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  sheet: { ...topCorners, overflow: 'hidden' },
+  header: { ...topCorners, paddingLeft: HORIZONTAL_PADDING, paddingRight: spacing.sm },
+  handle: { width: 40, height: 5, alignSelf: 'center', marginTop: 10, borderRadius: radii.round },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: HORIZONTAL_PADDING, paddingTop: spacing.xs },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.sm,
+    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingTop: spacing.md,
+  },
+});

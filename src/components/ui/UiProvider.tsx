@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmProvider } from './ConfirmDialog';
+import { ToastHost } from './Toast';
+
+/** Hosts the confirmation dialog and toasts. Requires `ThemeProvider` and `SafeAreaProvider`. */
+export function UiProvider({ children }: { children: ReactNode }) {
+  return (
+    <ConfirmProvider>
+      {children}
+      <ToastHost />
+    </ConfirmProvider>
+  );
+}

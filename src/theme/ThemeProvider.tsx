@@ -1,0 +1,25 @@
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { applyColorScheme } from './applyColorScheme';
+import { darkTheme, lightTheme, type Theme, type ThemePreference } from './tokens';
+
+const ThemeContext = createContext<Theme>(lightTheme);
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => applyColorScheme(preference), [preference]);
+
+  return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}

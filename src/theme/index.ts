@@ -1,0 +1,5 @@
+export * from './categoryStyles';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './useAppFonts';
+export * from './useIsWideLayout';

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { layout } from './tokens';
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= layout.wideBreakpoint;
+}
