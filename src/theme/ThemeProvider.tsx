@@ -11,7 +11,7 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
@@ -14,7 +15,7 @@ export function AppText({
   isCentered = false,
   style,
   ...textProps
-}: AppTextProps) {
+}: AppTextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Text

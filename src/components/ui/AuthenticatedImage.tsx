@@ -17,7 +17,11 @@ interface ImageAccessProviderProps {
   children: ReactNode;
 }
 
-export function ImageAccessProvider({ baseUrl, token, children }: ImageAccessProviderProps) {
+export function ImageAccessProvider({
+  baseUrl,
+  token,
+  children,
+}: ImageAccessProviderProps): ReactNode {
   const access = useMemo(() => (token === null ? null : { baseUrl, token }), [baseUrl, token]);
   return <ImageAccessContext value={access}>{children}</ImageAccessContext>;
 }
@@ -28,7 +32,7 @@ interface AuthenticatedImageProps extends Omit<ImageProps, 'source'> {
 }
 
 /** An API image, cached for offline use. It is transparent until loaded, so put a fallback behind it. */
-export function AuthenticatedImage(props: AuthenticatedImageProps) {
+export function AuthenticatedImage(props: AuthenticatedImageProps): ReactNode {
   const access = use(ImageAccessContext);
   return access && <CachedImage {...props} access={access} />;
 }

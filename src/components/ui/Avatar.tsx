@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { avatarColors, fonts, radii, useTheme, type ColorName } from '@/theme';
@@ -33,7 +34,7 @@ interface AvatarProps {
 }
 
 /** Decorative: the user's name must appear in adjacent text or the enclosing control's label. */
-export function Avatar({ user, size = 40, style }: AvatarProps) {
+export function Avatar({ user, size = 40, style }: AvatarProps): ReactNode {
   const fontSize = Math.max(10, Math.round(size * 0.38));
   return (
     <View
@@ -71,7 +72,7 @@ export function AvatarStack({
   size = 22,
   maxCount = 3,
   ringColor = 'surface',
-}: AvatarStackProps) {
+}: AvatarStackProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.stack}>

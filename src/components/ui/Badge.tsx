@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { fonts, radii, spacing, useTheme } from '@/theme';
@@ -15,7 +16,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, icon, tone = 'info', style }: BadgeProps) {
+export function Badge({ label, icon, tone = 'info', style }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -28,12 +29,18 @@ export function Badge({ label, icon, tone = 'info', style }: BadgeProps) {
   );
 }
 
-export function PendingSyncBadge({ style }: Pick<BadgeProps, 'style'>) {
+export function PendingSyncBadge({ style }: Pick<BadgeProps, 'style'>): ReactNode {
   return <Badge label="Pending sync" icon="cloud-sync-outline" tone="warning" style={style} />;
 }
 
 /** Renders nothing for a `count` of 0. The enclosing control's label must state the count. */
-export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
+export function CountBadge({
+  count,
+  style,
+}: {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const { colors } = useTheme();
   if (count === 0) return null;
   return (

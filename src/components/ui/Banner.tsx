@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout, radii, spacing, useTheme } from '@/theme';
@@ -24,7 +25,14 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ variant = 'info', title, message, icon, action, style }: BannerProps) {
+export function Banner({
+  variant = 'info',
+  title,
+  message,
+  icon,
+  action,
+  style,
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[VARIANTS[variant].tone];
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { layout, radii, spacing, useTheme, type ColorName } from '@/theme';
@@ -41,7 +42,7 @@ export function Button({
   isDisabled = false,
   style,
   ...touchableProps
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background, border }: ButtonColors = VARIANT_COLORS[variant];
   const isSmall = size === 'small';

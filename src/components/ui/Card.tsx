@@ -19,7 +19,14 @@ interface CardProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, label, accessory, style, contentStyle }: CardProps) {
+export function Card({
+  children,
+  onPress,
+  label,
+  accessory,
+  style,
+  contentStyle,
+}: CardProps): ReactNode {
   const { colors, shadows } = useTheme();
   return (
     <View

@@ -36,7 +36,7 @@ export function CategoryCover({
   emblemSize = 52,
   style,
   children,
-}: CategoryArtworkProps & { emblemSize?: number }) {
+}: CategoryArtworkProps & { emblemSize?: number }): ReactNode {
   const { gradient, patternIcons } = getCategoryStyle(category.id);
   const icon = parseIconName(category.icon);
   return (
@@ -60,7 +60,7 @@ export function CategoryTile({
   size = 64,
   style,
   children,
-}: CategoryArtworkProps & { size?: number }) {
+}: CategoryArtworkProps & { size?: number }): ReactNode {
   return (
     <CategoryGradient
       category={category}

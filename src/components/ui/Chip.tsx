@@ -23,7 +23,7 @@ export function Chip({
   role,
   style,
   ...touchableProps
-}: ChipProps) {
+}: ChipProps): ReactNode {
   const { colors } = useTheme();
   const resolvedRole = role ?? (isSelected === undefined ? 'button' : 'checkbox');
   const foreground = isSelected ? 'primary' : 'textHeading';
@@ -55,7 +55,7 @@ export function Chip({
 }
 
 /** A horizontally scrolling row that extends over its parent's screen margins. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -69,7 +69,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
   );
 }
 
-export function TagPill({ label }: { label: string }) {
+export function TagPill({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.tag, { borderColor: colors.border }]}>

@@ -34,7 +34,7 @@ export function useConfirm(): Confirm {
   return confirm;
 }
 
-export function ConfirmProvider({ children }: { children: ReactNode }) {
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 

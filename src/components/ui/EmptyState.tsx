@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
@@ -97,7 +98,7 @@ export function EmptyState({
   action,
   secondaryAction,
   isCompact = false,
-}: EmptyStateProps) {
+}: EmptyStateProps): ReactNode {
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <Illustration name={illustration} tileSize={isCompact ? 54 : 90} />
@@ -129,7 +130,7 @@ export function ErrorState({
   illustration = 'error',
   onRetry,
   ...emptyStateProps
-}: ErrorStateProps) {
+}: ErrorStateProps): ReactNode {
   return (
     <EmptyState
       {...emptyStateProps}

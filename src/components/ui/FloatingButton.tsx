@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { layout, radii, useTheme } from '@/theme';
@@ -12,7 +13,7 @@ interface FloatingButtonProps {
   onPress: () => void;
 }
 
-export function FloatingButton({ icon, label, onPress }: FloatingButtonProps) {
+export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactNode {
   const { colors, shadows } = useTheme();
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
@@ -17,7 +18,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
   onChangeText,
   onBlur,
   ...textFieldProps
-}: FormTextFieldProps<Values, Output>) {
+}: FormTextFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const { ref: registerInput, value, onChange: setValue, onBlur: markTouched } = field;
 

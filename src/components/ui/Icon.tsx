@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
 import { useTheme, type ColorName } from '@/theme';
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The enclosing control carries the accessible name. */
-export function Icon({ name, size = 22, color = 'textSecondary', style }: IconProps) {
+export function Icon({ name, size = 22, color = 'textSecondary', style }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <MaterialCommunityIcons

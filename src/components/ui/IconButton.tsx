@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { layout, radii, useTheme, type ColorName } from '@/theme';
@@ -33,7 +34,7 @@ export function IconButton({
   isDisabled = false,
   style,
   ...touchableProps
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   const { colors, shadows } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
 

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 
 import { useTheme } from '@/theme';
@@ -30,7 +30,7 @@ function buildPatternText(icons: readonly IconName[], columnCount: number, rowCo
 }
 
 /** Fills its parent with tilted rows of icons. It is one text node, so it is cheap in long lists. */
-export function IconPattern({ icons, opacity = 0.16 }: IconPatternProps) {
+export function IconPattern({ icons, opacity = 0.16 }: IconPatternProps): ReactNode {
   const { colors } = useTheme();
   const [columnCount, setColumnCount] = useState(0);
   const [rowCount, setRowCount] = useState(0);

@@ -27,7 +27,7 @@ export function ListRow({
   isDestructive = false,
   style,
   ...touchableProps
-}: ListRowProps) {
+}: ListRowProps): ReactNode {
   const { colors } = useTheme();
   const iconBackground = isDestructive ? colors.errorContainer : colors.primaryContainer;
   const content = (
@@ -72,7 +72,12 @@ interface ToggleRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-export function SwitchRow({ isChecked, onChange, isDisabled, ...rowProps }: ToggleRowProps) {
+export function SwitchRow({
+  isChecked,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: ToggleRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -105,7 +110,7 @@ export function CheckboxRow({
   onChange,
   isDisabled,
   ...rowProps
-}: ToggleRowProps & { role?: keyof typeof CHECK_ICONS }) {
+}: ToggleRowProps & { role?: keyof typeof CHECK_ICONS }): ReactNode {
   return (
     <ListRow
       {...rowProps}
@@ -124,7 +129,7 @@ export function CheckboxRow({
   );
 }
 
-export function Divider() {
+export function Divider(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }

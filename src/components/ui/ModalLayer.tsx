@@ -15,7 +15,7 @@ interface ModalLayerProps {
  * Renders `children` above the whole app without a portal, so they keep their React contexts.
  * On the web, `Modal` traps focus and restores it on unmount.
  */
-export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps) {
+export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
   const content = (
     <GestureHandlerRootView onAccessibilityEscape={onRequestClose} style={styles.root}>
       {children}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -10,7 +11,7 @@ const MARK_PATH =
   'C51.2 31.1 53.2 30 55.5 30C59.1 30 62 32.8 62 36.5C62 42 57 46 50 52Z';
 
 /** The brand mark on its white tile, identical in both themes. */
-export function PinfolkMark({ size = 88 }: { size?: number }) {
+export function PinfolkMark({ size = 88 }: { size?: number }): ReactNode {
   return (
     <View aria-hidden style={[styles.tile, { width: size, borderRadius: size * 0.3 }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100">

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '@/theme';
@@ -17,7 +18,7 @@ export function RoundActionButton({
   label,
   style,
   ...touchableProps
-}: RoundActionButtonProps) {
+}: RoundActionButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable aria-label={label} {...touchableProps} style={[styles.button, style]}>

@@ -37,7 +37,7 @@ function ScreenFooter({ children }: { children: ReactNode }) {
 }
 
 /** The scaffold of a screen that brings its own list or map. */
-export function Screen({ header, footer, children }: ScreenProps) {
+export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -50,7 +50,12 @@ export function Screen({ header, footer, children }: ScreenProps) {
 
 type ScrollScreenProps = ScreenProps & Omit<ScrollViewProps, 'children'>;
 
-export function ScrollScreen({ header, footer, children, ...scrollViewProps }: ScrollScreenProps) {
+export function ScrollScreen({
+  header,
+  footer,
+  children,
+  ...scrollViewProps
+}: ScrollScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Screen header={header} footer={footer}>
@@ -84,7 +89,7 @@ export function FormScreen({
   footer,
   maxWidth = layout.maxContentWidth,
   children,
-}: FormScreenProps) {
+}: FormScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type Ref, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { radii, spacing, typography, useTheme } from '@/theme';
@@ -22,7 +22,7 @@ export function SearchField({
   onFocus,
   onBlur,
   ...inputProps
-}: SearchFieldProps) {
+}: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const blurredBorderColor = isOutlined ? colors.border : colors.surface;

@@ -13,7 +13,7 @@ interface SectionTitleProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionTitle({ title, detail, trailing, style }: SectionTitleProps) {
+export function SectionTitle({ title, detail, trailing, style }: SectionTitleProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.row, style]}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout, radii, spacing, useTheme } from '@/theme';
@@ -30,7 +31,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   isRaised = false,
   style,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactNode {
   const { colors, shadows } = useTheme();
   const trackStyle = isRaised
     ? { backgroundColor: colors.surface, boxShadow: shadows.card }

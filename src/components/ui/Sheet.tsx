@@ -37,7 +37,7 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet. `children` are mounted only while it is visible. */
-export function Sheet(props: SheetProps) {
+export function Sheet(props: SheetProps): ReactNode {
   const [isMounted, setIsMounted] = useState(props.isOpen);
   if (props.isOpen && !isMounted) setIsMounted(true);
   return isMounted ? <MountedSheet {...props} onHidden={() => setIsMounted(false)} /> : null;

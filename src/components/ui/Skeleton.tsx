@@ -23,7 +23,11 @@ interface SkeletonProps {
   radius?: number;
 }
 
-export function Skeleton({ width = '100%', height = 14, radius = radii.round }: SkeletonProps) {
+export function Skeleton({
+  width = '100%',
+  height = 14,
+  radius = radii.round,
+}: SkeletonProps): ReactNode {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }} />;
 }
@@ -36,7 +40,7 @@ interface SkeletonGroupProps {
 }
 
 /** Pulses its children and presents them to screen readers as one progress indicator. */
-export function SkeletonGroup({ label, style, children }: SkeletonGroupProps) {
+export function SkeletonGroup({ label, style, children }: SkeletonGroupProps): ReactNode {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -56,7 +60,13 @@ export function SkeletonGroup({ label, style, children }: SkeletonGroupProps) {
   );
 }
 
-export function SkeletonRows({ label, rowCount = 4 }: { label: string; rowCount?: number }) {
+export function SkeletonRows({
+  label,
+  rowCount = 4,
+}: {
+  label: string;
+  rowCount?: number;
+}): ReactNode {
   return (
     <SkeletonGroup label={label}>
       {Array.from({ length: rowCount }, (_row, index) => (

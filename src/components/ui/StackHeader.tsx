@@ -15,7 +15,7 @@ interface StackHeaderProps {
   onBack?: () => void;
 }
 
-export function StackHeader({ title, right, onBack }: StackHeaderProps) {
+export function StackHeader({ title, right, onBack }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
     <WaveBackground style={styles.row}>

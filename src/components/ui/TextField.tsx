@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type Ref, type ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -41,7 +41,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -115,7 +115,7 @@ export function TextField({
   );
 }
 
-export function FieldError({ message }: { message: string }) {
+export function FieldError({ message }: { message: string }): ReactNode {
   return (
     <View style={styles.error}>
       <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -90,7 +91,7 @@ const TOAST_CONFIG: ToastConfig = {
   success: () => null,
 };
 
-export function ToastHost() {
+export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
 }

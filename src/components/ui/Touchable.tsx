@@ -1,4 +1,4 @@
-import type { KeyboardEvent, Ref } from 'react';
+import type { KeyboardEvent, Ref, ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -20,7 +20,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 const TOGGLE_ROLES = new Set(['checkbox', 'radio', 'switch', 'tab']);
 
 /** The base of every control: a role, a pressed state and a keyboard focus ring on the web. */
-export function Touchable({ role = 'button', onPress, style, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  role = 'button',
+  onPress,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   const { colors } = useTheme();
 
   // react-native-web activates only the button role with Space, and ARIA requires it of toggles.

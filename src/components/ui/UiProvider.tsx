@@ -4,7 +4,7 @@ import { ConfirmProvider } from './ConfirmDialog';
 import { ToastHost } from './Toast';
 
 /** Hosts the confirmation dialog and toasts. Requires `ThemeProvider` and `SafeAreaProvider`. */
-export function UiProvider({ children }: { children: ReactNode }) {
+export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <ConfirmProvider>
       {children}

@@ -38,7 +38,7 @@ interface WaveBackgroundProps {
 }
 
 /** The patterned blue area under the status bar. Its wave overlaps the content that follows. */
-export function WaveBackground({ children, style }: WaveBackgroundProps) {
+export function WaveBackground({ children, style }: WaveBackgroundProps): ReactNode {
   const { headerGradient } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();

@@ -29,7 +29,7 @@ export function WaveHeader({
   right,
   collapseProgress,
   maxWidth = layout.maxContentWidth,
-}: WaveHeaderProps) {
+}: WaveHeaderProps): ReactNode {
   const [titleHeight, setTitleHeight] = useState(TITLE_MIN_HEIGHT);
   const hasSearch = Boolean(search);
   const rightSlotWidth = right ? RIGHT_SLOT_WIDTH : 0;
