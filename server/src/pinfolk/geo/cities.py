@@ -1,0 +1,84 @@
+"""Worldwide city search."""
+
+from sqlalchemy import ColumnElement, Text, any_, case, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from pinfolk.geo.schemas import CityResult
+from pinfolk.geo.spatial import get_latitude, get_longitude
+from pinfolk.geo.text import generate_typo_variants, normalize_city_name, normalize_text
+from pinfolk.models.geo import City, CityName, Country
+
+MAX_RESULT_COUNT = 10
+MIN_TYPO_KEY_LENGTH = 4
+MAX_TYPO_KEY_LENGTH = 24
+# Factors on population, which is the base rank.
+EXACT_MATCH_WEIGHT = 30
+PRIMARY_NAME_WEIGHT = 10
+_MAX_CODE_POINT = "\U0010ffff"
+
+
+def search_cities(session: Session, query: str) -> list[CityResult]:
+    """Find cities by the start of any of their names.
+
+    A state or country may follow the name, as in "Cambridge, Massachusetts" or "paris france".
+    """
+    name, _, area = query.partition(",")
+    key = normalize_city_name(name)
+    if not key:
+        return []
+    area = area.split(",")[0]
+    cities = _find_cities(session, key, area, _starts_with(key))
+
+    if not cities and not area and " " in key:
+        leading_key, _, last_word = key.rpartition(" ")
+        cities = _find_cities(session, leading_key, last_word, _starts_with(leading_key))
+
+    if not cities and MIN_TYPO_KEY_LENGTH <= len(key) <= MAX_TYPO_KEY_LENGTH:
+        variants = literal(generate_typo_variants(key), ARRAY(Text))
+        cities = _find_cities(session, key, area, CityName.search_key == any_(variants))
+    return cities
+
+
+def _starts_with(key: str) -> ColumnElement[bool]:
+    # Unlike LIKE, a range uses the index in the generic plan of a prepared statement too.
+    return CityName.search_key.between(key, key + _MAX_CODE_POINT)
+
+
+def _find_cities(
+    session: Session, key: str, area: str, name_condition: ColumnElement[bool]
+) -> list[CityResult]:
+    exact_weight = case((CityName.search_key == key, EXACT_MATCH_WEIGHT), else_=1)
+    primary_weight = case((CityName.is_primary, PRIMARY_NAME_WEIGHT), else_=1)
+    matches = (
+        select(CityName.city_id, func.max(exact_weight * primary_weight).label("weight"))
+        .where(name_condition)
+        .group_by(CityName.city_id)
+        .subquery()
+    )
+    statement = (
+        select(
+            City.id,
+            City.name,
+            City.admin_name,
+            City.country_code,
+            Country.name.label("country_name"),
+            get_latitude(City.location).label("lat"),
+            get_longitude(City.location).label("lng"),
+        )
+        .join(matches, matches.c.city_id == City.id)
+        .join(Country, Country.code == City.country_code)
+        .order_by((matches.c.weight * (City.population + 1.0)).desc(), City.id)
+        .limit(MAX_RESULT_COUNT)
+    )
+    if area_prefix := normalize_text(area):
+        area_names = (City.admin_name, Country.name, Country.code)
+        statement = statement.where(
+            or_(
+                *(
+                    func.unaccent(name).istartswith(area_prefix, autoescape=True)
+                    for name in area_names
+                )
+            )
+        )
+    return [CityResult(**row._asdict()) for row in session.execute(statement)]

@@ -1,0 +1,33 @@
+"""PostGIS expressions. Distances are in metres on a sphere, as the app computes them."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression, false, func
+
+Expression = SQLColumnExpression[Any]
+
+
+def create_point(lat: float, lng: float) -> ColumnElement[Any]:
+    return func.geography(func.ST_Point(lng, lat, 4326))
+
+
+def as_geometry(geography: Expression) -> ColumnElement[Any]:
+    return func.geometry(geography)
+
+
+def get_latitude(point: Expression) -> ColumnElement[float]:
+    return func.ST_Y(as_geometry(point))
+
+
+def get_longitude(point: Expression) -> ColumnElement[float]:
+    return func.ST_X(as_geometry(point))
+
+
+def get_distance(first: Expression, second: Expression) -> ColumnElement[float]:
+    """A spatial index can return rows in the order of this operator."""
+    return first.op("<->", return_type=Float)(second)
+
+
+def is_within(first: Expression, second: Expression, meters: float) -> ColumnElement[bool]:
+    use_spheroid = false()
+    return func.ST_DWithin(first, second, meters, use_spheroid)

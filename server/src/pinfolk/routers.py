@@ -1,0 +1,9 @@
+from pinfolk.geo.router import router as geo_router
+from pinfolk.health import router as health_router
+from pinfolk.push.router import router as push_router
+
+ROUTERS = [
+    health_router,
+    push_router,
+    geo_router,
+]
