@@ -1,0 +1,1 @@
+"""Driving and walking routes over the imported regions."""

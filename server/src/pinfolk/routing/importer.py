@@ -1,0 +1,20 @@
+from pathlib import Path
+
+from sqlalchemy import insert
+from sqlalchemy.orm import Session
+
+from pinfolk.models.routing import StoredRoadGraph
+from pinfolk.routing.builder import build_road_graph
+from pinfolk.routing.network import read_road_network
+from pinfolk.routing.profiles import PROFILES
+
+
+def import_road_graph(session: Session, region_id: int, pbf_path: Path) -> None:
+    """Store a graph for each travel mode that has roads in the file. The caller commits."""
+    for mode, profile in PROFILES.items():
+        network = read_road_network(pbf_path, profile)
+        if network.edges:
+            content = build_road_graph(network, profile).to_bytes()
+            session.execute(
+                insert(StoredRoadGraph).values(region_id=region_id, mode=mode, content=content)
+            )
