@@ -10,6 +10,7 @@ const lightMapColors = {
   boundary: '#B3C0D0',
   streetLabel: '#566577',
   cityLabel: '#1D4670',
+  viewerDot: '#2B8CFF',
 };
 
 export type MapColors = typeof lightMapColors;
@@ -26,7 +27,10 @@ const darkMapColors: MapColors = {
   boundary: '#47586D',
   streetLabel: '#B0BDCC',
   cityLabel: '#B9D7F8',
+  viewerDot: '#2B8CFF',
 };
 
 /** The base map of the web client and of Google Maps. Apple Maps cannot be recoloured. */
-export const mapColors = { light: lightMapColors, dark: darkMapColors };
+export function getMapColors(isDark: boolean): MapColors {
+  return isDark ? darkMapColors : lightMapColors;
+}

@@ -1,6 +1,8 @@
 import type { Coordinates } from '@/domain/distance';
 import type { MapRegion } from '@/domain/mapRegions';
 
+export const DEFAULT_PIN_ICON = 'heart';
+
 export interface PinAppearance {
   /** A MaterialCommunityIcons name. */
   icon: string;

@@ -1,0 +1,153 @@
+import type { Feature, Point } from 'geojson';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import ClusteredMapView from 'react-native-map-clustering';
+import type MapView from 'react-native-maps';
+import { Polyline, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapRegion } from '@/domain/mapRegions';
+import { usePinIndex } from '@/hooks/map/usePinIndex';
+import { useTheme } from '@/theme';
+import { getMapColors } from '@/theme/mapColors';
+
+import { buildGoogleMapStyle } from './googleMapStyle';
+import { CAMERA_ANIMATION_MS, CLUSTER_RADIUS, ROUTE_CASING_WIDTH, ROUTE_WIDTH } from './mapMetrics';
+import type { MapCanvasProps } from './mapTypes';
+import {
+  ClusterMarker,
+  PinMarker,
+  PinStateContext,
+  toCoordinates,
+  toLatLng,
+} from './NativeMarkers';
+
+// The clustering library's declarations mistype these values, which are GeoJSON features.
+type ClusterFeature = Feature<Point, { point_count: number }> & { onPress: () => void };
+type PinFeature = Feature<Point, { pinId: string }>;
+
+function toNativeRegion(region: MapRegion): Region {
+  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lngDelta };
+}
+
+function toMapRegion(region: Region): MapRegion {
+  const { latitudeDelta, longitudeDelta } = region;
+  // Android reports a negative `longitudeDelta` for a region across the antimeridian.
+  const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+  return { ...toCoordinates(region), latDelta: latitudeDelta, lngDelta };
+}
+
+function renderCluster({ id, geometry, properties, onPress }: ClusterFeature): ReactElement {
+  const [longitude = 0, latitude = 0] = geometry.coordinates;
+  return (
+    <ClusterMarker
+      key={`cluster-${id}`}
+      coordinate={{ latitude, longitude }}
+      pinCount={properties.point_count}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The phone's map: Apple Maps on iOS and Google Maps on Android. It fills its parent. */
+export function MapCanvas({
+  accessibilityLabel,
+  camera,
+  interaction,
+  pins,
+  selectedPinId,
+  viewerPosition,
+  route,
+  onPress,
+  onPinPress,
+  onPinDragEnd,
+  onClusterPress,
+  onRegionChange,
+}: MapCanvasProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const { pinsById, locations } = usePinIndex(pins);
+  const animationMs = useReducedMotion() ? 1 : CAMERA_ANIMATION_MS;
+  const mapRef = useRef<MapView>(null);
+  const [initialCamera] = useState(camera);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || camera === initialCamera) return;
+    if (camera.keepsZoom) {
+      mapRef.current?.animateCamera({ center: toLatLng(camera.region) }, { duration: animationMs });
+    } else {
+      mapRef.current?.animateToRegion(toNativeRegion(camera.region), animationMs);
+    }
+  }, [animationMs, camera, initialCamera, isReady]);
+
+  // One memoised array, because the clustering library rebuilds its index for new children.
+  const overlays = useMemo(() => {
+    const markers = locations.map((location) => (
+      <PinMarker key={location.id} pinId={location.id} coordinate={toLatLng(location)} />
+    ));
+    if (!route) return markers;
+    const coordinates = route.map(toLatLng);
+    return [
+      ...markers,
+      <Polyline
+        key="route-casing"
+        coordinates={coordinates}
+        strokeColor={colors.surface}
+        strokeWidth={ROUTE_CASING_WIDTH}
+      />,
+      <Polyline
+        key="route"
+        coordinates={coordinates}
+        strokeColor={colors.primary}
+        strokeWidth={ROUTE_WIDTH}
+        zIndex={1}
+      />,
+    ];
+  }, [colors, locations, route]);
+
+  const isInteractive = interaction !== 'none';
+
+  return (
+    <PinStateContext value={{ pinsById, selectedPinId, onPinPress, onPinDragEnd }}>
+      <ClusteredMapView
+        ref={mapRef}
+        accessibilityLabel={accessibilityLabel}
+        style={StyleSheet.absoluteFill}
+        initialRegion={toNativeRegion(initialCamera.region)}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        customMapStyle={buildGoogleMapStyle(getMapColors(isDark))}
+        showsUserLocation={Boolean(viewerPosition)}
+        showsMyLocationButton={false}
+        showsPointsOfInterests={false}
+        showsIndoors={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        radius={CLUSTER_RADIUS}
+        // The library's layout animation would apply to every view of the next commit.
+        animationEnabled={false}
+        // Its spiral omits pins when two clusters are in view; `onClusterPress` reaches them all.
+        spiralEnabled={false}
+        preserveClusterPressBehavior
+        renderCluster={renderCluster}
+        onClusterPress={(_cluster, features) =>
+          onClusterPress?.(
+            (features as unknown as PinFeature[]).map(({ properties }) => properties.pinId),
+          )
+        }
+        onMapReady={() => setIsReady(true)}
+        onPress={({ nativeEvent }) => {
+          if (nativeEvent.action !== 'marker-press') {
+            onPress?.(toCoordinates(nativeEvent.coordinate));
+          }
+        }}
+        onRegionChangeComplete={(region) => onRegionChange?.(toMapRegion(region))}
+      >
+        {overlays}
+      </ClusteredMapView>
+    </PinStateContext>
+  );
+}

@@ -1,0 +1,153 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { Map as MapLibreMap, type MapRef } from '@vis.gl/react-maplibre';
+import * as maplibre from 'maplibre-gl';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { wrapLongitude } from '@/domain/distance';
+import { useApiUrl, useIsOnline } from '@/store';
+import { fonts, radii, spacing, useTheme } from '@/theme';
+import { getMapColors } from '@/theme/mapColors';
+
+import { CAMERA_ANIMATION_MS } from '../mapMetrics';
+import type { MapCanvasProps } from '../mapTypes';
+import { buildBaseMapStyle, TILE_SOURCE_ID } from './baseMapStyle';
+import { drawGridImage, getGridImageId } from './gridImage';
+import { getGridStyle } from './MapPlaceholder';
+import { toBoundingBox, toMapRegion } from './regionBounds';
+import { RouteLine } from './RouteLine';
+import { ClusteredMarkers, MAX_ZOOM, ViewerMarker, type Viewport } from './WebMarkers';
+
+// scripts/copy-maplibre-worker.mjs writes this file. The version keeps a cached copy from being used.
+maplibre.setWorkerUrl(`/maplibre/worker.js?v=${maplibre.getVersion()}`);
+
+interface MapLibreCanvasProps extends MapCanvasProps {
+  /** Called when the map cannot be created, as in a browser without WebGL. */
+  onUnsupported: () => void;
+}
+
+export function MapLibreCanvas({
+  accessibilityLabel,
+  camera,
+  interaction,
+  viewerPosition,
+  route,
+  onPress,
+  onRegionChange,
+  onUnsupported,
+  ...markerProps
+}: MapLibreCanvasProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const mapColors = getMapColors(isDark);
+  const apiUrl = useApiUrl();
+  const isOnline = useIsOnline();
+  const [map, setMap] = useState<MapRef | null>(null);
+  const [initialCamera] = useState(camera);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [isIdle, setIsIdle] = useState(false);
+  const hasFailedTilesRef = useRef(false);
+
+  const mapStyle = useMemo(
+    () =>
+      buildBaseMapStyle({
+        apiUrl,
+        colors: mapColors,
+        gridImageId: getGridImageId(mapColors.grid),
+        fonts: { regular: fonts.medium, bold: fonts.semiBold },
+      }),
+    [apiUrl, mapColors],
+  );
+
+  const reportViewport = useEffectEvent((source: MapRef) => {
+    // A screen that is hidden has no size, and MapLibre then reports an arbitrary viewport.
+    if (source.getContainer().clientWidth === 0) return;
+    const region = toMapRegion(source.getBounds());
+    setViewport({ region, zoom: source.getZoom() });
+    onRegionChange?.(region);
+  });
+
+  useEffect(() => {
+    if (!map) return;
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    map.setMissingStyleImageResolver((imageId) => {
+      map.addImage(imageId, drawGridImage(imageId));
+    });
+    const subscription = map.on('moveend', () => reportViewport(map));
+    // Resizing emits the first `moveend`, without waiting for tiles as `load` would.
+    map.resize();
+    return () => subscription.unsubscribe();
+  }, [map]);
+
+  useEffect(() => {
+    if (!map || camera === initialCamera) return;
+    const { region, keepsZoom } = camera;
+    const animation = { duration: CAMERA_ANIMATION_MS };
+    if (keepsZoom) map.panTo(region, animation);
+    else map.fitBounds(toBoundingBox(region), animation);
+  }, [camera, initialCamera, map]);
+
+  useEffect(() => {
+    if (!isOnline || !hasFailedTilesRef.current) return;
+    hasFailedTilesRef.current = false;
+    map?.refreshTiles(TILE_SOURCE_ID);
+  }, [isOnline, map]);
+
+  return (
+    <View aria-busy={!isIdle} style={[StyleSheet.absoluteFill, getGridStyle(mapColors)]}>
+      <MapLibreMap
+        ref={setMap}
+        mapLib={maplibre}
+        mapStyle={mapStyle}
+        initialViewState={{ bounds: toBoundingBox(initialCamera.region) }}
+        // Its own stacking context keeps the markers' z-index from reaching the attribution.
+        style={{ isolation: 'isolate' }}
+        locale={{ 'Map.Title': accessibilityLabel }}
+        interactive={interaction !== 'none'}
+        cooperativeGestures={interaction === 'embedded'}
+        maxZoom={MAX_ZOOM}
+        maxPitch={0}
+        dragRotate={false}
+        attributionControl={false}
+        onClick={({ lngLat, originalEvent, target }) => {
+          if (originalEvent.target !== target.getCanvas()) return;
+          onPress?.({ lat: lngLat.lat, lng: wrapLongitude(lngLat.lng) });
+        }}
+        onMoveStart={() => setIsIdle(false)}
+        onStyleData={() => setIsIdle(false)}
+        onIdle={() => setIsIdle(true)}
+        onError={({ target, error }) => {
+          if (!target) onUnsupported();
+          else if (error instanceof maplibre.AJAXError) hasFailedTilesRef.current = true;
+          else console.error(error);
+        }}
+      >
+        {route && <RouteLine route={route} />}
+        {viewerPosition && <ViewerMarker position={viewerPosition} />}
+        {viewport && <ClusteredMarkers viewport={viewport} {...markerProps} />}
+      </MapLibreMap>
+      <AppText
+        color="textSecondary"
+        style={[styles.attribution, { backgroundColor: colors.surface }]}
+      >
+        © OpenStreetMap contributors · GeoNames
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  attribution: {
+    position: 'absolute',
+    bottom: 6,
+    left: spacing.lg,
+    paddingHorizontal: 6,
+    borderRadius: radii.round,
+    fontSize: 10,
+    lineHeight: 16,
+    opacity: 0.92,
+    pointerEvents: 'none',
+  },
+});
