@@ -1,0 +1,38 @@
+import pytest
+
+from pinfolk.geo.bundled import HELSINKI_EXTRACT_PATH
+from pinfolk.routing.builder import build_road_graph
+from pinfolk.routing.network import read_road_network
+from pinfolk.routing.pathfinding import find_path
+from pinfolk.routing.profiles import PROFILES
+
+
+def read_graph(path, mode):
+    return build_road_graph(read_road_network(path, PROFILES[mode]), PROFILES[mode])
+
+
+@pytest.fixture(scope="session")
+def helsinki_graphs():
+    return {mode: read_graph(HELSINKI_EXTRACT_PATH, mode) for mode in PROFILES}
+
+
+@pytest.fixture
+def find_map_path(tmp_path):
+    """Find the path between two named positions of a `RoadMap`."""
+
+    def find(road_map, origin, destination, mode="drive"):
+        graph = read_graph(road_map.write(tmp_path / "map.osm"), mode)
+        return find_path(graph, road_map.positions[origin], road_map.positions[destination])
+
+    return find
+
+
+@pytest.fixture
+def describe_route(find_map_path):
+    """Return the names of the positions along the path, or None without one."""
+
+    def describe(road_map, origin, destination, mode="drive"):
+        path = find_map_path(road_map, origin, destination, mode)
+        return None if path is None else road_map.describe_geometry(path.geometry)
+
+    return describe
