@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+
+import { UiProvider } from '@/components/ui';
+import { linking } from '@/navigation/linking';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { useTheme } from '@/theme';
+
+function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.textPrimary,
+        border: colors.border,
+        notification: colors.badge,
+      },
+    }),
+    [isDark, colors],
+  );
+}
+
+export function AppNavigation(): ReactElement {
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{
+        formatter: (options, route) => `${options?.title ?? route?.name} · Pinfolk`,
+      }}
+    >
+      <UiProvider>
+        <RootNavigator />
+      </UiProvider>
+    </NavigationContainer>
+  );
+}

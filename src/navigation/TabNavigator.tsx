@@ -1,0 +1,78 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TAB_ICON_SIZE, TabIcon } from '@/navigation/TabIcon';
+import type { TabParamList } from '@/navigation/types';
+import { FriendsScreen } from '@/screens/FriendsScreen';
+import { MapScreen } from '@/screens/MapScreen';
+import { NearbyScreen } from '@/screens/NearbyScreen';
+import { PlacesScreen } from '@/screens/PlacesScreen';
+import { ProfileScreen } from '@/screens/ProfileScreen';
+import { useFriendships, useSession } from '@/store';
+import { fonts, spacing, useIsWideLayout, useTheme } from '@/theme';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 60;
+
+function useIncomingRequestCount(): number {
+  const session = useSession();
+  const viewerId = session.status === 'signedIn' ? session.me.id : null;
+  return useFriendships().filter(
+    ({ status, addresseeId }) => status === 'pending' && addresseeId === viewerId,
+  ).length;
+}
+
+/** A bottom tab bar on phones, and a side rail in the wide layout. */
+export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const requestCount = useIncomingRequestCount();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        tabBarVariant: isWide ? 'material' : 'uikit',
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: isWide ? styles.rail : { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarActiveBackgroundColor: 'transparent',
+        tabBarAllowFontScaling: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarLabelStyle: styles.label,
+        tabBarIconStyle: TAB_ICON_SIZE,
+        tabBarIcon: ({ focused }) => <TabIcon tabName={route.name} isFocused={focused} />,
+      })}
+    >
+      <Tab.Screen name="Places" component={PlacesScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen
+        name="Friends"
+        component={FriendsScreen}
+        options={
+          requestCount > 0
+            ? {
+                tabBarBadge: requestCount,
+                tabBarBadgeStyle: styles.badge,
+                tabBarAccessibilityLabel: `Friends, ${requestCount} waiting`,
+              }
+            : {}
+        }
+      />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { paddingTop: spacing.xl },
+  label: { fontFamily: fonts.semiBold, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
+  badge: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 11, end: spacing.xs },
+});

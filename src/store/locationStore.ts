@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { LocationPermission, LocationService, Position } from '@/services/location';
+
+/** Held in memory only: the viewer's position is never persisted. */
+export interface LocationState {
+  /** `unknown` until the first permission check has finished. */
+  permission: LocationPermission | 'unknown';
+  position: Position | null;
+  isLocating: boolean;
+  /** True when access is granted and the device gave no position. */
+  hasFailed: boolean;
+  /** Prompts for permission if needed, and reads the position. */
+  locate(): Promise<Position | null>;
+  /** Reads the position if access is already granted. Never prompts. */
+  refreshPosition(): Promise<Position | null>;
+}
+
+export function createLocationStore(location: LocationService): StoreApi<LocationState> {
+  return createStore<LocationState>((set) => {
+    async function updatePosition(
+      permissionRequest: Promise<LocationPermission>,
+    ): Promise<Position | null> {
+      const permission = await permissionRequest.catch(() => 'blocked' as const);
+      if (permission !== 'granted') {
+        set({ permission, position: null, isLocating: false, hasFailed: false });
+        return null;
+      }
+      set({ permission, isLocating: true, hasFailed: false });
+      const position = await location.getPosition().catch(() => null);
+      set({ position, isLocating: false, hasFailed: position === null });
+      return position;
+    }
+
+    return {
+      permission: 'unknown',
+      position: null,
+      isLocating: false,
+      hasFailed: false,
+      locate: () => updatePosition(location.requestPermission()),
+      refreshPosition: () => updatePosition(location.getPermission()),
+    };
+  });
+}
