@@ -1,0 +1,40 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { PHONE_VIEWPORT } from './fixtures';
+
+const ANIMATION_DURATION_MS = 600;
+
+const PHONE_VARIANTS = [
+  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
+] as const;
+const OTHER_VARIANTS = [
+  { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { suffix: 'desktop', colorScheme: 'light', viewport: { width: 1280, height: 800 } },
+] as const;
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+/** Writes `screenshots/<name>.<variant>.png`, and checks both colour schemes with axe. */
+export async function captureScreen(page: Page, name: string) {
+  const variants = [...PHONE_VARIANTS, ...(process.env.SCREENSHOT_ALL_SIZES ? OTHER_VARIANTS : [])];
+  for (const { suffix, colorScheme, viewport } of variants) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
+    if (viewport === PHONE_VIEWPORT) {
+      expect.soft(await findSeriousViolations(page), `axe: ${name}.${suffix}`).toEqual([]);
+    }
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(PHONE_VIEWPORT);
+}

@@ -1,0 +1,59 @@
+import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
+
+import type { Position } from '@/services/location';
+import { HELSINKI } from '@test/fakes/location';
+import type { Account } from '@test/server/accounts';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+interface OpenAppOptions {
+  account?: Pick<Account, 'token' | 'user'>;
+  path?: string;
+  /** Null leaves location access refused. */
+  position?: Position | null;
+}
+
+/** Writes the record that `src/services/tokenStorage.web.ts` reads at start. */
+async function storeCredentials(page: Page, { token, user }: Pick<Account, 'token' | 'user'>) {
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
+  await page.goto('/blank');
+  await page.evaluate(
+    (credentials) =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('pinfolk-session');
+        request.onupgradeneeded = () =>
+          request.result.createObjectStore('values').put(credentials, 'credentials.v1');
+        request.onsuccess = () => resolve(request.result.close());
+      }),
+    { token, userId: user.id },
+  );
+}
+
+export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Promise<Page> }>({
+  /** Opens the web client in a new browser context, which stands for one user's device. */
+  async openApp({ browser }, use) {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: Error[] = [];
+
+    await use(async ({ account, path = '/', position = HELSINKI } = {}) => {
+      const context = await browser.newContext({
+        baseURL: process.env.TEST_WEB_URL,
+        viewport: PHONE_VIEWPORT,
+        locale: 'en-FI',
+        permissions: position ? ['geolocation'] : [],
+        geolocation: position ? { latitude: position.lat, longitude: position.lng } : undefined,
+      });
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      const page = await context.newPage();
+      if (account) await storeCredentials(page, account);
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };

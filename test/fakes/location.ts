@@ -1,0 +1,30 @@
+import type { LocationPermission, LocationService, Position } from '@/services/location';
+
+export const HELSINKI: Position = { lat: 60.1699, lng: 24.9445 };
+
+interface FakeLocationOptions {
+  permission?: LocationPermission;
+  /** The answer that the user gives to the permission prompt. */
+  promptResult?: LocationPermission;
+  /** Null makes `getPosition` reject. */
+  position?: Position | null;
+}
+
+export function createFakeLocation({
+  permission = 'granted',
+  promptResult = 'granted',
+  position = HELSINKI,
+}: FakeLocationOptions = {}): LocationService {
+  let currentPermission = permission;
+  return {
+    getPermission: async () => currentPermission,
+    async requestPermission() {
+      if (currentPermission === 'undetermined') currentPermission = promptResult;
+      return currentPermission;
+    },
+    async getPosition() {
+      if (!position) throw new Error('The position is unavailable');
+      return position;
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { Geo } from '@/services/geo';
+import type { Routing } from '@/services/routing';
+import type { Services } from '@/services/services';
+
+import { createFakeGeo } from './geo';
+import { createFakeLocation } from './location';
+import { createFakeRouting } from './routing';
+import { createFakeSyncServices } from './syncServices';
+
+export type FakeServicesOptions = NonNullable<Parameters<typeof createFakeSyncServices>[0]> & {
+  geo?: Geo;
+  routing?: Routing;
+  location?: Services['location'];
+  /** Replaces any other service. */
+  services?: Partial<Services>;
+};
+
+export function createFakeServices({
+  geo = createFakeGeo(),
+  routing = createFakeRouting(),
+  location = createFakeLocation(),
+  services,
+  ...syncOptions
+}: FakeServicesOptions = {}) {
+  const syncServices = createFakeSyncServices(syncOptions);
+  return {
+    ...syncServices,
+    location,
+    createGeo: () => geo,
+    createRouting: () => routing,
+    ...services,
+  } as Services & typeof syncServices;
+}

@@ -1,0 +1,73 @@
+/** Sets up users and places through the real API, for Jest and Playwright tests. */
+import { randomUUID } from 'node:crypto';
+
+import { createApiClient, unwrapResponse } from '@/api/client';
+import type { paths } from '@/api/schema.generated';
+import type { Place } from '@/api/types';
+
+export type Account = Awaited<ReturnType<typeof createAccount>>;
+type NewPlace = paths['/places']['post']['requestBody']['content']['application/json'];
+
+export const PASSWORD = 'correct horse battery';
+
+export function getApiUrl() {
+  const apiUrl = process.env.TEST_API_URL;
+  if (!apiUrl) throw new Error('TEST_API_URL is not set: the global setup did not start the API');
+  return apiUrl;
+}
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+function createClient(token?: string) {
+  return createApiClient({ baseUrl: getApiUrl(), fetch, token, timeoutMs: 60_000 });
+}
+
+/** Signs up a user who has finished onboarding. */
+export async function createAccount(displayName: string) {
+  const credentials = { email: createEmail(), password: PASSWORD };
+  const { token } = await unwrapResponse(
+    createClient().POST('/auth/accounts', { body: credentials }),
+  );
+  const api = createClient(token);
+  const user = await unwrapResponse(api.PATCH('/me', { body: { displayName } }));
+  return { ...credentials, token, user, api };
+}
+
+export async function requestFriendship(requester: Account, addressee: Account) {
+  return unwrapResponse(
+    requester.api.POST('/friendships', { body: { addresseeId: addressee.user.id } }),
+  );
+}
+
+export async function makeFriends(first: Account, second: Account) {
+  await requestFriendship(first, second);
+  return requestFriendship(second, first);
+}
+
+export function createPlace(owner: Account, fields: Partial<NewPlace> & { name: string }) {
+  const body = { id: randomUUID(), categoryId: 'restaurant', lat: 60.1685, lng: 24.946, ...fields };
+  return unwrapResponse(owner.api.POST('/places', { body }));
+}
+
+export function sharePlace(owner: Account, place: Place, friend: Account) {
+  const path = { placeId: place.id, friendId: friend.user.id };
+  return unwrapResponse(owner.api.PUT('/places/{placeId}/shares/{friendId}', { params: { path } }));
+}
+
+export function likePlace(account: Account, place: Place, note?: string) {
+  const params = { path: { placeId: place.id } };
+  return unwrapResponse(account.api.PUT('/places/{placeId}/like-in', { params, body: { note } }));
+}
+
+export function recommendPlace(owner: Account, place: Place, friend: Account, message?: string) {
+  const body = { id: randomUUID(), placeId: place.id, toId: friend.user.id, message };
+  return unwrapResponse(owner.api.POST('/recommendations', { body }));
+}
+
+/** Returns what the development entry's `PushSender` has recorded. */
+export async function listPushes() {
+  const response = await fetch(`${getApiUrl()}/dev/pushes`);
+  return (await response.json()) as { userId: string; title: string; body: string }[];
+}

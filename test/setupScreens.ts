@@ -1,0 +1,40 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+import '@test/mocks/reactNativeMaps';
+
+import { format } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// `createURL` reads the scheme from the app manifest, which tests do not have.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `pinfolk:/${path}`,
+}));
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+const consoleMessages: string[] = [];
+
+beforeEach(() => {
+  for (const level of ['warn', 'error'] as const) {
+    jest.spyOn(console, level).mockImplementation((...values) => {
+      consoleMessages.push(format(...values));
+    });
+  }
+});
+
+// A console warning or error fails the test that caused it.
+afterEach(() => {
+  expect(consoleMessages.splice(0)).toEqual([]);
+});
