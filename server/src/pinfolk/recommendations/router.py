@@ -1,0 +1,78 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from pinfolk.auth.dependencies import CurrentUserId
+from pinfolk.database import DatabaseSession
+from pinfolk.error_docs import describe_errors
+from pinfolk.idempotency import IDEMPOTENT
+from pinfolk.places.error_docs import OWNER_ERRORS
+from pinfolk.rate_limits.dependencies import limit_by_user
+from pinfolk.recommendations import service
+from pinfolk.recommendations.schemas import (
+    RecommendationBatchUpdate,
+    RecommendationCreate,
+    RecommendationResponse,
+    RecommendationUpdate,
+)
+from pinfolk.services import ServicesDependency
+
+RECOMMENDATION_ERRORS = describe_errors({404: ["recommendation_not_found"]})
+
+router = APIRouter(tags=["recommendations"])
+
+
+@router.get("/recommendations")
+def list_recommendations(
+    viewer_id: CurrentUserId, session: DatabaseSession
+) -> list[RecommendationResponse]:
+    """The viewer's inbox, newest first."""
+    return service.list_recommendations(session, viewer_id)
+
+
+@router.post(
+    "/recommendations",
+    status_code=201,
+    # Allows one place to be sent to the maximum number of friends, twice.
+    dependencies=[limit_by_user("recommendation", "2000/hour"), IDEMPOTENT],
+    responses=OWNER_ERRORS
+    | describe_errors({409: ["id_conflict", "not_friends"], 429: ["rate_limited"]}),
+)
+def create_recommendation(
+    body: RecommendationCreate,
+    viewer_id: CurrentUserId,
+    session: DatabaseSession,
+    services: ServicesDependency,
+) -> RecommendationResponse:
+    """Share one of the viewer's places with a friend, and send the friend one push."""
+    return service.create_recommendation(session, services, viewer_id, body)
+
+
+@router.patch("/recommendations", status_code=204, dependencies=[IDEMPOTENT])
+def update_recommendations(
+    body: RecommendationBatchUpdate, viewer_id: CurrentUserId, session: DatabaseSession
+) -> None:
+    """Mark many recommendations. Ids that are not in the viewer's inbox are skipped."""
+    service.mark_recommendations(session, viewer_id, body.ids, read=body.read)
+
+
+@router.get("/recommendations/{recommendation_id}", responses=RECOMMENDATION_ERRORS)
+def get_recommendation(
+    recommendation_id: UUID, viewer_id: CurrentUserId, session: DatabaseSession
+) -> RecommendationResponse:
+    return service.get_recommendation(session, viewer_id, recommendation_id)
+
+
+@router.patch(
+    "/recommendations/{recommendation_id}",
+    dependencies=[IDEMPOTENT],
+    responses=RECOMMENDATION_ERRORS,
+)
+def update_recommendation(
+    recommendation_id: UUID,
+    body: RecommendationUpdate,
+    viewer_id: CurrentUserId,
+    session: DatabaseSession,
+) -> RecommendationResponse:
+    service.mark_recommendations(session, viewer_id, [recommendation_id], read=body.read)
+    return service.get_recommendation(session, viewer_id, recommendation_id)

@@ -1,0 +1,6 @@
+from pinfolk.places.schemas import IdBatch
+from pinfolk.schemas import ApiModel
+
+
+class BulkShareRequest(ApiModel):
+    place_ids: IdBatch
