@@ -1,0 +1,79 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { ApiError, convertToApiError, createResponseError } from './errors';
+import type { paths } from './schema.generated';
+
+export type ApiClient = Client<paths>;
+export type FetchRequest = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  fetch: FetchRequest;
+  token?: string;
+  timeoutMs?: number;
+  /** Called when the server rejects `token`. */
+  onUnauthorized?: () => void;
+}
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** Reads the whole body as text, so that `timeoutMs` also covers a stalled download. */
+async function fetchWithTimeout(
+  fetch: FetchRequest,
+  request: Request,
+  timeoutMs: number,
+): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener('abort', abortRequest);
+  try {
+    const response = await fetch(request, { signal: controller.signal });
+    const body = await response.text();
+    return new Response(body || null, { status: response.status, headers: response.headers });
+  } catch (error) {
+    if (!controller.signal.aborted || request.signal.aborted) throw error;
+    throw new ApiError(0, 'timeout', `No response within ${timeoutMs} ms`);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function createAuthorizationHeader(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
+export function createApiClient({
+  baseUrl,
+  fetch,
+  token,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+  onUnauthorized,
+}: ApiClientOptions): ApiClient {
+  return createClient<paths>({
+    baseUrl,
+    headers: token ? createAuthorizationHeader(token) : undefined,
+    async fetch(request) {
+      const response = await fetchWithTimeout(fetch, request, timeoutMs);
+      if (response.status === 401) onUnauthorized?.();
+      return response;
+    },
+  });
+}
+
+interface ApiResult<Data> {
+  data?: Data;
+  error?: unknown;
+  response: Response;
+}
+
+/** Resolves with the body of a 2xx response. Rejects with an `ApiError` in every other case. */
+export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+  const { data, error, response } = await request.catch((cause: unknown) => {
+    throw convertToApiError(cause);
+  });
+  if (!response.ok) {
+    throw createResponseError(response.status, error, response.headers.get('Retry-After'));
+  }
+  return data as Data;
+}

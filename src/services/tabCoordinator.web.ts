@@ -1,0 +1,13 @@
+import type { TabCoordinator, TabMessage } from './syncServices.types';
+
+const channel = new BroadcastChannel('pinfolk');
+
+export const tabCoordinator: TabCoordinator = {
+  runExclusive: async (lockName, task) => navigator.locks.request(`pinfolk:${lockName}`, task),
+  broadcast: (message) => channel.postMessage(message),
+  subscribe(listener) {
+    const handleMessage = (event: MessageEvent<TabMessage>): void => listener(event.data);
+    channel.addEventListener('message', handleMessage);
+    return () => channel.removeEventListener('message', handleMessage);
+  },
+};

@@ -1,0 +1,24 @@
+import type { Me } from '@/api/types';
+import type { KeyValueStorage, SyncServices } from '@/services/syncServices.types';
+import { getUserPrefix, NamespacedStorage, parseJson } from '@/sync/NamespacedStorage';
+
+function openProfile(storage: KeyValueStorage, userId: string): NamespacedStorage {
+  return new NamespacedStorage(storage, `${getUserPrefix(userId)}profile.v1:`);
+}
+
+export async function readMe(storage: KeyValueStorage, userId: string): Promise<Me | undefined> {
+  return parseJson<Me>((await openProfile(storage, userId).readAll()).get('me'));
+}
+
+export function writeMe(storage: KeyValueStorage, me: Me): Promise<void> {
+  return openProfile(storage, me.id).write([['me', JSON.stringify(me)]]);
+}
+
+/** Deletes everything that the device holds for `userId`. A failing step does not stop the rest. */
+export async function deleteUserData(services: SyncServices, userId: string): Promise<void> {
+  await Promise.allSettled([
+    new NamespacedStorage(services.keyValueStorage, getUserPrefix(userId)).removeAll(),
+    services.photoStorage.removeAll(userId),
+    services.clearImageCache(),
+  ]);
+}
