@@ -1,3 +1,5 @@
+import type { PublicUser } from '@/api/types';
+
 import { formatCount } from './formatting';
 
 export interface LikeInSummary {
@@ -10,8 +12,8 @@ export interface LikeInSummary {
 
 const MAX_NAME_COUNT = 2;
 
-export function getFirstName(displayName: string): string {
-  return displayName.trim().split(/\s+/)[0] ?? displayName;
+export function getFirstName(user: Pick<PublicUser, 'displayName' | 'username'>): string {
+  return user.displayName?.trim().split(/\s+/)[0] ?? user.username;
 }
 
 /** Friends are named before the viewer, who already knows about their own like-in. */

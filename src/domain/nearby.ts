@@ -22,6 +22,8 @@ export interface NearbyVenue {
   distanceMeters: number;
   /** Venues of the chosen city are listed whatever the radius. */
   isInChosenCity: boolean;
+  /** A pick's position in the default order, from 1. It stays the same under "Closest". */
+  rank?: number;
 }
 
 export interface NearbyFilters {
@@ -73,6 +75,22 @@ export function locateVenues(venues: readonly Venue[], origin: NearbyOrigin): Ne
   return located;
 }
 
+function isInRange(entry: NearbyVenue, radiusMeters: number): boolean {
+  return entry.isInChosenCity || entry.distanceMeters <= radiusMeters;
+}
+
+/** The number of picks in range that each friend likes, by user id. */
+export function countPicksByFriend(
+  locatedVenues: readonly NearbyVenue[],
+  radiusMeters: number,
+): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { venue } of locatedVenues.filter((entry) => isInRange(entry, radiusMeters))) {
+    for (const { userId } of venue.friendLikeIns) counts.set(userId, (counts.get(userId) ?? 0) + 1);
+  }
+  return counts;
+}
+
 function findCategoryIds(categories: readonly Category[], term: string): Set<string> {
   const matches = categories.filter(({ id, name }) =>
     buildSearchText([name, CATEGORY_KEYWORDS[id] ?? ''])
@@ -121,8 +139,9 @@ export function buildNearbySections(
 
   for (const entry of locatedVenues.filter(createVenueFilter(filters))) {
     const isPick = entry.venue.friendLikeIns.length > 0;
-    if (entry.isInChosenCity || entry.distanceMeters <= filters.radiusMeters) {
-      (isPick ? picks : yourPlaces).push(entry);
+    if (isInRange(entry, filters.radiusMeters)) {
+      if (isPick) picks.push({ ...entry, rank: picks.length + 1 });
+      else yourPlaces.push(entry);
     } else if (isPick) {
       picksOutOfRange.push(entry);
     }

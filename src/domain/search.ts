@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { collapseWhitespace, foldText } from './text';
 import type { Venue } from './venues';
 
 /** The folded words of a search query. An empty list matches everything. */
@@ -8,6 +8,15 @@ export type QueryTerms = readonly string[];
 export interface TextRange {
   start: number;
   end: number;
+}
+
+const MAX_SERVER_QUERY_LENGTH = 200;
+/** An excerpt keeps about this many code units before its first match. */
+const EXCERPT_LEAD_LENGTH = 30;
+
+/** Trims `query` to what the server's search endpoints accept. */
+export function truncateQuery(query: string): string {
+  return Array.from(collapseWhitespace(query)).slice(0, MAX_SERVER_QUERY_LENGTH).join('');
 }
 
 /** Splits `query` into terms. Double quotes and a tag's "#" are dropped; the rest is literal. */
@@ -65,4 +74,28 @@ export function findHighlightRanges(text: string, terms: QueryTerms): TextRange[
     }
   });
   return ranges;
+}
+
+/** The distinct tags of the venue's places that contain any term. */
+export function findMatchingTags(venue: Venue, terms: QueryTerms): string[] {
+  const tags = new Set(venue.places.flatMap((place) => place.tags));
+  return Array.from(tags).filter((tag) => terms.some((term) => foldText(tag).includes(term)));
+}
+
+/** Shortens `text` to one paragraph of about `maxLength`, keeping the first match of `terms`. */
+export function createExcerpt(text: string, terms: QueryTerms, maxLength: number): string {
+  const paragraph = collapseWhitespace(text);
+  if (paragraph.length <= maxLength) return paragraph;
+
+  const [match] = findHighlightRanges(paragraph, terms);
+  const isMatchNearCut = match !== undefined && match.end > maxLength - EXCERPT_LEAD_LENGTH;
+  const start = isMatchNearCut ? Math.max(0, match.start - EXCERPT_LEAD_LENGTH) : 0;
+  const end = start + maxLength;
+  // Each cut drops the partial word, or half of a surrogate pair in text without spaces.
+  let excerpt = paragraph.slice(start, end);
+  if (start > 0) excerpt = `…${excerpt.replace(/^\S{0,20} |^[\udc00-\udfff]/, '')}`;
+  if (end < paragraph.length) {
+    excerpt = `${excerpt.replace(/[,.;:]? \S{0,20}$|[\ud800-\udbff]$/, '')}…`;
+  }
+  return excerpt;
 }

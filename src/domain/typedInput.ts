@@ -1,5 +1,8 @@
 import { collapseWhitespace } from './text';
 
+/** The limit of a like-in's note, in code points. */
+export const MAX_NOTE_LENGTH = 280;
+
 /** An optional http(s) scheme, a host with a dot, an optional port, and the rest. */
 const WEBSITE_PATTERN =
   /^(?:(https?):\/\/)?((?:[^\s/?#@:.\\<>"]+\.)+[^\s/?#@:.\\<>"]+(?::\d{1,5})?)([/?#]\S*)?$/i;

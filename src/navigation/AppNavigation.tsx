@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
+import { NoteSheetProvider } from '@/components/likeIns/NoteSheetProvider';
 import { UiProvider } from '@/components/ui';
+import { VenuesProvider } from '@/hooks/venues/useVenues';
 import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useTheme } from '@/theme';
@@ -35,7 +37,11 @@ export function AppNavigation(): ReactElement {
       }}
     >
       <UiProvider>
-        <RootNavigator />
+        <VenuesProvider>
+          <NoteSheetProvider>
+            <RootNavigator />
+          </NoteSheetProvider>
+        </VenuesProvider>
       </UiProvider>
     </NavigationContainer>
   );

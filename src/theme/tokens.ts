@@ -29,6 +29,9 @@ const lightColors = {
   artworkOverlay: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(12, 22, 35, 0.6)',
   skeleton: '#E1E9F3',
+  /** Marks the words that match a search. */
+  highlight: '#FFE08A',
+  onHighlight: '#14202E',
 };
 
 export type Colors = typeof lightColors;

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, Sheet, TextField } from '@/components/ui';
+import { countCodePoints } from '@/domain/text';
+import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
+import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
+import { useVenue } from '@/hooks/venues/useVenues';
+import { spacing } from '@/theme';
+
+interface NoteSheetProps {
+  placeId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Edits the viewer's note on the venue that holds `placeId`. Remount it for each use. */
+export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNode {
+  const venue = useVenue(placeId);
+  const { saveNote } = useLikeInActions();
+  const [initialNote] = useState(venue?.viewerLikeIn?.note ?? '');
+  const [note, setNote] = useState(initialNote);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  const isEditing = initialNote !== '';
+  const isTooLong = countCodePoints(note.trim()) > MAX_NOTE_LENGTH;
+
+  async function submitNote(text: string): Promise<void> {
+    if (!venue) return;
+    const isSaved = await saveNote(venue, text);
+    setHasSaveFailed(!isSaved);
+    if (isSaved) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="What should friends know?"
+      icon="heart"
+      iconColor="likeIn"
+      hasUnsavedInput={note.trim() !== initialNote}
+      footer={
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={isEditing ? 'Remove note' : 'Not now'}
+            onPress={isEditing ? () => submitNote('') : onClose}
+            style={styles.action}
+          />
+          <Button
+            label="Save note"
+            isDisabled={!venue || isTooLong}
+            onPress={() => submitNote(note)}
+            style={styles.action}
+          />
+        </View>
+      }
+    >
+      {!venue && (
+        <Banner
+          variant="warning"
+          title="No longer shared"
+          message="You can’t see this place any more, so the note can’t be saved."
+        />
+      )}
+      {hasSaveFailed && (
+        <Banner variant="error" message="Your note wasn’t saved. Free some space and try again." />
+      )}
+      <TextField
+        label="Your note"
+        isLabelHidden
+        multiline
+        value={note}
+        onChangeText={setNote}
+        placeholder="What to order, when to go, where to sit…"
+        hint="Friends who can see this place can read it."
+        error={isTooLong ? `Keep it to ${MAX_NOTE_LENGTH} characters.` : undefined}
+        characterLimit={MAX_NOTE_LENGTH}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});

@@ -1,0 +1,185 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList, type ScrollViewProps } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import type { ProviderPlace } from '@/api/types';
+import { PickCard } from '@/components/likeIns/PickCard';
+import { AppText, Banner, contentColumnStyle, Divider, SectionTitle } from '@/components/ui';
+import type { NearbyOrigin, NearbyVenue } from '@/domain/nearby';
+import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
+import { useNearbyResults } from '@/hooks/nearby/useNearbyResults';
+import { useLocation } from '@/hooks/useLocation';
+import { useStableOrder } from '@/hooks/useStableOrder';
+import { useIsOnline, useRefreshControl } from '@/store';
+import { radii, spacing, useTheme } from '@/theme';
+
+import { MoreNearbyStatus } from './MoreNearbyStatus';
+import { NearbyControls } from './NearbyControls';
+import { buildNearbyRows, type NearbyRow } from './nearbyRows';
+import { NoPicksNotice } from './NoPicksNotice';
+import { ProviderResultRow } from './ProviderResultRow';
+
+const ROW_TRANSITION = LinearTransition.duration(260);
+
+const getVenueId = ({ venue }: NearbyVenue) => venue.id;
+
+interface NearbyListProps {
+  origin: NearbyOrigin;
+  filters: NearbyFilterState;
+  onChooseCity: () => void;
+  onScroll: ScrollViewProps['onScroll'];
+}
+
+export function NearbyList({
+  origin,
+  filters,
+  onChooseCity,
+  onScroll,
+}: NearbyListProps): ReactNode {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { refreshPosition } = useLocation();
+  const { refreshing, onRefresh } = useRefreshControl();
+  const { locatedVenues, sections, providerSearch, moreNearby, filterCategories } =
+    useNearbyResults(origin, filters);
+
+  const { radiusMeters, terms, order, categoryId, friendIds } = filters;
+  const searchKey = JSON.stringify([
+    origin.city,
+    radiusMeters,
+    terms,
+    order,
+    categoryId,
+    friendIds,
+  ]);
+  const entries = useMemo(() => [...sections.picks, ...sections.yourPlaces], [sections]);
+  const { orderedItems, interactionProps } = useStableOrder(entries, getVenueId, searchKey);
+
+  const isOffline = !isOnline || providerSearch.status === 'offline';
+  const hasMoreNearby = !isOffline && providerSearch.status !== 'idle';
+  const rows = useMemo(
+    () => buildNearbyRows(orderedItems, hasMoreNearby ? moreNearby : null),
+    [orderedItems, hasMoreNearby, moreNearby],
+  );
+
+  const listRef = useRef<FlatList<NearbyRow>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
+  const openAddPlace = useCallback(
+    (providerPlace: ProviderPlace) => navigation.navigate('AddPlace', { providerPlace }),
+    [navigation],
+  );
+
+  function refreshAll(): void {
+    onRefresh();
+    void refreshPosition();
+    if (providerSearch.status !== 'idle') providerSearch.retry();
+  }
+
+  function renderRow({ item: row }: { item: NearbyRow }) {
+    switch (row.type) {
+      case 'title':
+        return <SectionTitle title={row.title} detail={row.detail} style={styles.title} />;
+      case 'venue':
+        return (
+          <PickCard
+            venue={row.entry.venue}
+            place={row.entry.place}
+            rank={row.entry.rank}
+            distanceMeters={row.entry.distanceMeters}
+            terms={terms}
+            preferredFriendIds={friendIds}
+            style={styles.card}
+          />
+        );
+      case 'noPicks':
+        return (
+          <View style={styles.card}>
+            <NoPicksNotice
+              filters={filters}
+              widerRadius={sections.widerRadius}
+              onChooseCity={onChooseCity}
+            />
+          </View>
+        );
+      case 'providerResult':
+        return (
+          <View
+            style={[
+              styles.result,
+              { backgroundColor: colors.surface },
+              row.isFirst && styles.firstResult,
+              row.isLast && styles.lastResult,
+            ]}
+          >
+            <ProviderResultRow result={row.result} onSelect={openAddPlace} />
+            {!row.isLast && <Divider />}
+          </View>
+        );
+      case 'providerStatus':
+        return <MoreNearbyStatus providerSearch={providerSearch} moreNearby={moreNearby} />;
+    }
+  }
+
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      itemLayoutAnimation={ROW_TRANSITION}
+      initialNumToRender={8}
+      maxToRenderPerBatch={3}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshing={refreshing}
+      onRefresh={refreshAll}
+      onScroll={onScroll}
+      {...interactionProps}
+      contentContainerStyle={[contentColumnStyle, styles.content]}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <NearbyControls
+            filters={filters}
+            categories={filterCategories}
+            locatedVenues={locatedVenues}
+          />
+          {isOffline && (
+            <Banner
+              variant="offline"
+              title="Needs a connection"
+              message="Showing the places saved on this device."
+              action={{ label: 'Try again', onPress: refreshAll }}
+              style={styles.banner}
+            />
+          )}
+          {origin.city !== null && entries.length > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              All of {origin.city}, with distances from the centre.
+            </AppText>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
+  header: { gap: spacing.xs },
+  banner: { marginBottom: spacing.xs },
+  title: { paddingTop: spacing.xs, paddingBottom: 10 },
+  card: { marginBottom: spacing.md },
+  result: { paddingHorizontal: spacing.md },
+  firstResult: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card, paddingTop: 2 },
+  lastResult: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    paddingBottom: 2,
+  },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
+
+import {
+  Card,
+  contentColumnStyle,
+  EmptyState,
+  SectionTitle,
+  SkeletonRows,
+  type Action,
+} from '@/components/ui';
+import { listCityOptions, type CityOption } from '@/domain/cityOptions';
+import { useCitiesWithPicks } from '@/hooks/nearby/useCitiesWithPicks';
+import { useLocation } from '@/hooks/useLocation';
+import { spacing } from '@/theme';
+
+import { CityRow } from './CityRow';
+
+const MAX_CITY_COUNT = 5;
+
+interface OriginPromptProps {
+  isLocating: boolean;
+  onSelectCity: (city: CityOption) => void;
+  onSearchCities: () => void;
+}
+
+function useLocationAdvice(): { title: string; message: string; action: Action } {
+  const { permission, hasFailed, locate } = useLocation();
+  const retryAction = { label: 'Try again', onPress: () => void locate() };
+
+  if (hasFailed) {
+    const message = 'Check that location services are on, or choose a city.';
+    return { title: 'Couldn’t find you', message, action: retryAction };
+  }
+  if (permission !== 'blocked') {
+    return {
+      title: 'Where are you headed?',
+      message: 'Choose a city, or use your location. Pinfolk never stores it.',
+      action: { ...retryAction, label: 'Use my location' },
+    };
+  }
+  if (Platform.OS === 'web') {
+    const message = 'Choose a city, or allow location in your browser’s site settings.';
+    return { title: 'Location is off', message, action: retryAction };
+  }
+  return {
+    title: 'Location is off',
+    message: 'Choose a city, or allow location in Settings.',
+    action: { label: 'Open Settings', onPress: () => void Linking.openSettings() },
+  };
+}
+
+/** Stands in for the list until there is a position or a chosen city. */
+export function OriginPrompt({
+  isLocating,
+  onSelectCity,
+  onSearchCities,
+}: OriginPromptProps): ReactNode {
+  const { title, message, action } = useLocationAdvice();
+  const cities = listCityOptions('', useCitiesWithPicks().slice(0, MAX_CITY_COUNT), []);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[contentColumnStyle, styles.content]}
+    >
+      {isLocating ? (
+        <SkeletonRows label="Finding you" rowCount={3} />
+      ) : (
+        <EmptyState
+          isCompact={cities.length > 0}
+          illustration="location"
+          title={title}
+          message={message}
+          action={{ label: 'Choose a city', icon: 'magnify', onPress: onSearchCities }}
+          secondaryAction={action}
+        />
+      )}
+      {!isLocating && cities.length > 0 && (
+        <>
+          <SectionTitle title="Where friends have picks" />
+          <Card contentStyle={styles.cities}>
+            {cities.map((city) => (
+              <CityRow key={city.key} city={city} onSelect={onSelectCity} />
+            ))}
+          </Card>
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingVertical: spacing.xl },
+  cities: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,49 @@
+import type { ProviderPlace } from '@/api/types';
+import { formatCount } from '@/domain/formatting';
+import type { NearbyVenue } from '@/domain/nearby';
+
+export type NearbyRow = { key: string } & (
+  | { type: 'title'; title: string; detail?: string }
+  | { type: 'venue'; entry: NearbyVenue }
+  | { type: 'noPicks' }
+  | { type: 'providerResult'; result: ProviderPlace; isFirst: boolean; isLast: boolean }
+  | { type: 'providerStatus' }
+);
+
+function createTitleRow(title: string, placeCount: number): NearbyRow {
+  const detail = placeCount > 0 ? formatCount(placeCount, 'place') : undefined;
+  return { key: title, type: 'title', title, detail };
+}
+
+function createVenueRow(entry: NearbyVenue): NearbyRow {
+  return { key: entry.venue.id, type: 'venue', entry };
+}
+
+/** Flattens Nearby's sections into list rows. A null `moreNearby` omits that section. */
+export function buildNearbyRows(
+  entries: readonly NearbyVenue[],
+  moreNearby: readonly ProviderPlace[] | null,
+): NearbyRow[] {
+  const picks = entries.filter(({ rank }) => rank !== undefined);
+  const yourPlaces = entries.filter(({ rank }) => rank === undefined);
+
+  const rows = [createTitleRow('Friends’ picks', picks.length), ...picks.map(createVenueRow)];
+  if (picks.length === 0) rows.push({ key: 'noPicks', type: 'noPicks' });
+  if (yourPlaces.length > 0) {
+    rows.push(createTitleRow('Your places', yourPlaces.length), ...yourPlaces.map(createVenueRow));
+  }
+  if (moreNearby) {
+    rows.push(
+      createTitleRow('More nearby', 0),
+      ...moreNearby.map((result, index) => ({
+        key: result.providerRef,
+        type: 'providerResult' as const,
+        result,
+        isFirst: index === 0,
+        isLast: index === moreNearby.length - 1,
+      })),
+      { key: 'providerStatus', type: 'providerStatus' },
+    );
+  }
+  return rows;
+}

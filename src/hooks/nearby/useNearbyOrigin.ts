@@ -1,0 +1,80 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
+
+import type { CityOption } from '@/domain/cityOptions';
+import { isWithinDistance, type Coordinates } from '@/domain/distance';
+import type { NearbyOrigin } from '@/domain/nearby';
+import { useGeo } from '@/hooks/useGeo';
+import { useLocation } from '@/hooks/useLocation';
+import { useIsOnline } from '@/store';
+
+/** A smaller change is GPS noise, and would repeat the provider search for nothing. */
+const MIN_MOVEMENT_METERS = 25;
+
+export interface NearbyOriginState {
+  /** Null until there is a position or a chosen city. */
+  origin: NearbyOrigin | null;
+  isLocating: boolean;
+  /** "Around you · Helsinki", or the chosen city. */
+  label: string;
+  chooseCity: (city: CityOption) => void;
+  /** Leaves the chosen city, and prompts for location access if needed. */
+  chooseCurrentPosition: () => void;
+}
+
+function useFilteredPosition(position: Coordinates | null): Coordinates | null {
+  const [filtered, setFiltered] = useState(position);
+  const isNoise = filtered && position && isWithinDistance(filtered, position, MIN_MOVEMENT_METERS);
+  if (filtered !== position && !isNoise) setFiltered(position);
+  return filtered;
+}
+
+function useCityName(position: Coordinates | null): string | null {
+  const geo = useGeo();
+  const isOnline = useIsOnline();
+  const { data } = useQuery({
+    queryKey: ['reverseGeocode', position],
+    queryFn: () => position && geo.reverseGeocode(position),
+    enabled: position !== null && isOnline,
+  });
+  return data?.city ?? null;
+}
+
+/** The point that Nearby searches around: a city that the user chose, or else their position. */
+export function useNearbyOrigin(): NearbyOriginState {
+  const {
+    permission,
+    position: devicePosition,
+    isLocating,
+    locate,
+    refreshPosition,
+  } = useLocation();
+  const position = useFilteredPosition(devicePosition);
+  const currentCityName = useCityName(position);
+  const [city, setCity] = useState<CityOption | null>(null);
+
+  useFocusEffect(useCallback(() => void refreshPosition(), [refreshPosition]));
+
+  const origin = useMemo(() => {
+    if (!city) return position && { ...position, city: null, countryCode: null };
+    return { lat: city.lat, lng: city.lng, city: city.name, countryCode: city.countryCode };
+  }, [city, position]);
+
+  function getLabel(): string {
+    if (city) return city.title;
+    if (position) return currentCityName ? `Around you · ${currentCityName}` : 'Around you';
+    return isLocating ? 'Finding you…' : 'Choose a city';
+  }
+
+  return {
+    origin,
+    isLocating: isLocating || permission === 'unknown',
+    label: getLabel(),
+    chooseCity: setCity,
+    chooseCurrentPosition: () => {
+      setCity(null);
+      void locate();
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+/** Long enough to see a like-in's result, or to tap it again, before its row moves. */
+const RELEASE_DELAY_MS = 1200;
+/** Bounds the lock when a touch's end event is lost, as when its row unmounts. */
+const MAX_LOCK_MS = 10_000;
+
+interface StableOrder<Item> {
+  orderedItems: readonly Item[];
+  /** Spread onto the list. */
+  interactionProps: Pick<
+    ScrollViewProps,
+    | 'onTouchStart'
+    | 'onTouchEnd'
+    | 'onTouchCancel'
+    | 'onScrollBeginDrag'
+    | 'onScrollEndDrag'
+    | 'onPointerMove'
+  >;
+}
+
+function useInteractionLock() {
+  const [isLocked, setIsLocked] = useState(false);
+  const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timeoutRef.current), []);
+
+  const interactionProps = useMemo<StableOrder<unknown>['interactionProps']>(() => {
+    function lockOrder(durationMs: number): void {
+      clearTimeout(timeoutRef.current);
+      timeoutRef.current = setTimeout(() => setIsLocked(false), durationMs);
+      setIsLocked(true);
+    }
+    return {
+      onTouchStart: () => lockOrder(MAX_LOCK_MS),
+      onScrollBeginDrag: () => lockOrder(MAX_LOCK_MS),
+      onTouchEnd: () => lockOrder(RELEASE_DELAY_MS),
+      onTouchCancel: () => lockOrder(RELEASE_DELAY_MS),
+      onScrollEndDrag: () => lockOrder(RELEASE_DELAY_MS),
+      onPointerMove: ({ nativeEvent }) => {
+        if (nativeEvent.pointerType === 'mouse') lockOrder(RELEASE_DELAY_MS);
+      },
+    };
+  }, []);
+
+  return { isLocked, interactionProps };
+}
+
+/**
+ * Keeps a live list's rows in position while the user touches it. Their contents still update and
+ * removed items still leave; moves and insertions wait. A new `resetKey`, which should encode the
+ * user's own filters, applies the order at once. `items` and `getKey` must be memoized.
+ */
+export function useStableOrder<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+  resetKey: string,
+): StableOrder<Item> {
+  const { isLocked, interactionProps } = useInteractionLock();
+  const [snapshot, setSnapshot] = useState<{ items: readonly Item[]; resetKey: string } | null>(
+    null,
+  );
+
+  // An empty list has nothing to keep in position, so its first items appear at once.
+  const shouldHold = isLocked && items.length > 0;
+  if (!shouldHold && snapshot) setSnapshot(null);
+  if (shouldHold && snapshot?.resetKey !== resetKey) setSnapshot({ items, resetKey });
+
+  const orderedItems = useMemo(() => {
+    if (!snapshot || snapshot.items === items) return items;
+    const itemsByKey = new Map(items.map((item) => [getKey(item), item]));
+    return snapshot.items
+      .map((item) => itemsByKey.get(getKey(item)))
+      .filter((item) => item !== undefined);
+  }, [snapshot, items, getKey]);
+
+  return { orderedItems, interactionProps };
+}
