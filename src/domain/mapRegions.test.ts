@@ -1,7 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDistanceMeters } from './distance';
 import {
+  coarsenRegion,
   getEnclosingRegion,
   getRegionAround,
   isInRegion,
@@ -54,4 +55,10 @@ test('a scaled region never extends past a pole', () => {
   const region = scaleRegion({ ...HELSINKI, latDelta: 40, lngDelta: 40 }, 10);
 
   expect(region.lat + region.latDelta / 2).toBeLessThan(90);
+});
+
+test('neighbouring regions coarsen to the same centre', () => {
+  const coarsenAround = (lat, lng) => coarsenRegion(getRegionAround({ lat, lng }, 300));
+
+  expect(coarsenAround(60.1712, 24.9412)).toEqual(coarsenAround(60.1688, 24.9388));
 });

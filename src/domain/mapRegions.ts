@@ -11,6 +11,8 @@ const METERS_PER_DEGREE = 111_195;
 const MAX_LATITUDE = 85;
 /** Google Maps cannot express bounds that span the whole circle. */
 const MAX_LNG_DELTA = 340;
+const COARSE_DEGREES = 0.01;
+const CENTER_SCALE = 0.08;
 
 export const WORLD_REGION: MapRegion = { lat: 30, lng: 10, latDelta: 80, lngDelta: 120 };
 
@@ -67,6 +69,22 @@ export function getEnclosingRegion(
     latDelta: Math.max(minRegion.latDelta, (north - south) * scale),
     lngDelta: Math.max(minRegion.lngDelta, (eastOffset - westOffset) * scale),
   });
+}
+
+/** `region` with its centre rounded to about a kilometre, enlarged to still hold the true centre. */
+export function coarsenRegion({ lat, lng, latDelta, lngDelta }: MapRegion): MapRegion {
+  const round = (degrees: number): number => Math.round(degrees / COARSE_DEGREES) * COARSE_DEGREES;
+  return clampRegion({
+    lat: round(lat),
+    lng: round(lng),
+    latDelta: Math.max(latDelta, 2 * COARSE_DEGREES),
+    lngDelta: Math.max(lngDelta, 2 * COARSE_DEGREES),
+  });
+}
+
+/** Whether `position` is near enough to the centre of `region` to look centred. */
+export function isCenteredOn(region: MapRegion, position: Coordinates): boolean {
+  return isInRegion(position, scaleRegion(region, CENTER_SCALE));
 }
 
 export function isInRegion(position: Coordinates, region: MapRegion): boolean {

@@ -55,6 +55,7 @@ export function MapCanvas({
   camera,
   interaction,
   pins,
+  bottomInset = 0,
   selectedPinId,
   viewerPosition,
   route,
@@ -114,6 +115,8 @@ export function MapCanvas({
         accessibilityLabel={accessibilityLabel}
         style={StyleSheet.absoluteFill}
         initialRegion={toNativeRegion(initialCamera.region)}
+        // Android throws when the padding changes before the map is ready.
+        mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         customMapStyle={buildGoogleMapStyle(getMapColors(isDark))}
         showsUserLocation={Boolean(viewerPosition)}

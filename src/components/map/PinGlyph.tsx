@@ -57,6 +57,11 @@ export function PinGlyph({ icon, owner, likeInCount, isSelected }: PinGlyphProps
         <View style={[styles.icon, { height: diameter }]}>
           <Icon name={parseIconName(icon)} size={Math.round(diameter / 2)} color="onArtwork" />
         </View>
+        {owner === 'friend' && (
+          <View style={[styles.friendBadge, { backgroundColor: colors.onArtwork }]}>
+            <Icon name="account" size={12} color="friendMarker" />
+          </View>
+        )}
       </View>
       {likeInCount > 1 && (
         <View
@@ -75,6 +80,7 @@ export function PinGlyph({ icon, owner, likeInCount, isSelected }: PinGlyphProps
 const styles = StyleSheet.create({
   bounds: { alignItems: 'center', justifyContent: 'flex-end' },
   icon: { position: 'absolute', width: '100%', alignItems: 'center', justifyContent: 'center' },
+  friendBadge: { position: 'absolute', left: 0, top: '50%', padding: 1, borderRadius: radii.round },
   count: {
     position: 'absolute',
     top: 0,

@@ -3,26 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon } from '@/components/ui';
 import type { Coordinates } from '@/domain/distance';
-import {
-  getRegionAround,
-  isInRegion,
-  type MapRegion,
-  scaleRegion,
-  WORLD_REGION,
-} from '@/domain/mapRegions';
+import { getRegionAround, isCenteredOn, type MapRegion, WORLD_REGION } from '@/domain/mapRegions';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { usePreference } from '@/store';
 import { spacing, useTheme } from '@/theme';
 
 import { MapCanvas } from './MapCanvas';
 import { MapFrame } from './MapFrame';
-import { DEFAULT_PIN_ICON, type MapPin } from './mapTypes';
+import type { MapPin } from './mapTypes';
 import { ZoomButtons } from './ZoomButtons';
 
 const STREET_SIDE_METERS = 300;
 const CITY_SIDE_METERS = 4000;
-/** The pin counts as centred within this fraction of the visible region. */
-const CENTER_SCALE = 0.08;
 
 interface PinPickerProps {
   /** Null until the pin is placed. The map follows a change that the user did not make on it. */
@@ -48,7 +40,7 @@ export function PinPicker({
   position,
   onChange,
   cityCenter = null,
-  icon = DEFAULT_PIN_ICON,
+  icon = 'heart',
   hasError = false,
 }: PinPickerProps): ReactElement {
   const { colors, shadows } = useTheme();
@@ -88,8 +80,7 @@ export function PinPicker({
     ];
   }, [icon, shownPosition]);
 
-  const isPinCentered =
-    position !== null && isInRegion(position, scaleRegion(visibleRegion, CENTER_SCALE));
+  const isPinCentered = position !== null && isCenteredOn(visibleRegion, position);
 
   return (
     <MapFrame style={[styles.frame, hasError && { borderColor: colors.error }]}>

@@ -1,8 +1,6 @@
 import type { Coordinates } from '@/domain/distance';
 import type { MapRegion } from '@/domain/mapRegions';
 
-export const DEFAULT_PIN_ICON = 'heart';
-
 export interface PinAppearance {
   /** A MaterialCommunityIcons name. */
   icon: string;
@@ -30,6 +28,8 @@ export interface MapCanvasProps {
   interaction: 'full' | 'embedded' | 'none';
   /** Memoise the array. Overlapping pins merge into clusters. */
   pins: readonly MapPin[];
+  /** The points of the map's bottom edge that other content covers. */
+  bottomInset?: number;
   selectedPinId?: string | null;
   viewerPosition?: Coordinates | null;
   /** Memoise the array. */

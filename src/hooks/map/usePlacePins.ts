@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
 import type { Place } from '@/api/types';
-import { DEFAULT_PIN_ICON, type MapPin } from '@/components/map/mapTypes';
-import { useCategoriesById, useViewerId } from '@/store';
+import type { MapPin } from '@/components/map/mapTypes';
+import { useCategory } from '@/hooks/places/useCategory';
+import { useViewerId } from '@/store';
 
 /** The pins of a map that shows only `place`, without a like-in count. */
 export function usePlacePins(place: Place): readonly MapPin[] {
   const { id, name, lat, lng } = place;
-  const icon = useCategoriesById().get(place.categoryId)?.icon ?? DEFAULT_PIN_ICON;
+  const { icon } = useCategory(place.categoryId);
   const owner = place.ownerId === useViewerId() ? 'viewer' : 'friend';
 
   return useMemo(

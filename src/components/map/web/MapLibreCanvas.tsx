@@ -23,6 +23,10 @@ import { ClusteredMarkers, MAX_ZOOM, ViewerMarker, type Viewport } from './WebMa
 // scripts/copy-maplibre-worker.mjs writes this file. The version keeps a cached copy from being used.
 maplibre.setWorkerUrl(`/maplibre/worker.js?v=${maplibre.getVersion()}`);
 
+function getPadding(bottom: number): Required<maplibre.PaddingOptions> {
+  return { top: 0, right: 0, bottom, left: 0 };
+}
+
 interface MapLibreCanvasProps extends MapCanvasProps {
   /** Called when the map cannot be created, as in a browser without WebGL. */
   onUnsupported: () => void;
@@ -32,6 +36,7 @@ export function MapLibreCanvas({
   accessibilityLabel,
   camera,
   interaction,
+  bottomInset = 0,
   viewerPosition,
   route,
   onPress,
@@ -85,9 +90,11 @@ export function MapLibreCanvas({
     if (!map || camera === initialCamera) return;
     const { region, keepsZoom } = camera;
     const animation = { duration: CAMERA_ANIMATION_MS };
+    // MapLibre's own resize is throttled, and a fit to the previous size would crop `region`.
+    if (map.getCanvas().clientHeight !== map.getContainer().clientHeight) map.resize();
     if (keepsZoom) map.panTo(region, animation);
-    else map.fitBounds(toBoundingBox(region), animation);
-  }, [camera, initialCamera, map]);
+    else map.fitBounds(toBoundingBox(region), { ...animation, padding: getPadding(bottomInset) });
+  }, [bottomInset, camera, initialCamera, map]);
 
   useEffect(() => {
     if (!isOnline || !hasFailedTilesRef.current) return;
@@ -101,7 +108,10 @@ export function MapLibreCanvas({
         ref={setMap}
         mapLib={maplibre}
         mapStyle={mapStyle}
-        initialViewState={{ bounds: toBoundingBox(initialCamera.region) }}
+        initialViewState={{
+          bounds: toBoundingBox(initialCamera.region),
+          fitBoundsOptions: { padding: getPadding(bottomInset) },
+        }}
         // Its own stacking context keeps the markers' z-index from reaching the attribution.
         style={{ isolation: 'isolate' }}
         locale={{ 'Map.Title': accessibilityLabel }}
@@ -130,7 +140,7 @@ export function MapLibreCanvas({
       </MapLibreMap>
       <AppText
         color="textSecondary"
-        style={[styles.attribution, { backgroundColor: colors.surface }]}
+        style={[styles.attribution, { bottom: bottomInset, backgroundColor: colors.surface }]}
       >
         © OpenStreetMap contributors · GeoNames
       </AppText>
@@ -141,7 +151,7 @@ export function MapLibreCanvas({
 const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
-    bottom: 6,
+    marginBottom: 6,
     left: spacing.lg,
     paddingHorizontal: 6,
     borderRadius: radii.round,

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { IconButton, showToast } from '@/components/ui';
+import { type Coordinates, isWithinDistance } from '@/domain/distance';
+import { useLocation } from '@/hooks/useLocation';
+import { useServices } from '@/services/ServicesProvider';
+
+import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from './locationSettings';
+
+/** A smaller correction is not worth interrupting a pan that the user has started. */
+const MIN_MOVE_METERS = 100;
+
+export function LocateButton({
+  onLocate,
+}: {
+  onLocate: (position: Coordinates) => void;
+}): ReactElement {
+  const { location } = useServices();
+  const { position, isLocating, locate } = useLocation();
+
+  async function showViewer(): Promise<void> {
+    // A fresh position can take seconds, so the known one answers the tap.
+    if (position) onLocate(position);
+    const freshPosition = await locate();
+    if (freshPosition) {
+      const hasMoved = !position || !isWithinDistance(position, freshPosition, MIN_MOVE_METERS);
+      if (hasMoved) onLocate(freshPosition);
+    } else if ((await location.getPermission()) === 'granted') {
+      showToast({
+        variant: 'error',
+        message: 'Couldn’t find where you are',
+        detail: 'Check that location is turned on.',
+      });
+    } else {
+      showToast({
+        icon: 'crosshairs-off',
+        message: 'Location is off',
+        detail: LOCATION_SETTINGS_HINT,
+        action: OPEN_SETTINGS_ACTION,
+      });
+    }
+  }
+
+  return (
+    <IconButton
+      variant="raised"
+      icon={position ? 'crosshairs-gps' : 'crosshairs'}
+      color={isLocating ? 'textSecondary' : 'primary'}
+      label="Locate me"
+      aria-busy={isLocating}
+      onPress={showViewer}
+    />
+  );
+}

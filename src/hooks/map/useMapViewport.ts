@@ -1,0 +1,100 @@
+import { useState } from 'react';
+
+import { type Coordinates, getDistanceMeters, isWithinDistance } from '@/domain/distance';
+import {
+  coarsenRegion,
+  getEnclosingRegion,
+  getRegionAround,
+  isCenteredOn,
+  isInRegion,
+  type MapRegion,
+  WORLD_REGION,
+} from '@/domain/mapRegions';
+import { usePreference } from '@/store';
+
+import { type MapCameraControls, useMapCamera } from './useMapCamera';
+
+const NEIGHBOURHOOD_SIDE_METERS = 1200;
+const CITY_RADIUS_METERS = 15_000;
+/** A view of whole continents is not an area worth returning to. */
+const MAX_STORED_LNG_DELTA = 90;
+
+interface OpeningArea {
+  /** A higher priority replaces a lower one that the user has not moved away from. */
+  priority: number;
+  getRegion: () => MapRegion;
+}
+
+export interface MapViewport extends MapCameraControls {
+  showNeighbourhood: (center: Coordinates) => void;
+  showNearestPins: () => void;
+}
+
+/** Frames the `pins` that are in the same city as `anchor`. */
+function getCityRegion(pins: readonly Coordinates[], anchor: Coordinates): MapRegion {
+  return getEnclosingRegion(
+    pins.filter((pin) => isWithinDistance(anchor, pin, CITY_RADIUS_METERS)),
+    { scale: 1.6, minSideMeters: NEIGHBOURHOOD_SIDE_METERS },
+  );
+}
+
+function selectOpeningArea(
+  viewerPosition: Coordinates | null,
+  lastArea: MapRegion | null,
+  pins: readonly Coordinates[],
+): OpeningArea {
+  const [topPin] = pins;
+  if (viewerPosition) {
+    return {
+      priority: 3,
+      getRegion: () => getRegionAround(viewerPosition, NEIGHBOURHOOD_SIDE_METERS),
+    };
+  }
+  if (lastArea) return { priority: 2, getRegion: () => lastArea };
+  if (topPin) return { priority: 1, getRegion: () => getCityRegion(pins, topPin) };
+  return { priority: 0, getRegion: () => WORLD_REGION };
+}
+
+/**
+ * The Map tab's camera. It opens on the viewer, else on the last viewed area, else on the city of
+ * the first of the ranked `pins`, and it stores each area that comes into view.
+ */
+export function useMapViewport(
+  pins: readonly Coordinates[],
+  viewerPosition: Coordinates | null,
+): MapViewport {
+  const [lastArea, setLastArea] = usePreference('lastMapArea');
+  const [areaAtMount] = useState(lastArea);
+  const openingArea = selectOpeningArea(viewerPosition, areaAtMount, pins);
+  const controls = useMapCamera(openingArea.getRegion);
+  const { visibleRegion, showRegion } = controls;
+
+  // The position and the pins can arrive after the map has opened.
+  const [opened, setOpened] = useState({ priority: openingArea.priority, region: visibleRegion });
+  if (openingArea.priority > opened.priority) {
+    const region = openingArea.getRegion();
+    setOpened({ priority: openingArea.priority, region });
+    if (opened.priority === 0 || isCenteredOn(visibleRegion, opened.region)) showRegion(region);
+  }
+
+  function setVisibleRegion(region: MapRegion): void {
+    controls.setVisibleRegion(region);
+    if (region.lngDelta > MAX_STORED_LNG_DELTA) return;
+    // The centre of a map that follows the viewer is their position, which is never stored.
+    const showsViewer = viewerPosition !== null && isInRegion(viewerPosition, region);
+    setLastArea(showsViewer ? coarsenRegion(region) : region);
+  }
+
+  function showNearestPins(): void {
+    const distances = pins.map((pin) => getDistanceMeters(visibleRegion, pin));
+    const nearestPin = pins[distances.indexOf(Math.min(...distances))];
+    if (nearestPin) showRegion(getCityRegion(pins, nearestPin));
+  }
+
+  return {
+    ...controls,
+    setVisibleRegion,
+    showNeighbourhood: (center) => showRegion(getRegionAround(center, NEIGHBOURHOOD_SIDE_METERS)),
+    showNearestPins,
+  };
+}
