@@ -51,3 +51,7 @@ def encode_image(size=(64, 48), image_format="JPEG", **save_options):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+def list_stored_files(settings):
+    return [path for path in settings.storage_directory.rglob("*") if path.is_file()]

@@ -17,7 +17,9 @@ from pinfolk.users.service import lock_user
 def resend_confirmation_code(
     session: Session, settings: Settings, services: Services, user_id: UUID
 ) -> None:
-    send_code(session, settings, services, _lock_unconfirmed_user(session, user_id), "confirm_email")
+    send_code(
+        session, settings, services, _lock_unconfirmed_user(session, user_id), "confirm_email"
+    )
 
 
 def confirm_email(session: Session, settings: Settings, user_id: UUID, code: str) -> User:

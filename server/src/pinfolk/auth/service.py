@@ -1,5 +1,7 @@
 """Sign-up and sign-in."""
 
+from contextlib import suppress
+
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -9,7 +11,7 @@ from pinfolk.auth.identity import InvalidIdentityTokenError, VerifiedIdentity
 from pinfolk.auth.schemas import IdentitySignInRequest, SessionResponse, SignUpRequest
 from pinfolk.auth.sessions import start_session
 from pinfolk.errors import ApiError
-from pinfolk.invites.service import redeem_invite_at_sign_up
+from pinfolk.invites.service import preview_invite, redeem_invite_at_sign_up
 from pinfolk.models.users import ExternalIdentity, User
 from pinfolk.services import Services
 from pinfolk.settings import Settings
@@ -122,5 +124,8 @@ def _finish_sign_up(
     response = sign_in_user(session, settings, user)
     response.is_new_account = True
     if invite_code:
-        response.invite = redeem_invite_at_sign_up(session, services, user.id, invite_code)
+        redeem_invite_at_sign_up(session, services, user.id, invite_code)
+        # An unknown code has no preview.
+        with suppress(ApiError):
+            response.invite = preview_invite(session, user.id, invite_code)
     return response

@@ -1,9 +1,11 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
+from sqlalchemy import ColumnElement, delete
 from sqlalchemy.orm import Session
 
 from pinfolk.auth.tokens import SessionClaims, encode_session_token
+from pinfolk.events.publisher import publish_sessions_ended
 from pinfolk.models.users import UserSession
 from pinfolk.settings import Settings
 
@@ -14,3 +16,21 @@ def start_session(session: Session, settings: Settings, user_id: UUID) -> str:
     claims = SessionClaims(user_id=user_id, session_id=uuid4(), expires_at=expires_at)
     session.add(UserSession(id=claims.session_id, user_id=user_id, expires_at=expires_at))
     return encode_session_token(settings, claims)
+
+
+def end_current_session(session: Session, current: SessionClaims) -> None:
+    _end_sessions(session, current.user_id, UserSession.id == current.session_id)
+
+
+def end_other_sessions(session: Session, current: SessionClaims) -> None:
+    _end_sessions(session, current.user_id, UserSession.id != current.session_id)
+
+
+def end_all_sessions(session: Session, user_id: UUID) -> None:
+    _end_sessions(session, user_id)
+
+
+def _end_sessions(session: Session, user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    statement = delete(UserSession).where(UserSession.user_id == user_id, *conditions)
+    if session_ids := list(session.scalars(statement.returning(UserSession.id))):
+        publish_sessions_ended(session, user_id, session_ids)

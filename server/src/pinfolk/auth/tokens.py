@@ -26,7 +26,7 @@ class UnauthenticatedError(ApiError):
 
 def encode_session_token(settings: Settings, claims: SessionClaims) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": claims.expires_at}
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _get_signing_key(settings), ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
@@ -34,7 +34,7 @@ def decode_session_token(settings: Settings, token: str) -> SessionClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            _get_signing_key(settings),
             [ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )
@@ -45,3 +45,7 @@ def decode_session_token(settings: Settings, token: str) -> SessionClaims:
         session_id=UUID(payload["sid"]),
         expires_at=datetime.fromtimestamp(payload["exp"], UTC),
     )
+
+
+def _get_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)

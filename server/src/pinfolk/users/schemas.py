@@ -19,9 +19,7 @@ DisplayName = Annotated[SafeText, Field(min_length=1, max_length=40)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 Username = Annotated[
     str,
-    Field(
-        min_length=MIN_USERNAME_LENGTH, max_length=MAX_USERNAME_LENGTH, pattern=r"^[a-z0-9._]+$"
-    ),
+    Field(min_length=MIN_USERNAME_LENGTH, max_length=MAX_USERNAME_LENGTH, pattern=r"^[a-z0-9._]+$"),
     BeforeValidator(lambda value: normalize_username(value) if isinstance(value, str) else value),
 ]
 

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from pinfolk.auth.sessions import end_all_sessions
@@ -88,10 +88,12 @@ def search_users(session: Session, viewer_id: UUID, query: str) -> Sequence[User
     if not term:
         return []
     if "@" in term:
-        matches_term = (User.email == term) & User.is_email_confirmed
+        matches_term = and_(User.email == term, User.is_email_confirmed)
     else:
         matches_term = User.username.startswith(term, autoescape=True)
-    statement = select(User).where(matches_term, User.id != viewer_id, User.display_name.is_not(None))
+    statement = select(User).where(
+        matches_term, User.id != viewer_id, User.display_name.is_not(None)
+    )
     return session.scalars(statement.order_by(User.username).limit(MAX_SEARCH_RESULTS)).all()
 
 

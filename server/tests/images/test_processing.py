@@ -1,0 +1,87 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from pinfolk.errors import ApiError
+from pinfolk.images.processing import MAX_IMAGE_BYTES, process_image
+from tests.support import encode_image
+
+ROTATE_90_DEGREES_CLOCKWISE = 6
+
+
+def decode(content):
+    return Image.open(BytesIO(content))
+
+
+def encode(image, image_format="PNG", **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+def get_refusal_code(content):
+    with pytest.raises(ApiError) as error:
+        process_image(content)
+    return error.value.code
+
+
+def test_large_image_is_resized_with_a_thumbnail():
+    image = process_image(encode_image((4000, 3000)))
+
+    assert (image.width, image.height) == decode(image.full).size == (1600, 1200)
+    assert decode(image.thumbnail).size == (480, 360)
+
+
+def test_small_image_is_not_enlarged():
+    assert decode(process_image(encode_image((64, 48))).full).size == (64, 48)
+
+
+def test_exif_orientation_is_applied():
+    source = Image.new("RGB", (80, 40), "white")
+    source.paste("black", (0, 0, 40, 40))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_90_DEGREES_CLOCKWISE
+
+    upright = decode(process_image(encode(source, "JPEG", exif=exif)).full).convert("L")
+
+    assert upright.size == (40, 80)
+    assert upright.getpixel((20, 10)) < 20 < upright.getpixel((20, 70))
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_output_is_jpeg_without_metadata(image_format):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSMapDatum: "secret"}
+    source = encode_image(image_format=image_format, exif=exif, comment="secret", xmp=b"secret")
+    assert b"secret" in source
+
+    image = process_image(source)
+
+    for content in (image.full, image.thumbnail):
+        assert decode(content).format == "JPEG"
+        assert not decode(content).getexif()
+        assert b"secret" not in content
+
+
+def test_transparency_becomes_white():
+    image = process_image(encode(Image.new("RGBA", (8, 8), (0, 0, 0, 0))))
+
+    assert decode(image.full).getpixel((4, 4)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<svg/>", encode_image(image_format="TIFF"), encode_image((800, 600))[:2000]],
+    ids=["empty", "svg", "tiff", "truncated"],
+)
+def test_unsupported_or_damaged_file_is_refused(content):
+    assert get_refusal_code(content) == "invalid_image"
+
+
+def test_file_over_5_mb_is_refused():
+    assert get_refusal_code(encode_image().ljust(MAX_IMAGE_BYTES + 1)) == "image_too_large"
+
+
+def test_image_over_50_megapixels_is_refused():
+    assert get_refusal_code(encode(Image.new("1", (10_000, 5_001)))) == "image_too_large"

@@ -1,0 +1,87 @@
+"""Mail from the API through a Celery worker to a local SMTP server."""
+
+import re
+import socket
+from email import message_from_bytes, policy
+from queue import Queue
+
+import pytest
+from aiosmtpd.controller import Controller
+from celery.contrib.testing.worker import start_worker
+
+from pinfolk.tasks import celery_worker
+from pinfolk.tasks.celery_queue import CeleryTaskQueue
+from tests.auth.support import sign_up
+from tests.support import encode_image
+
+BROKER_URL = "memory://"
+
+
+class Mailbox:
+    def __init__(self):
+        self.refusal_count = 0
+        self._messages = Queue()
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if self.refusal_count:
+            self.refusal_count -= 1
+            return "451 Try again later"
+        self._messages.put(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+    def wait_for_message(self):
+        return self._messages.get(timeout=20)
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return server.getsockname()[1]
+
+
+@pytest.fixture
+def mailbox(settings, services, monkeypatch, caplog):
+    # The worker changes the root logger's level; `caplog` restores it after the test.
+    caplog.set_level("WARNING")
+    controller = Controller(Mailbox(), hostname="127.0.0.1", port=find_free_port())
+    settings.smtp_host, settings.smtp_port = controller.hostname, controller.port
+    settings.smtp_security, settings.redis_url = "none", BROKER_URL
+    services.tasks = CeleryTaskQueue(BROKER_URL)
+    monkeypatch.setattr(celery_worker, "FIRST_RETRY_SECONDS", 1)
+    worker_app = celery_worker.create_worker_app(settings)
+    worker_app.conf.update(
+        broker_transport_options={"polling_interval": 0.01}, worker_hijack_root_logger=False
+    )
+
+    controller.start()
+    with start_worker(worker_app, perform_ping_check=False):
+        yield controller.handler
+    controller.stop()
+
+
+def test_confirmation_mail_has_the_code_in_text_and_html(client, mailbox):
+    sign_up(client)
+
+    message = mailbox.wait_for_message()
+
+    code = re.search(r"\d{6}", message.get_body(["plain"]).get_content()).group()
+    assert (message["From"], message["To"]) == ("Pinfolk <hello@example.com>", "aino@example.com")
+    assert code in message.get_body(["html"]).get_content()
+
+
+def test_feedback_mail_escapes_the_text_and_attaches_the_screenshot(create_user, mailbox):
+    text = "<b>Süß</b> {{ 1 + 1 }}"
+    create_user().post("/feedback", data={"text": text}, files={"screenshot": encode_image()})
+
+    message = mailbox.wait_for_message()
+
+    assert text in message.get_body(["plain"]).get_content()
+    assert "&lt;b&gt;Süß&lt;/b&gt; {{ 1 + 1 }}" in message.get_body(["html"]).get_content()
+    assert [part.get_content_type() for part in message.iter_attachments()] == ["image/jpeg"]
+
+
+def test_refused_mail_is_retried(client, create_user, mailbox):
+    mailbox.refusal_count = 1
+
+    client.post("/auth/password-reset/code", json={"email": create_user().email})
+
+    assert mailbox.wait_for_message()["Subject"] == "Reset your Pinfolk password"

@@ -1,0 +1,59 @@
+import pytest
+
+
+@pytest.fixture
+def search(create_user):
+    viewer = create_user("Viewer", username="marcella")
+
+    def search_usernames(query):
+        return [user["username"] for user in viewer.get("/users", params={"query": query}).json()]
+
+    return search_usernames
+
+
+@pytest.mark.parametrize("query", ["mar", "MAR", " @mar "])
+def test_username_prefix_matches_other_users(search, create_user, query):
+    for username in ["marco", "mar", "omar"]:
+        create_user(username=username)
+
+    assert search(query) == ["mar", "marco"]
+
+
+@pytest.mark.parametrize("query", ["%", "_", "m_r", "(", "'", "@", " "])
+def test_special_characters_match_literally(search, create_user, query):
+    create_user(username="marco")
+
+    assert search(query) == []
+
+
+def test_whole_confirmed_address_matches(search, create_user):
+    create_user(username="marco", email="rossi@example.com")
+
+    assert search("Rossi@Example.com ") == ["marco"]
+
+
+@pytest.mark.parametrize("query", ["rossi", "rossi@", "rossi@example.co"])
+def test_part_of_an_address_does_not_match(search, create_user, query):
+    create_user(username="marco", email="rossi@example.com")
+
+    assert search(query) == []
+
+
+def test_unconfirmed_address_does_not_match(search, create_user):
+    create_user(email="rossi@example.com", is_email_confirmed=False)
+
+    assert search("rossi@example.com") == []
+
+
+def test_user_who_has_not_finished_onboarding_is_not_listed(search, create_user):
+    create_user(None, username="user123")
+
+    assert search("user") == []
+
+
+def test_result_has_no_email_or_phone(create_user):
+    create_user("Marco", username="marco", phone="+358401234567")
+
+    [result] = create_user().get("/users", params={"query": "marco"}).json()
+
+    assert set(result) == {"id", "displayName", "username", "avatarUrl"}
