@@ -40,7 +40,15 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactNode {
   const [isMounted, setIsMounted] = useState(props.isOpen);
   if (props.isOpen && !isMounted) setIsMounted(true);
-  return isMounted ? <MountedSheet {...props} onHidden={() => setIsMounted(false)} /> : null;
+
+  // A timer ends the exit, because the library reports nothing if it closes before its first layout.
+  useEffect(() => {
+    if (props.isOpen || !isMounted) return;
+    const timeout = setTimeout(() => setIsMounted(false), ANIMATION_CONFIG.duration);
+    return () => clearTimeout(timeout);
+  }, [props.isOpen, isMounted]);
+
+  return isMounted ? <MountedSheet {...props} /> : null;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -64,7 +72,6 @@ function Backdrop(props: BottomSheetBackdropProps) {
 function MountedSheet({
   isOpen,
   onClose,
-  onHidden,
   title,
   icon,
   iconColor = 'primary',
@@ -72,7 +79,7 @@ function MountedSheet({
   isFullHeight = false,
   footer,
   children,
-}: SheetProps & { onHidden: () => void }) {
+}: SheetProps) {
   const { colors } = useTheme();
   const confirm = useConfirm();
   const insets = useSafeAreaInsets();
@@ -95,11 +102,6 @@ function MountedSheet({
     if (!hasUnsavedInput || (await confirm(DISCARD_CHANGES_OPTIONS))) onClose();
   }
 
-  function handleHidden(): void {
-    if (isOpen) onClose();
-    onHidden();
-  }
-
   return (
     <ModalLayer label={title} onRequestClose={requestClose}>
       <Pressable
@@ -108,7 +110,11 @@ function MountedSheet({
         onPress={requestClose}
         style={StyleSheet.absoluteFill}
       />
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.layer}>
+      <KeyboardStickyView
+        aria-hidden={!isOpen}
+        offset={{ opened: insets.bottom }}
+        style={[styles.layer, !isOpen && styles.closing]}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -122,11 +128,7 @@ function MountedSheet({
           backdropComponent={Backdrop}
           backgroundComponent={null}
           handleComponent={null}
-          onChange={(index) => {
-            // `close` is ignored before the first layout, so repeat it once the sheet has opened.
-            if (index === 0 && !isOpen) sheetRef.current?.close();
-          }}
-          onClose={handleHidden}
+          onClose={isOpen ? onClose : undefined}
           style={[
             styles.sheet,
             { backgroundColor: colors.surface },
@@ -177,6 +179,7 @@ const topCorners = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: rad
 
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },
+  closing: { pointerEvents: 'none' },
   sheet: { ...topCorners, overflow: 'hidden' },
   header: { ...topCorners, paddingLeft: HORIZONTAL_PADDING, paddingRight: spacing.sm },
   handle: { width: 40, height: 5, alignSelf: 'center', marginTop: 10, borderRadius: radii.round },

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Recommendation } from '@/api/types';
+import { PlaceThumbnail } from '@/components/places/PlaceCover';
+import { AppText, Avatar, Badge, Card, CategoryTile, Icon, IconButton } from '@/components/ui';
+import { formatRelativeDate } from '@/domain/formatting';
+import { useCategory } from '@/hooks/places/useCategory';
+import { useActions, usePlace } from '@/store';
+import { layout, radii, spacing, useTheme } from '@/theme';
+
+const THUMBNAIL_SIZE = 56;
+const UNSHARED_ARTWORK = { id: 'other', icon: 'lock-outline' };
+
+interface RecommendationCardProps {
+  recommendation: Recommendation;
+  currentTimeMs: number;
+}
+
+export const RecommendationCard = memo(function RecommendationCard({
+  recommendation: { id, placeId, sender, message, read: isRead, createdAt },
+  currentTimeMs,
+}: RecommendationCardProps) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { markRecommendationsRead } = useActions();
+  const place = usePlace(placeId);
+  const category = useCategory(place?.categoryId ?? 'other');
+  const senderName = sender.displayName ?? sender.username;
+  const relativeDate = formatRelativeDate(createdAt, currentTimeMs);
+
+  // A readable place can be missing from the cache until the next pull. Place Detail fetches it.
+  const missingPlace =
+    placeId === null
+      ? { title: 'No longer shared', subtitle: 'It was deleted or made private.' }
+      : { title: 'A place for you', subtitle: 'Open it to see the details.' };
+  const { title, subtitle } = place
+    ? { title: place.name, subtitle: [category.name, place.city].filter(Boolean).join(' · ') }
+    : missingPlace;
+  const labelParts = [!isRead && 'Unread', title, `from ${senderName}`, message, relativeDate];
+
+  function openPlace(): void {
+    if (!isRead) void markRecommendationsRead([id]);
+    if (placeId !== null) navigation.navigate('PlaceDetail', { placeId });
+  }
+
+  return (
+    <Card
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={placeId === null ? undefined : openPlace}
+      contentStyle={styles.content}
+      accessory={
+        <IconButton
+          icon={isRead ? 'email-mark-as-unread' : 'check'}
+          variant={isRead ? 'plain' : 'tonal'}
+          label={`Mark as ${isRead ? 'unread' : 'read'}: ${title}, from ${senderName}`}
+          onPress={() => void markRecommendationsRead([id], !isRead)}
+          style={styles.readButton}
+        />
+      }
+    >
+      <View style={[styles.row, styles.senderRow]}>
+        <Avatar user={sender} size={38} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {senderName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {relativeDate}
+          </AppText>
+        </View>
+        {!isRead && <Badge label="New" tone="likeIn" style={styles.badge} />}
+      </View>
+
+      {message ? (
+        <View style={[styles.bubble, { backgroundColor: colors.primaryContainer }]}>
+          <AppText>{message}</AppText>
+        </View>
+      ) : null}
+
+      <View style={styles.row}>
+        {placeId === null ? (
+          <CategoryTile category={UNSHARED_ARTWORK} size={THUMBNAIL_SIZE} />
+        ) : (
+          <PlaceThumbnail
+            categoryId={category.id}
+            photoId={place?.photoIds[0] ?? null}
+            size={THUMBNAIL_SIZE}
+          />
+        )}
+        <View style={styles.text}>
+          <AppText
+            variant="cardTitle"
+            color={place ? 'textPrimary' : 'textSecondary'}
+            numberOfLines={2}
+          >
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        </View>
+        {placeId !== null && <Icon name="chevron-right" style={styles.chevron} />}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { gap: 10, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  senderRow: {
+    minHeight: layout.minTouchTarget,
+    gap: 10,
+    paddingRight: layout.minTouchTarget + spacing.sm,
+  },
+  text: { flex: 1 },
+  badge: { alignSelf: 'center' },
+  readButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+  bubble: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    borderTopLeftRadius: spacing.xs,
+  },
+  chevron: { marginRight: 10 },
+});

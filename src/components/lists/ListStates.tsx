@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Banner, ErrorState } from '@/components/ui';
+import { useIsOnline, useLoadStatus, useRefreshControl } from '@/store';
+
+/** Shown above cached content while the server is unreachable. */
+export function OfflineBanner(): ReactNode {
+  const isOnline = useIsOnline();
+  const loadStatus = useLoadStatus();
+  if (isOnline || loadStatus !== 'ready') return null;
+  return (
+    <Banner variant="offline" message="You’re offline. Changes will sync when you reconnect." />
+  );
+}
+
+interface FirstLoadStateProps {
+  /** What failed to load, such as "your places". */
+  subject: string;
+  skeleton: ReactNode;
+}
+
+/** The content of a list whose load status is not `ready`. */
+export function FirstLoadState({ subject, skeleton }: FirstLoadStateProps): ReactNode {
+  const isOnline = useIsOnline();
+  const loadStatus = useLoadStatus();
+  const { refreshing, onRefresh } = useRefreshControl();
+
+  if (loadStatus === 'loading' || refreshing) return skeleton;
+  return (
+    <ErrorState
+      illustration={isOnline ? 'error' : 'offline'}
+      title={isOnline ? undefined : 'Needs a connection'}
+      message={`We couldn’t load ${subject}. ${isOnline ? 'Try again in a moment.' : 'Check your connection and try again.'}`}
+      onRetry={onRefresh}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useStableOrder } from '@/hooks/useStableOrder';
+import { useRefreshControl } from '@/store';
+import { useTheme } from '@/theme';
+
+import { ReorderingCell, RowIdentitiesContext } from './ReorderingCell';
+
+/** When enabled, FlashList scrolls to follow a visible row that changes rank. */
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+interface LiveListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+  /** Must be memoized, as must `getKey`. */
+  data: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Encodes the user's filters. A change applies the order at once and scrolls to the top. */
+  resetKey?: string;
+}
+
+/** A list of synced data with pull to refresh. Rows stay still while touched, then slide. */
+export function LiveList<Item>({
+  data,
+  getKey,
+  resetKey = '',
+  ...listProps
+}: LiveListProps<Item>): ReactNode {
+  const { colors } = useTheme();
+  const refreshProps = useRefreshControl();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const { orderedItems, interactionProps } = useStableOrder(data, getKey, resetKey);
+  const rowIdentities = useMemo(
+    () => ({ keys: orderedItems.map(getKey), resetKey }),
+    [orderedItems, getKey, resetKey],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [resetKey]);
+
+  return (
+    <RowIdentitiesContext value={rowIdentities}>
+      <FlashList
+        ref={listRef}
+        data={orderedItems}
+        keyExtractor={getKey}
+        CellRendererComponent={ReorderingCell}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          <RefreshControl
+            {...refreshProps}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        {...interactionProps}
+        {...listProps}
+      />
+    </RowIdentitiesContext>
+  );
+}

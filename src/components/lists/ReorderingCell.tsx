@@ -1,0 +1,61 @@
+import { createContext, use, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const DURATION_MS = 320;
+
+export interface RowIdentities {
+  /** The row keys in display order. */
+  keys: readonly string[];
+  /** A row that moves while this changes is not animated. */
+  resetKey: string;
+}
+
+export const RowIdentitiesContext = createContext<RowIdentities>({ keys: [], resetKey: '' });
+
+/**
+ * A FlashList cell that slides to its new position when its row changes index. A layout animation
+ * cannot do this, because it would also animate every cell that is recycled during scrolling.
+ */
+export function ReorderingCell({
+  index,
+  children,
+  ...viewProps
+}: ViewProps & { index: number; ref?: Ref<View> }): ReactNode {
+  const { keys, resetKey } = use(RowIdentitiesContext);
+  const identity = `${resetKey}/${keys[index]}`;
+  const cellStyle = StyleSheet.flatten(viewProps.style);
+  const left = Number(cellStyle.left);
+  const top = Number(cellStyle.top);
+  const previousRef = useRef({ identity, index, left, top });
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+
+  useLayoutEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = { identity, index, left, top };
+    if (previous.identity !== identity) {
+      offsetX.set(0);
+      offsetY.set(0);
+    } else if (previous.index !== index) {
+      offsetX.set(previous.left - left);
+      offsetY.set(previous.top - top);
+      offsetX.set(withTiming(0, { duration: DURATION_MS }));
+      offsetY.set(withTiming(0, { duration: DURATION_MS }));
+    }
+  }, [identity, index, left, top, offsetX, offsetY]);
+
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
+  }));
+
+  return (
+    <View {...viewProps}>
+      <Animated.View style={[styles.content, offsetStyle]}>{children}</Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
