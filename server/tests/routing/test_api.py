@@ -1,10 +1,15 @@
+from dataclasses import asdict
+
+import numpy as np
 import pytest
 from sqlalchemy import delete, func, insert
 
 from pinfolk.models.geo import Region
+from pinfolk.models.routing import RoadGraphChunk
 from pinfolk.routing.cache import RoadGraphCache
 from pinfolk.routing.importer import import_road_graph
 from pinfolk.routing.pathfinding import Position
+from pinfolk.routing.storage import load_graph, save_graph
 from tests.routing.maps import RoadMap
 from tests.support import get_error
 
@@ -72,6 +77,12 @@ def test_an_end_outside_every_region_is_outside_coverage(import_map, request_rou
     assert get_error(request_route(**{end: FAR_AWAY})) == (422, "outside_coverage")
 
 
+def test_an_end_just_beyond_the_boundary_is_covered(import_map, request_route):
+    import_map(STREET, margin=0.0001)
+
+    assert request_route().json()["distanceMeters"] == 300
+
+
 def test_unconnected_ends_have_no_route(import_map, request_route):
     import_map(RoadMap(DRAWING, {"ab": {}, "cd": {}}))
 
@@ -132,6 +143,16 @@ def test_an_invalid_parameter_is_refused(request_route, overrides):
 
 def test_a_route_needs_a_token(client):
     assert get_error(client.get("/geo/route")) == (401, "unauthenticated")
+
+
+def test_a_graph_of_several_chunks_is_loaded_unchanged(import_map, session, helsinki_graphs):
+    region_id = import_map(RoadMap(DRAWING, {"abcd": {"highway": "motorway"}}))
+    save_graph(session, region_id, "walk", helsinki_graphs["walk"])
+
+    graph = load_graph(session, region_id, "walk")
+
+    assert session.query(RoadGraphChunk).filter_by(region_id=region_id, mode="walk").count() > 1
+    np.testing.assert_equal(asdict(graph), asdict(helsinki_graphs["walk"]))
 
 
 def test_the_cache_loads_a_graph_once(import_map, session):

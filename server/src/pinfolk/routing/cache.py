@@ -3,14 +3,13 @@
 from collections import OrderedDict
 from threading import Lock
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from pinfolk.models.routing import StoredRoadGraph
 from pinfolk.routing.graph import RoadGraph
 from pinfolk.routing.profiles import TravelMode
+from pinfolk.routing.storage import load_graph
 
-MAX_CACHE_BYTES = 128 * 1024 * 1024
+MAX_CACHE_BYTES = 96 * 1024 * 1024
 
 GraphKey = tuple[int, TravelMode]
 
@@ -40,13 +39,9 @@ class RoadGraphCache:
             return self._graphs.get(key)
 
     def _load(self, session: Session, key: GraphKey) -> RoadGraph | None:
-        region_id, mode = key
-        content = session.scalar(
-            select(StoredRoadGraph.content).filter_by(region_id=region_id, mode=mode)
-        )
-        if content is None:
+        graph = load_graph(session, *key)
+        if graph is None:
             return None
-        graph = RoadGraph.from_bytes(content)
         with self._graphs_lock:
             # The new graph stays even if it alone exceeds the limit.
             while self._graphs and self._count_bytes() + graph.byte_count > self._max_bytes:

@@ -8,8 +8,7 @@
 """
 
 from dataclasses import dataclass, fields
-from io import BytesIO
-from typing import Self
+from typing import BinaryIO, Self
 
 import numpy as np
 from numpy.typing import NDArray
@@ -44,13 +43,11 @@ class RoadGraph:
     def byte_count(self) -> int:
         return sum(getattr(self, field.name).nbytes for field in fields(self))
 
-    def to_bytes(self) -> bytes:
-        buffer = BytesIO()
+    def write(self, file: BinaryIO) -> None:
         arrays = {field.name: getattr(self, field.name) for field in fields(self)}
-        np.savez_compressed(buffer, **arrays)
-        return buffer.getvalue()
+        np.savez_compressed(file, **arrays)
 
     @classmethod
-    def from_bytes(cls, content: bytes) -> Self:
-        with np.load(BytesIO(content)) as arrays:
+    def read(cls, file: BinaryIO) -> Self:
+        with np.load(file) as arrays:
             return cls(**arrays)

@@ -1,12 +1,11 @@
 from pathlib import Path
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
-from pinfolk.models.routing import StoredRoadGraph
 from pinfolk.routing.builder import build_road_graph
 from pinfolk.routing.network import read_road_network
 from pinfolk.routing.profiles import PROFILES
+from pinfolk.routing.storage import save_graph
 
 
 def import_road_graph(session: Session, region_id: int, pbf_path: Path) -> None:
@@ -14,7 +13,4 @@ def import_road_graph(session: Session, region_id: int, pbf_path: Path) -> None:
     for mode, profile in PROFILES.items():
         network = read_road_network(pbf_path, profile)
         if network.edges:
-            content = build_road_graph(network, profile).to_bytes()
-            session.execute(
-                insert(StoredRoadGraph).values(region_id=region_id, mode=mode, content=content)
-            )
+            save_graph(session, region_id, mode, build_road_graph(network, profile))

@@ -10,11 +10,13 @@ from pinfolk.routing.schemas import Route
 
 # About 0.1 m.
 COORDINATE_DECIMALS = 6
+# About 200 m. Extracts keep the ways that cross their boundary, so roads reach a little beyond it.
+COVERAGE_MARGIN_DEGREES = 0.002
 
 
 def _build_coverage_condition(prefix: str) -> ColumnElement[bool]:
     lng, lat = bindparam(f"{prefix}_lng", type_=Float), bindparam(f"{prefix}_lat", type_=Float)
-    return func.ST_Intersects(Region.boundary, func.ST_Point(lng, lat, 4326))
+    return func.ST_DWithin(Region.boundary, func.ST_Point(lng, lat, 4326), COVERAGE_MARGIN_DEGREES)
 
 
 _COVERS_ORIGIN = _build_coverage_condition("from")

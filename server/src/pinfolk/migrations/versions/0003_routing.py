@@ -9,7 +9,7 @@ down_revision = "0002"
 
 def upgrade() -> None:
     op.create_table(
-        "road_graphs",
+        "road_graph_chunks",
         sa.Column(
             "region_id",
             sa.Integer(),
@@ -17,9 +17,10 @@ def upgrade() -> None:
             primary_key=True,
         ),
         sa.Column("mode", sa.Text(), primary_key=True),
+        sa.Column("byte_offset", sa.BigInteger(), primary_key=True),
         sa.Column("content", sa.LargeBinary(), nullable=False),
     )
 
 
 def downgrade() -> None:
-    op.drop_table("road_graphs")
+    op.drop_table("road_graph_chunks")
