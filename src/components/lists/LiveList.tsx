@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
@@ -17,6 +18,8 @@ interface LiveListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyEx
   getKey: (item: Item) => string;
   /** Encodes the user's filters. A change applies the order at once and scrolls to the top. */
   resetKey?: string;
+  /** Called on pull to refresh, in addition to the sync. */
+  onRefresh?: () => void;
 }
 
 /** A list of synced data with pull to refresh. Rows stay still while touched, then slide. */
@@ -24,10 +27,11 @@ export function LiveList<Item>({
   data,
   getKey,
   resetKey = '',
+  onRefresh,
   ...listProps
 }: LiveListProps<Item>): ReactNode {
   const { colors } = useTheme();
-  const refreshProps = useRefreshControl();
+  const { refreshing, onRefresh: startSync } = useRefreshControl();
   const listRef = useRef<FlashListRef<Item>>(null);
   const { orderedItems, interactionProps } = useStableOrder(data, getKey, resetKey);
   const rowIdentities = useMemo(
@@ -35,6 +39,7 @@ export function LiveList<Item>({
     [orderedItems, getKey, resetKey],
   );
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [resetKey]);
@@ -50,7 +55,11 @@ export function LiveList<Item>({
         keyboardShouldPersistTaps="handled"
         refreshControl={
           <RefreshControl
-            {...refreshProps}
+            refreshing={refreshing}
+            onRefresh={() => {
+              startSync();
+              onRefresh?.();
+            }}
             tintColor={colors.primary}
             colors={[colors.primary]}
             progressBackgroundColor={colors.surface}
