@@ -47,7 +47,7 @@ const plugins: ExpoConfig['plugins'] = [
     'expo-splash-screen',
     {
       image: './assets/splash-icon.png',
-      imageWidth: 160,
+      imageWidth: 120,
       backgroundColor: BRAND_COLOR,
       dark: { backgroundColor: '#173A68' },
     },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PlaceFiltersProvider } from '@/hooks/places/usePlaceFilters';
 import { TAB_ICON_SIZE, TabIcon } from '@/navigation/TabIcon';
 import type { TabParamList } from '@/navigation/types';
 import { FriendsScreen } from '@/screens/FriendsScreen';
@@ -33,41 +34,43 @@ export function TabNavigator(): ReactElement {
   const requestCount = useIncomingRequestCount();
 
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarPosition: isWide ? 'left' : 'bottom',
-        tabBarVariant: isWide ? 'material' : 'uikit',
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: isWide ? styles.rail : { height: TAB_BAR_HEIGHT + insets.bottom },
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarActiveBackgroundColor: 'transparent',
-        tabBarAllowFontScaling: false,
-        tabBarAccessibilityLabel: route.name,
-        tabBarLabelStyle: styles.label,
-        tabBarIconStyle: TAB_ICON_SIZE,
-        tabBarIcon: ({ focused }) => <TabIcon tabName={route.name} isFocused={focused} />,
-      })}
-    >
-      <Tab.Screen name="Places" component={PlacesScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Nearby" component={NearbyScreen} />
-      <Tab.Screen
-        name="Friends"
-        component={FriendsScreen}
-        options={
-          requestCount > 0
-            ? {
-                tabBarBadge: requestCount,
-                tabBarBadgeStyle: styles.badge,
-                tabBarAccessibilityLabel: `Friends, ${requestCount} waiting`,
-              }
-            : {}
-        }
-      />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    <PlaceFiltersProvider>
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarPosition: isWide ? 'left' : 'bottom',
+          tabBarVariant: isWide ? 'material' : 'uikit',
+          tabBarLabelPosition: 'below-icon',
+          tabBarStyle: isWide ? styles.rail : { height: TAB_BAR_HEIGHT + insets.bottom },
+          tabBarActiveTintColor: colors.primary,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarActiveBackgroundColor: 'transparent',
+          tabBarAllowFontScaling: false,
+          tabBarAccessibilityLabel: route.name,
+          tabBarLabelStyle: styles.label,
+          tabBarIconStyle: TAB_ICON_SIZE,
+          tabBarIcon: ({ focused }) => <TabIcon tabName={route.name} isFocused={focused} />,
+        })}
+      >
+        <Tab.Screen name="Places" component={PlacesScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Nearby" component={NearbyScreen} />
+        <Tab.Screen
+          name="Friends"
+          component={FriendsScreen}
+          options={
+            requestCount > 0
+              ? {
+                  tabBarBadge: requestCount,
+                  tabBarBadgeStyle: styles.badge,
+                  tabBarAccessibilityLabel: `Friends, ${requestCount} waiting`,
+                }
+              : {}
+          }
+        />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+    </PlaceFiltersProvider>
   );
 }
 

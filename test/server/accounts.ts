@@ -52,13 +52,15 @@ export function createPlace(owner: Account, fields: Partial<NewPlace> & { name: 
 }
 
 export function sharePlace(owner: Account, place: Place, friend: Account) {
-  const path = { placeId: place.id, friendId: friend.user.id };
-  return unwrapResponse(owner.api.PUT('/places/{placeId}/shares/{friendId}', { params: { path } }));
+  const path = { place_id: place.id, friend_id: friend.user.id };
+  return unwrapResponse(
+    owner.api.PUT('/places/{place_id}/shares/{friend_id}', { params: { path } }),
+  );
 }
 
 export function likePlace(account: Account, place: Place, note?: string) {
-  const params = { path: { placeId: place.id } };
-  return unwrapResponse(account.api.PUT('/places/{placeId}/like-in', { params, body: { note } }));
+  const params = { path: { place_id: place.id } };
+  return unwrapResponse(account.api.PUT('/places/{place_id}/like-in', { params, body: { note } }));
 }
 
 export function recommendPlace(owner: Account, place: Place, friend: Account, message?: string) {
