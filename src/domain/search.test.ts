@@ -1,6 +1,6 @@
 import { buildPlace, VIEWER_ID } from '@test/factories';
 
-import { findHighlightRanges, parseQuery, searchVenues } from './search';
+import { createExcerpt, findHighlightRanges, parseQuery, searchVenues } from './search';
 import { groupPlacesByVenue } from './venues';
 
 const NAMES = ['Bäckerei Süß', '100% Kebab', 'a_b', 'Pub (old)', 'Joe’s', 'Οδός', '寿司大', 'İmam'];
@@ -48,4 +48,24 @@ test.each([
 ])('in "%s", the query "%s" highlights %j', (text, query, expectedParts) => {
   const ranges = findHighlightRanges(text, parseQuery(query));
   expect(ranges.map(({ start, end }) => text.slice(start, end))).toEqual(expectedParts);
+});
+
+describe('an excerpt', () => {
+  const note = `${'Lovely room. '.repeat(15)}Sit on the terrace. ${'Good wine. '.repeat(12)}`;
+
+  test('of a short note is the note on one line', () => {
+    expect(createExcerpt('Buns\n\nat ten', [], 120)).toBe('Buns at ten');
+  });
+
+  test('of a long note ends at a word', () => {
+    expect(createExcerpt(note, [], 40)).toBe('Lovely room. Lovely room. Lovely room…');
+  });
+
+  test('keeps a late match in view', () => {
+    expect(createExcerpt(note, ['terrace'], 120)).toMatch(/^….+Sit on the terrace.+…$/);
+  });
+
+  test('never splits an emoji', () => {
+    expect(createExcerpt('🍕'.repeat(10), [], 5)).toBe('🍕🍕…');
+  });
 });

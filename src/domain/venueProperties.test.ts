@@ -1,5 +1,5 @@
 import { buildLikeIn, buildPlace, VIEWER_ID } from '@test/factories';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildVenueIndex } from './venueIndex';
 import { groupPlacesByVenue, rankVenues } from './venues';

@@ -46,10 +46,22 @@ function useInteractionLock() {
   return { isLocked, interactionProps };
 }
 
+/** `items` in the order of `heldItems`, then the new items at the end, which displace nothing. */
+function restoreOrder<Item>(
+  items: readonly Item[],
+  heldItems: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const indexesByKey = new Map(items.map((item, index) => [getKey(item), index]));
+  const heldIndexes = heldItems.flatMap((item) => indexesByKey.get(getKey(item)) ?? []);
+  const lastHeldIndex = heldIndexes.reduce((a, b) => Math.max(a, b), -1);
+  return [...heldIndexes.flatMap((index) => items[index] ?? []), ...items.slice(lastHeldIndex + 1)];
+}
+
 /**
  * Keeps a live list's rows in position while the user touches it. Their contents still update and
- * removed items still leave; moves and insertions wait. A new `resetKey`, which should encode the
- * user's own filters, applies the order at once. `items` and `getKey` must be memoized.
+ * removed items still leave; moves and insertions between rows wait. A new `resetKey`, which should
+ * encode the user's own filters, applies the order at once. `items` and `getKey` must be memoized.
  */
 export function useStableOrder<Item>(
   items: readonly Item[],
@@ -61,18 +73,14 @@ export function useStableOrder<Item>(
     null,
   );
 
-  // An empty list has nothing to keep in position, so its first items appear at once.
-  const shouldHold = isLocked && items.length > 0;
-  if (!shouldHold && snapshot) setSnapshot(null);
-  if (shouldHold && snapshot?.resetKey !== resetKey) setSnapshot({ items, resetKey });
+  if (!isLocked && snapshot) setSnapshot(null);
+  if (isLocked && snapshot?.resetKey !== resetKey) setSnapshot({ items, resetKey });
 
-  const orderedItems = useMemo(() => {
-    if (!snapshot || snapshot.items === items) return items;
-    const itemsByKey = new Map(items.map((item) => [getKey(item), item]));
-    return snapshot.items
-      .map((item) => itemsByKey.get(getKey(item)))
-      .filter((item) => item !== undefined);
-  }, [snapshot, items, getKey]);
+  const orderedItems = useMemo(
+    () =>
+      snapshot && snapshot.items !== items ? restoreOrder(items, snapshot.items, getKey) : items,
+    [snapshot, items, getKey],
+  );
 
   return { orderedItems, interactionProps };
 }

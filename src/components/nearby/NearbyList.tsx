@@ -1,17 +1,16 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type FlatList, type ScrollViewProps } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import type { ProviderPlace } from '@/api/types';
 import { PickCard } from '@/components/likeIns/PickCard';
+import { LiveList } from '@/components/lists/LiveList';
 import { AppText, Banner, contentColumnStyle, Divider, SectionTitle } from '@/components/ui';
-import type { NearbyOrigin, NearbyVenue } from '@/domain/nearby';
+import type { NearbyOrigin } from '@/domain/nearby';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useNearbyResults } from '@/hooks/nearby/useNearbyResults';
 import { useLocation } from '@/hooks/useLocation';
-import { useStableOrder } from '@/hooks/useStableOrder';
-import { useIsOnline, useRefreshControl } from '@/store';
+import { useIsOnline } from '@/store';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { MoreNearbyStatus } from './MoreNearbyStatus';
@@ -20,9 +19,8 @@ import { buildNearbyRows, type NearbyRow } from './nearbyRows';
 import { NoPicksNotice } from './NoPicksNotice';
 import { ProviderResultRow } from './ProviderResultRow';
 
-const ROW_TRANSITION = LinearTransition.duration(260);
-
-const getVenueId = ({ venue }: NearbyVenue) => venue.id;
+const getRowKey = (row: NearbyRow) => row.key;
+const getRowType = (row: NearbyRow) => row.type;
 
 interface NearbyListProps {
   origin: NearbyOrigin;
@@ -41,44 +39,36 @@ export function NearbyList({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { refreshPosition } = useLocation();
-  const { refreshing, onRefresh } = useRefreshControl();
   const { locatedVenues, sections, providerSearch, moreNearby, filterCategories } =
     useNearbyResults(origin, filters);
 
   const { radiusMeters, terms, order, categoryId, friendIds } = filters;
-  const searchKey = JSON.stringify([
+  const hasPicks = sections.picks.length > 0;
+  const resetKey = JSON.stringify([
     origin.city,
     radiusMeters,
     terms,
     order,
     categoryId,
     friendIds,
+    hasPicks,
   ]);
-  const entries = useMemo(() => [...sections.picks, ...sections.yourPlaces], [sections]);
-  const { orderedItems, interactionProps } = useStableOrder(entries, getVenueId, searchKey);
 
   const isOffline = !isOnline || providerSearch.status === 'offline';
   const hasMoreNearby = !isOffline && providerSearch.status !== 'idle';
   const rows = useMemo(
-    () => buildNearbyRows(orderedItems, hasMoreNearby ? moreNearby : null),
-    [orderedItems, hasMoreNearby, moreNearby],
+    () => buildNearbyRows(sections, hasMoreNearby ? moreNearby : null),
+    [sections, hasMoreNearby, moreNearby],
   );
-
-  const listRef = useRef<FlatList<NearbyRow>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
 
   const openAddPlace = useCallback(
     (providerPlace: ProviderPlace) => navigation.navigate('AddPlace', { providerPlace }),
     [navigation],
   );
 
-  function refreshAll(): void {
-    onRefresh();
+  function refreshSearch(): void {
     void refreshPosition();
-    if (providerSearch.status !== 'idle') providerSearch.retry();
+    providerSearch.retry();
   }
 
   function renderRow({ item: row }: { item: NearbyRow }) {
@@ -121,26 +111,24 @@ export function NearbyList({
             {!row.isLast && <Divider />}
           </View>
         );
-      case 'providerStatus':
-        return <MoreNearbyStatus providerSearch={providerSearch} moreNearby={moreNearby} />;
     }
   }
 
   return (
-    <Animated.FlatList
-      ref={listRef}
+    <LiveList
       data={rows}
+      getKey={getRowKey}
+      getItemType={getRowType}
+      resetKey={resetKey}
       renderItem={renderRow}
-      itemLayoutAnimation={ROW_TRANSITION}
-      initialNumToRender={8}
-      maxToRenderPerBatch={3}
-      windowSize={7}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshing={refreshing}
-      onRefresh={refreshAll}
+      onRefresh={refreshSearch}
       onScroll={onScroll}
-      {...interactionProps}
+      ListFooterComponent={
+        hasMoreNearby ? (
+          <MoreNearbyStatus providerSearch={providerSearch} moreNearby={moreNearby} />
+        ) : null
+      }
       contentContainerStyle={[contentColumnStyle, styles.content]}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -154,11 +142,11 @@ export function NearbyList({
               variant="offline"
               title="Needs a connection"
               message="Showing the places saved on this device."
-              action={{ label: 'Try again', onPress: refreshAll }}
+              action={{ label: 'Try again', onPress: providerSearch.retry }}
               style={styles.banner}
             />
           )}
-          {origin.city !== null && entries.length > 0 && (
+          {origin.city !== null && hasPicks && (
             <AppText variant="caption" color="textSecondary">
               All of {origin.city}, with distances from the centre.
             </AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/map/locationSettings';
 import {
   Card,
   contentColumnStyle,
@@ -39,14 +40,10 @@ function useLocationAdvice(): { title: string; message: string; action: Action }
       action: { ...retryAction, label: 'Use my location' },
     };
   }
-  if (Platform.OS === 'web') {
-    const message = 'Choose a city, or allow location in your browser’s site settings.';
-    return { title: 'Location is off', message, action: retryAction };
-  }
   return {
     title: 'Location is off',
-    message: 'Choose a city, or allow location in Settings.',
-    action: { label: 'Open Settings', onPress: () => void Linking.openSettings() },
+    message: `${LOCATION_SETTINGS_HINT} Or choose a city.`,
+    action: OPEN_SETTINGS_ACTION ?? retryAction,
   };
 }
 

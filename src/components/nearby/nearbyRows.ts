@@ -1,13 +1,12 @@
 import type { ProviderPlace } from '@/api/types';
 import { formatCount } from '@/domain/formatting';
-import type { NearbyVenue } from '@/domain/nearby';
+import type { NearbySections, NearbyVenue } from '@/domain/nearby';
 
 export type NearbyRow = { key: string } & (
   | { type: 'title'; title: string; detail?: string }
   | { type: 'venue'; entry: NearbyVenue }
   | { type: 'noPicks' }
   | { type: 'providerResult'; result: ProviderPlace; isFirst: boolean; isLast: boolean }
-  | { type: 'providerStatus' }
 );
 
 function createTitleRow(title: string, placeCount: number): NearbyRow {
@@ -21,12 +20,9 @@ function createVenueRow(entry: NearbyVenue): NearbyRow {
 
 /** Flattens Nearby's sections into list rows. A null `moreNearby` omits that section. */
 export function buildNearbyRows(
-  entries: readonly NearbyVenue[],
+  { picks, yourPlaces }: NearbySections,
   moreNearby: readonly ProviderPlace[] | null,
 ): NearbyRow[] {
-  const picks = entries.filter(({ rank }) => rank !== undefined);
-  const yourPlaces = entries.filter(({ rank }) => rank === undefined);
-
   const rows = [createTitleRow('Friends’ picks', picks.length), ...picks.map(createVenueRow)];
   if (picks.length === 0) rows.push({ key: 'noPicks', type: 'noPicks' });
   if (yourPlaces.length > 0) {
@@ -42,7 +38,6 @@ export function buildNearbyRows(
         isFirst: index === 0,
         isLast: index === moreNearby.length - 1,
       })),
-      { key: 'providerStatus', type: 'providerStatus' },
     );
   }
   return rows;

@@ -50,12 +50,17 @@ export function useRemoteSearch<Data>({
     return error instanceof ApiError && error.isNetworkError ? 'offline' : 'error';
   }
 
+  function retrySearch(): void {
+    // A successful pull brings the app back online, which enables the query again.
+    if (!isOnline) void refresh();
+    else if (fetchData) void refetch();
+  }
+
   const status = getStatus();
   return {
     status,
     data: status === 'success' ? data : undefined,
     error,
-    // A successful pull brings the app back online, which enables the query again.
-    retry: () => void (isOnline ? refetch() : refresh()),
+    retry: retrySearch,
   };
 }

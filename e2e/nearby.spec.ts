@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+
+import {
+  type Account,
+  createAccount,
+  createPlace,
+  likePlace,
+  makeFriends,
+  sharePlace,
+} from '@test/server/accounts';
+
+import { expect, test } from './support/fixtures';
+
+async function createFriend(viewer: Account, name: string) {
+  const friend = await createAccount(name);
+  await makeFriends(viewer, friend);
+  return friend;
+}
+
+async function createSharedPlace(
+  owner: Account,
+  readers: Account[],
+  fields: Parameters<typeof createPlace>[1],
+) {
+  const place = await createPlace(owner, fields);
+  for (const reader of readers) await sharePlace(owner, place, reader);
+  return place;
+}
+
+const getPicks = (page: Page) => page.getByRole('button', { name: /, number \d/ });
+
+/** The list recycles its rows, so the order on screen is not the order in the document. */
+function listPickNames(page: Page) {
+  return getPicks(page).evaluateAll((picks) =>
+    picks
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((pick) => pick.getAttribute('aria-label')?.split(',')[0]),
+  );
+}
+
+test("three friends' saves of one café make one row", async ({ openApp }) => {
+  const viewer = await createAccount('Aino');
+  const saves = [
+    { friendName: 'Marco', name: 'Café Söderlund', likeInNote: 'Cardamom buns' },
+    { friendName: 'Leila', name: 'soderlund cafe', likeInNote: 'Window seat' },
+    { friendName: 'Tom', name: 'The Söderlund', likeInNote: 'Quiet mornings' },
+  ];
+  for (const { friendName, ...fields } of saves) {
+    const friend = await createFriend(viewer, friendName);
+    await createSharedPlace(friend, [viewer], { ...fields, categoryId: 'cafe' });
+  }
+  const sara = await createFriend(viewer, 'Sara');
+  await createPlace(sara, { name: 'Café Söderlund', categoryId: 'cafe', likeInNote: 'Secret' });
+  await createSharedPlace(sara, [viewer], { name: 'Söderlund Bar', categoryId: 'bar' });
+
+  const page = await openApp({ account: viewer, path: '/nearby' });
+
+  await expect.poll(() => listPickNames(page)).toEqual(['Café Söderlund', 'Söderlund Bar']);
+  await expect(
+    page.getByRole('checkbox', { name: 'Like Café Söderlund, 3 like-ins' }),
+  ).toBeVisible();
+  const searchField = page.getByRole('searchbox', { name: 'Search nearby' });
+  for (const { friendName, likeInNote } of saves) {
+    await searchField.fill(likeInNote);
+    await expect(getPicks(page)).toContainText([`“${likeInNote}” ${friendName}`]);
+  }
+  await searchField.fill('Secret');
+  await expect(page.getByText('No picks match')).toBeVisible();
+});
+
+test.describe('live order', () => {
+  async function createTwoPicks() {
+    const viewer = await createAccount('Aino');
+    const marco = await createFriend(viewer, 'Marco');
+    const leila = await createFriend(viewer, 'Leila');
+    await makeFriends(marco, leila);
+    const olderPlace = await createSharedPlace(marco, [viewer, leila], { name: 'Older' });
+    await createSharedPlace(marco, [viewer], { name: 'Newer' });
+    return { viewer, leila, olderPlace };
+  }
+
+  test("a friend's like-in and note reorder the viewer's open list", async ({ openApp }) => {
+    const { viewer, leila } = await createTwoPicks();
+    const viewerPage = await openApp({ account: viewer, path: '/nearby' });
+    await expect.poll(() => listPickNames(viewerPage)).toEqual(['Newer', 'Older']);
+
+    const leilaPage = await openApp({ account: leila, path: '/nearby' });
+    await leilaPage.getByRole('checkbox', { name: 'Like Older' }).click();
+    await leilaPage.getByRole('button', { name: 'Add note' }).click();
+    await leilaPage.getByRole('textbox', { name: 'Your note' }).fill('Try the soup');
+    await leilaPage.getByRole('button', { name: 'Save note' }).click();
+
+    await expect.poll(() => listPickNames(viewerPage)).toEqual(['Older', 'Newer']);
+    await expect(viewerPage.getByText('“Try the soup” Leila')).toBeVisible();
+  });
+
+  test('rows keep their order under a finger', async ({ openApp }) => {
+    const { viewer, leila, olderPlace } = await createTwoPicks();
+    const page = await openApp({ account: viewer, path: '/nearby' });
+    await expect.poll(() => listPickNames(page)).toEqual(['Newer', 'Older']);
+    const sectionTitle = page.getByRole('heading', { name: 'Friends’ picks' });
+    const touches = [{ identifier: 0, clientX: 50, clientY: 280 }];
+
+    await sectionTitle.dispatchEvent('touchstart', { touches, changedTouches: touches });
+    await likePlace(leila, olderPlace);
+    await expect(page.getByRole('checkbox', { name: 'Like Older, 2 like-ins' })).toBeVisible();
+    // Longer than a row takes to slide to a new rank.
+    await page.waitForTimeout(600);
+    expect(await listPickNames(page)).toEqual(['Newer', 'Older']);
+
+    await sectionTitle.dispatchEvent('touchend', { touches: [], changedTouches: touches });
+    await expect.poll(() => listPickNames(page)).toEqual(['Older', 'Newer']);
+  });
+});
+
+test('Closest puts the nearest pick first', async ({ openApp }) => {
+  const viewer = await createAccount('Aino');
+  const marco = await createFriend(viewer, 'Marco');
+  await createSharedPlace(marco, [viewer], { name: 'Near' });
+  await createSharedPlace(marco, [viewer], { name: 'Far', lat: 60.175 });
+  const page = await openApp({ account: viewer, path: '/nearby' });
+  await expect.poll(() => listPickNames(page)).toEqual(['Far', 'Near']);
+
+  await page.getByRole('button', { name: 'Order: Most liked' }).click();
+
+  await expect.poll(() => listPickNames(page)).toEqual(['Near', 'Far']);
+});
+
+test('a pick opens its place', async ({ openApp }) => {
+  const viewer = await createAccount('Aino');
+  const marco = await createFriend(viewer, 'Marco');
+  const place = await createSharedPlace(marco, [viewer], { name: 'Trattoria Nova' });
+  const page = await openApp({ account: viewer, path: '/nearby' });
+
+  await getPicks(page).click();
+
+  await expect(page).toHaveURL(new RegExp(`/places/${place.id}$`));
+});
+
+test('a provider result opens Add Place', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccount('Aino'), path: '/nearby' });
+
+  await page.getByRole('searchbox', { name: 'Search nearby' }).fill('ateneum');
+  await page
+    .getByRole('button', { name: /^Ateneum, Sight/ })
+    .first()
+    .click();
+
+  await expect(page).toHaveURL(/\/places\/new/);
+});
