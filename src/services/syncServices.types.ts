@@ -22,6 +22,9 @@ export interface TokenStorage {
   read(): Promise<Credentials | null>;
   write(credentials: Credentials): Promise<void>;
   clear(): Promise<void>;
+  /** The tokens of signed-out sessions that the server has not yet been told to end. */
+  readSignedOutTokens(): Promise<string[]>;
+  writeSignedOutTokens(tokens: string[]): Promise<void>;
 }
 
 export interface PhotoKey {

@@ -2,13 +2,20 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { Credentials, TokenStorage } from './syncServices.types';
 
-const KEY = 'pinfolk.credentials.v1';
+const CREDENTIALS_KEY = 'pinfolk.credentials.v1';
+const SIGNED_OUT_TOKENS_KEY = 'pinfolk.signedOutTokens.v1';
 
 export const tokenStorage: TokenStorage = {
   async read() {
-    const json = await SecureStore.getItemAsync(KEY);
+    const json = await SecureStore.getItemAsync(CREDENTIALS_KEY);
     return json ? (JSON.parse(json) as Credentials) : null;
   },
-  write: (credentials) => SecureStore.setItemAsync(KEY, JSON.stringify(credentials)),
-  clear: () => SecureStore.deleteItemAsync(KEY),
+  write: (credentials) => SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials)),
+  clear: () => SecureStore.deleteItemAsync(CREDENTIALS_KEY),
+  async readSignedOutTokens() {
+    const json = await SecureStore.getItemAsync(SIGNED_OUT_TOKENS_KEY);
+    return json ? (JSON.parse(json) as string[]) : [];
+  },
+  writeSignedOutTokens: (tokens) =>
+    SecureStore.setItemAsync(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
 };

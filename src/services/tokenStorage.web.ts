@@ -2,13 +2,16 @@ import * as idb from 'idb-keyval';
 
 import type { Credentials, TokenStorage } from './syncServices.types';
 
-const KEY = 'credentials.v1';
+const CREDENTIALS_KEY = 'credentials.v1';
+const SIGNED_OUT_TOKENS_KEY = 'signedOutTokens.v1';
 
 // IndexedDB, because a localStorage write can reach another tab later than a broadcast about it.
 const store = idb.createStore('pinfolk-session', 'values');
 
 export const tokenStorage: TokenStorage = {
-  read: async () => (await idb.get<Credentials>(KEY, store)) ?? null,
-  write: (credentials) => idb.set(KEY, credentials, store),
-  clear: () => idb.del(KEY, store),
+  read: async () => (await idb.get<Credentials>(CREDENTIALS_KEY, store)) ?? null,
+  write: (credentials) => idb.set(CREDENTIALS_KEY, credentials, store),
+  clear: () => idb.del(CREDENTIALS_KEY, store),
+  readSignedOutTokens: async () => (await idb.get<string[]>(SIGNED_OUT_TOKENS_KEY, store)) ?? [],
+  writeSignedOutTokens: (tokens) => idb.set(SIGNED_OUT_TOKENS_KEY, tokens, store),
 };

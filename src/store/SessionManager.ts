@@ -1,27 +1,29 @@
 import { createApiClient, unwrapResponse, type ApiClient } from '@/api/client';
 import type { AuthSession, Me } from '@/api/types';
-import type { SyncServices, TabMessage, Unsubscribe } from '@/services/syncServices.types';
+import type {
+  Credentials,
+  SyncServices,
+  TabMessage,
+  Unsubscribe,
+} from '@/services/syncServices.types';
 import { SyncEngine } from '@/sync/SyncEngine';
 
 import { addNotice, EMPTY_USER_STATE, type AppStateStore } from './appState';
 import { DEFAULT_USER_PREFERENCES, readPreferences } from './preferences';
-import { TokenRevoker } from './TokenRevoker';
+import { retryRevocations, revokeToken } from './tokenRevocation';
 import { deleteUserData, readMe, writeMe } from './userData';
 
 /** Starts and ends sessions. Each session has its own `SyncEngine`, for its own user's keys. */
 export class SessionManager {
   engine: SyncEngine | null = null;
 
-  private readonly revoker: TokenRevoker;
   private isRunning = false;
   private subscriptions: Unsubscribe[] = [];
 
   constructor(
     private readonly services: SyncServices,
     private readonly store: AppStateStore,
-  ) {
-    this.revoker = new TokenRevoker(services);
-  }
+  ) {}
 
   /** Restores the stored session. Resolves when the session status is known. */
   start(): Promise<void> {
@@ -29,11 +31,12 @@ export class SessionManager {
     this.isRunning = true;
     this.subscriptions = [
       services.tabCoordinator.subscribe((message) => void this.handleTabMessage(message)),
-      services.subscribeToForeground(() => this.revoker.sendRevocations()),
+      services.subscribeToForeground(() => void retryRevocations(services)),
       services.subscribeToConnectivity((isConnected) => {
-        if (isConnected) this.revoker.sendRevocations();
+        if (isConnected) void retryRevocations(services);
       }),
     ];
+    void retryRevocations(services);
     return this.runTransition(async () => {
       await this.loadPreferences(null);
       await this.restoreSession();
@@ -81,7 +84,7 @@ export class SessionManager {
       const { session, me } = this.store.getState();
       if (!me) return;
       this.closeSession({ isExpired: false });
-      if (session.status === 'signedIn') this.revoker.revoke(session.token);
+      if (session.status === 'signedIn') await revokeToken(this.services, session.token);
       await Promise.allSettled([tokenStorage.clear()]);
       await deleteUserData(this.services, me.id);
       tabCoordinator.broadcast({ type: 'signedOut', userId: me.id });
@@ -94,13 +97,21 @@ export class SessionManager {
 
   /** Unreadable storage counts as signed out, and deletes nothing. */
   private async restoreSession(): Promise<void> {
-    const { keyValueStorage, tokenStorage } = this.services;
-    const credentials = await tokenStorage.read().catch(() => null);
+    const credentials = await this.services.tokenStorage.read().catch(() => null);
     if (credentials && credentials.token === this.engine?.credentials.token) return;
-    // The iOS keychain survives a reinstall, so a token can exist without its user's data.
-    const me = credentials && (await readMe(keyValueStorage, credentials.userId).catch(() => null));
+    const me = credentials && (await this.restoreMe(credentials).catch(() => null));
     if (me) await this.openSession(credentials.token, me);
     else this.closeSession({ isExpired: false });
+  }
+
+  /** The iOS keychain survives a reinstall, so a token can exist without its user's data. */
+  private async restoreMe({ token, userId }: Credentials): Promise<Me> {
+    const { keyValueStorage } = this.services;
+    const cachedMe = await readMe(keyValueStorage, userId);
+    if (cachedMe) return cachedMe;
+    const me = await unwrapResponse(this.createApi(token).GET('/me'));
+    await Promise.allSettled([writeMe(keyValueStorage, me)]);
+    return me;
   }
 
   private async loadPreferences(userId: string | null): Promise<void> {

@@ -39,6 +39,7 @@ export class FakeKeyValueStorage implements KeyValueStorage {
 
 export class FakeTokenStorage implements TokenStorage {
   credentials: Credentials | null = null;
+  signedOutTokens: string[] = [];
 
   async read() {
     return this.credentials;
@@ -50,6 +51,14 @@ export class FakeTokenStorage implements TokenStorage {
 
   async clear() {
     this.credentials = null;
+  }
+
+  async readSignedOutTokens() {
+    return this.signedOutTokens;
+  }
+
+  async writeSignedOutTokens(tokens: string[]) {
+    this.signedOutTokens = tokens;
   }
 }
 

@@ -1,0 +1,92 @@
+import { createFakeSyncServices } from '@test/fakes/syncServices';
+import {
+  createAccount,
+  createPlace,
+  getApiUrl,
+  makeFriends,
+  recommendPlace,
+  sharePlace,
+} from '@test/server/accounts';
+import { startStore } from '@test/startStore';
+import { waitFor } from '@testing-library/react-native';
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+let owner;
+let friend;
+
+beforeAll(async () => {
+  [owner, friend] = await Promise.all([createAccount('Aino'), createAccount('Mikko')]);
+  await makeFriends(owner, friend);
+});
+
+async function startDevice({ user, token }, clockOffsetMs = 0) {
+  const services = createFakeSyncServices({ apiUrl: getApiUrl(), signedIn: { me: user, token } });
+  const app = await startStore({ ...services, getCurrentTime: () => Date.now() + clockOffsetMs });
+  await app.refresh();
+  return {
+    ...app,
+    getPlace: ({ id }) => app.getState().placesById.get(id),
+    disconnect: () => services.network.setOnline(false),
+    async reconnect() {
+      services.network.setOnline(true);
+      await app.refresh();
+    },
+  };
+}
+
+test('an older offline edit loses, is reported, and does not share the place again', async () => {
+  const place = await createPlace(owner, { name: 'Löyly' });
+  await sharePlace(owner, place, friend);
+  const [phone, laptop] = [await startDevice(owner), await startDevice(owner)];
+  phone.disconnect();
+  await phone.editPlace(place.id, { notes: 'Older' });
+  await laptop.makePlacePrivate(place.id);
+  await laptop.refresh();
+  await laptop.editPlace(place.id, { notes: 'Newer' });
+  await laptop.refresh();
+
+  await phone.reconnect();
+
+  expect(phone.getPlace(place)).toMatchObject({ notes: 'Newer', sharedWith: [] });
+  expect(phone.getState().notices).toEqual([{ type: 'staleEdit', placeName: 'Löyly' }]);
+});
+
+test('a clock that is a year ahead does not lock the place', async () => {
+  const place = await createPlace(owner, { name: 'Löyly' });
+  const [phone, laptop] = [await startDevice(owner, YEAR_MS), await startDevice(owner)];
+  laptop.disconnect();
+  await phone.editPlace(place.id, { notes: 'From the future' });
+  await phone.refresh();
+
+  await laptop.editPlace(place.id, { notes: 'From the present' });
+  await laptop.reconnect();
+
+  expect(laptop.getPlace(place).notes).toBe('From the present');
+});
+
+test('a place deleted on another device stays deleted after an offline edit', async () => {
+  const place = await createPlace(owner, { name: 'Löyly' });
+  const [phone, laptop] = [await startDevice(owner), await startDevice(owner)];
+  phone.disconnect();
+  await phone.editPlace(place.id, { notes: 'Book ahead' });
+  await laptop.deletePlace(place.id);
+  await laptop.refresh();
+
+  await phone.reconnect();
+
+  expect(phone.getPlace(place)).toBeUndefined();
+  expect(phone.getState().notices).toEqual([{ type: 'placeDeleted', placeName: 'Löyly' }]);
+});
+
+test('a recommendation reaches an open app over the socket', async () => {
+  const place = await createPlace(owner, { name: 'Löyly' });
+  const phone = await startDevice(friend);
+
+  await recommendPlace(owner, place, friend, 'Go at sunset');
+
+  // The timeout is below the poll interval, so only the socket can deliver it.
+  await waitFor(() => expect(phone.getState().notices).toMatchObject([{ placeName: 'Löyly' }]), {
+    timeout: 12_000,
+  });
+});

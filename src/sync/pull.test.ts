@@ -1,0 +1,215 @@
+import { buildCategory, buildPlace, buildRecommendation } from '@test/factories';
+import { advanceTime, installFakeTimers, startSignedIn, startStore } from '@test/startStore';
+
+installFakeTimers();
+
+const place = buildPlace();
+const otherPlace = buildPlace();
+
+function listRequests({ services }, path) {
+  return services.network.requests.filter((request) => request.path === path);
+}
+
+async function startWithSocket(signedIn = {}) {
+  const app = await startSignedIn(signedIn);
+  const socket = app.services.network.sockets.at(-1);
+  socket.receive({ type: 'ready' });
+  await advanceTime();
+  app.services.network.requests.length = 0;
+  return { ...app, socket };
+}
+
+describe('pull', () => {
+  test('fetches only the changed places', async () => {
+    const app = await startSignedIn({ places: [place, otherPlace] });
+    app.services.serverData.places = [{ ...place, version: '2' }, otherPlace];
+
+    await app.refresh();
+
+    expect(listRequests(app, '/places/batch-get')).toMatchObject([{ body: { ids: [place.id] } }]);
+  });
+
+  test('removes a place that is no longer listed, from storage too', async () => {
+    const app = await startSignedIn({ places: [place, otherPlace] });
+    app.services.serverData.places = [otherPlace];
+    await app.refresh();
+    app.stop();
+    app.services.network.setOnline(false);
+
+    const restarted = await startStore(app.services);
+
+    expect(restarted.getState().places).toEqual([otherPlace]);
+  });
+
+  test('renders and writes nothing when nothing changed', async () => {
+    const app = await startSignedIn({ places: [place] });
+    const { places, friends, categories, recommendations } = app.getState();
+    app.services.keyValueStorage.writtenKeys.length = 0;
+
+    await app.refresh();
+
+    for (const [name, value] of Object.entries({ places, friends, categories, recommendations })) {
+      expect(app.getState()[name]).toBe(value);
+    }
+    expect(app.services.keyValueStorage.writtenKeys).toEqual([]);
+  });
+
+  test('rewrites one bucket when one of 1,000 places changes', async () => {
+    const places = Array.from({ length: 1000 }, () => buildPlace());
+    const app = await startSignedIn({ places });
+    app.services.keyValueStorage.writtenKeys.length = 0;
+    places[0] = { ...places[0], likeInCount: 2, version: '2' };
+
+    await app.refresh();
+
+    const { writtenKeys, values } = app.services.keyValueStorage;
+    expect(writtenKeys).toHaveLength(1);
+    expect(JSON.parse(values.get(writtenKeys[0])).length).toBeLessThan(10);
+  });
+
+  test('shows each batch as it arrives', async () => {
+    const app = await startSignedIn();
+    const places = Array.from({ length: 501 }, () => buildPlace());
+    app.services.serverData.places = places;
+    app.services.network.stub('POST /places/batch-get', ({ body }) =>
+      body.ids.length === 500 ? { body: places.slice(0, 500) } : new Promise(() => {}),
+    );
+
+    void app.refresh();
+    await advanceTime();
+
+    expect(app.getState().places).toHaveLength(500);
+  });
+
+  test('keeps the cache on a 304', async () => {
+    const app = await startSignedIn({ places: [place] });
+    app.services.network.stub('GET /places/versions', ({ headers }) =>
+      headers['if-none-match'] ? { status: 304 } : { body: [place], headers: { ETag: '"1"' } },
+    );
+    await app.refresh();
+
+    await expect(app.refresh()).resolves.toBe(true);
+
+    expect(listRequests(app, '/places/versions').at(-1).headers['if-none-match']).toBe('"1"');
+    expect(app.getState().places).toEqual([place]);
+  });
+
+  test('refetches a damaged bucket', async () => {
+    const app = await startSignedIn({ places: [place] });
+    app.stop();
+    const { values } = app.services.keyValueStorage;
+    values.set(
+      [...values.keys()].find((key) => key.includes('places:')),
+      '[{"id":',
+    );
+
+    const restarted = await startStore(app.services);
+    await restarted.refresh();
+
+    expect(restarted.getState().places).toEqual([place]);
+  });
+
+  test('runs when the app returns to the foreground', async () => {
+    const app = await startSignedIn();
+
+    app.services.enterForeground();
+    await advanceTime();
+
+    expect(listRequests(app, '/places/versions')).toHaveLength(1);
+  });
+
+  test('reports offline while the server does not answer', async () => {
+    const app = await startSignedIn();
+    app.services.network.interceptor = () => Promise.reject(new Error('Connection refused'));
+
+    await app.refresh();
+
+    expect(app.getState().isOnline).toBe(false);
+  });
+});
+
+describe('events', () => {
+  test('fetch just their record', async () => {
+    const app = await startWithSocket({ places: [place] });
+    app.services.serverData.places = [{ ...place, likeInCount: 2, version: '2' }];
+
+    app.socket.receive({ type: 'like.changed', id: place.id });
+    await advanceTime();
+
+    expect(app.services.network.requests).toMatchObject([{ path: '/places/batch-get' }]);
+    expect(app.getState().places).toMatchObject([{ likeInCount: 2 }]);
+  });
+
+  test("fetch the custom category of a friend's new place", async () => {
+    const app = await startWithSocket();
+    const category = buildCategory({ ownerId: 'friend' });
+    const sharedPlace = buildPlace({ ownerId: 'friend', categoryId: category.id });
+    Object.assign(app.services.serverData, { categories: [category], places: [sharedPlace] });
+
+    app.socket.receive({ type: 'place.updated', id: sharedPlace.id });
+    await advanceTime();
+
+    expect(app.getState().categoriesById.get(category.id)).toEqual(category);
+  });
+
+  test('update the recommendation of a removed place', async () => {
+    const recommendation = buildRecommendation({ placeId: place.id });
+    const app = await startWithSocket({ places: [place], recommendations: [recommendation] });
+    const recommendations = [{ ...recommendation, placeId: null }];
+    Object.assign(app.services.serverData, { places: [], recommendations });
+
+    app.socket.receive({ type: 'place.removed', id: place.id });
+    await advanceTime();
+
+    expect(app.getState()).toMatchObject({ places: [], recommendations });
+  });
+
+  test('announce a new recommendation with its place', async () => {
+    const app = await startWithSocket();
+    const recommendation = buildRecommendation({ placeId: place.id });
+    Object.assign(app.services.serverData, { places: [place], recommendations: [recommendation] });
+
+    app.socket.receive({ type: 'recommendation.created', id: recommendation.id });
+    await advanceTime();
+
+    expect(app.getState().notices).toEqual([
+      { type: 'recommendation', recommendation, placeName: place.name },
+    ]);
+  });
+});
+
+describe('socket', () => {
+  test('polls every 60 s while it is up', async () => {
+    const app = await startWithSocket();
+
+    await advanceTime(120_000);
+
+    expect(listRequests(app, '/places/versions')).toHaveLength(2);
+  });
+
+  test('polls every 15 s while it is down', async () => {
+    const app = await startWithSocket();
+
+    app.socket.disconnect();
+    await advanceTime(60_000);
+
+    expect(listRequests(app, '/places/versions')).toHaveLength(4);
+  });
+
+  test('reconnects with growing delays', async () => {
+    const app = await startWithSocket();
+    const { sockets } = app.services.network;
+    const random = jest.spyOn(Math, 'random').mockReturnValue(1);
+    const delays = [];
+
+    for (let attempt = 0; attempt < 7; attempt += 1) {
+      const disconnectTime = Date.now();
+      sockets.at(-1).disconnect();
+      while (sockets.at(-1).isClosed) await advanceTime(1000);
+      delays.push((Date.now() - disconnectTime) / 1000);
+    }
+
+    random.mockRestore();
+    expect(delays).toEqual([1, 2, 4, 8, 16, 30, 30]);
+  });
+});
