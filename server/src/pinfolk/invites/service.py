@@ -49,8 +49,8 @@ def redeem_invite(
 ) -> Friendship:
     """Befriend the inviter. If they are friends already, the code stays unused."""
     existing = lock_user_pair(session, viewer_id, _get_invite(session, typed_code).inviter_id)
-    # Read again under the inviter's lock, which serialises the redemptions of one code.
-    invite = _get_invite(session, typed_code)
+    # The users are locked first, so the invite may have changed since it was read.
+    invite = _get_invite(session, typed_code, lock=True)
     match _get_invite_status(invite, viewer_id, existing):
         case "already_friends" if existing is not None:
             return existing
@@ -79,9 +79,11 @@ def delete_user_invites(session: Session, user_id: UUID) -> None:
     session.execute(delete(Invite).where(Invite.inviter_id == user_id))
 
 
-def _get_invite(session: Session, typed_code: str) -> Invite:
+def _get_invite(session: Session, typed_code: str, *, lock: bool = False) -> Invite:
     code = parse_invite_code(typed_code)
-    invite = session.get(Invite, code, populate_existing=True) if code else None
+    invite = (
+        session.get(Invite, code, populate_existing=True, with_for_update=lock) if code else None
+    )
     if invite is None:
         raise ApiError(404, "invite_not_found", "No invite has this code")
     return invite

@@ -34,7 +34,7 @@ router = APIRouter(tags=["photos"])
     | describe_errors(
         {
             409: ["id_conflict", "photo_limit_reached"],
-            413: ["body_too_large", "image_too_large"],
+            413: ["image_too_large"],
             422: ["invalid_request", "invalid_image"],
         }
     ),

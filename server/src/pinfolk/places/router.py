@@ -37,7 +37,6 @@ def list_place_versions(
     if known_etag and known_etag == queries.get_versions_etag(session, viewer_id):
         return Response(status_code=304, headers={"ETag": known_etag})
     response.headers["ETag"], versions = queries.list_versions(session, viewer_id)
-    response.headers["Cache-Control"] = "private, no-store"
     return versions
 
 

@@ -1,0 +1,63 @@
+"""List and pull endpoints run a fixed number of queries, the session check included."""
+
+import pytest
+from sqlalchemy import event
+
+from tests.places.support import (
+    create_category,
+    create_photo,
+    create_place,
+    get_json,
+    get_versions,
+    like_place,
+    recommend_place,
+)
+
+
+@pytest.fixture
+def count_queries(engine):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *_):
+        statements.append(statement)
+
+    def count(send_request):
+        statements.clear()
+        assert send_request().status_code in (200, 304)
+        return len(statements)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield count
+    event.remove(engine, "before_cursor_execute", record_statement)
+
+
+def test_each_list_takes_one_query_however_long_it_is(owner, create_friend, count_queries):
+    for friend in [create_friend() for _ in range(3)]:
+        place_id = create_place(friend, categoryId=get_json(create_category(friend))["id"])
+        create_photo(friend, place_id)
+        recommend_place(friend, place_id, owner)
+        like_place(owner, place_id, note="Good")
+        create_place(owner, shared_with=[friend])
+    ids = list(get_versions(owner))
+    headers = {"If-None-Match": owner.get("/places/versions").headers["ETag"]}
+    requests = {
+        "versions": lambda: owner.get("/places/versions"),
+        "unchanged versions": lambda: owner.get("/places/versions", headers=headers),
+        "batch-get": lambda: owner.post("/places/batch-get", json={"ids": ids}),
+        "friendships": lambda: owner.get("/friendships"),
+        "categories": lambda: owner.get("/categories"),
+        "recommendations": lambda: owner.get("/recommendations"),
+        "export": lambda: owner.get("/me/export"),
+    }
+
+    query_counts = {name: count_queries(send_request) for name, send_request in requests.items()}
+
+    assert query_counts == dict.fromkeys(requests, 2)
+
+
+def test_a_bulk_share_takes_as_many_queries_as_a_single_one(owner, friend, count_queries):
+    def count_share_queries(place_count):
+        body = {"placeIds": [create_place(owner) for _ in range(place_count)]}
+        return count_queries(lambda: owner.post(f"/friends/{friend.id}/shares", json=body))
+
+    assert count_share_queries(5) == count_share_queries(1)
