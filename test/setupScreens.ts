@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+import '@test/mocks/bottomSheet';
 import '@test/mocks/reactNativeMaps';
 
 import { format } from 'node:util';
