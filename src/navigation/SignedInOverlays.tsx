@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { RecommendationAnnouncer } from '@/components/inbox/RecommendationAnnouncer';
+import { SyncNotices } from '@/components/sync/SyncNotices';
 
 /** Components that stay mounted on every screen once onboarding is complete. */
 export function SignedInOverlays(): ReactElement {
   return (
     <>
-      <RecommendationAnnouncer />
+      <SyncNotices />
     </>
   );
 }

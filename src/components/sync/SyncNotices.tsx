@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import type { Recommendation } from '@/api/types';
 import { showToast } from '@/components/ui';
 import { useActions, useNextNotice, type SyncNotice } from '@/store';
 
@@ -8,17 +10,22 @@ import { describeNotice } from './describeNotice';
 /** A toast replaces the one before it, so each notice gets this long before the next. */
 const MIN_DISPLAY_TIME_MS = 4000;
 
-interface SyncNoticesProps {
-  onOpenPlace: (placeId: string) => void;
-}
-
 /** Shows what the background sync reports as toasts, one after another. */
-export function SyncNotices({ onOpenPlace }: SyncNoticesProps): null {
+export function SyncNotices(): null {
+  const navigation = useNavigation();
   const notice = useNextNotice();
-  const { dismissNotice } = useActions();
-  const showNotice = useEffectEvent((next: SyncNotice) =>
-    showToast(describeNotice(next, onOpenPlace)),
-  );
+  const { dismissNotice, markRecommendationsRead } = useActions();
+
+  function openRecommendation({ id, placeId }: Recommendation): void {
+    void markRecommendationsRead([id]);
+    if (placeId) navigation.navigate('PlaceDetail', { placeId });
+  }
+
+  const showNotice = useEffectEvent((nextNotice: SyncNotice) => {
+    const isInboxOpen = navigation.getState()?.routes.at(-1)?.name === 'Inbox';
+    if (nextNotice.type === 'recommendation' && isInboxOpen) return;
+    showToast(describeNotice(nextNotice, openRecommendation));
+  });
 
   useEffect(() => {
     if (!notice) return;

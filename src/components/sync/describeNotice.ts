@@ -1,5 +1,7 @@
 import { getErrorCodeMessage } from '@/api/errorMessages';
+import type { Recommendation } from '@/api/types';
 import type { ToastOptions } from '@/components/ui';
+import { getFirstName } from '@/domain/likeInSummary';
 import type { SyncNotice } from '@/store';
 
 type Refusal = Extract<SyncNotice, { type: 'refusal' }>;
@@ -28,7 +30,7 @@ function describeRefusedAction({ operationType, placeName }: Refusal): string {
 
 export function describeNotice(
   notice: SyncNotice,
-  onOpenPlace: (placeId: string) => void,
+  onOpenRecommendation: (recommendation: Recommendation) => void,
 ): ToastOptions {
   switch (notice.type) {
     case 'staleEdit':
@@ -60,12 +62,12 @@ export function describeNotice(
         detail: 'Free up some storage and try again. Your earlier changes are safe.',
       };
     case 'recommendation': {
-      const { sender, message, placeId } = notice.recommendation;
+      const { recommendation, placeName } = notice;
       return {
-        icon: 'bell',
-        message: `${sender.displayName ?? 'A friend'} recommends ${notice.placeName ?? 'a place'}`,
-        detail: message ?? undefined,
-        action: placeId ? { label: 'Open', onPress: () => onOpenPlace(placeId) } : undefined,
+        icon: 'map-marker-star',
+        message: `${getFirstName(recommendation.sender)} recommends ${placeName ?? 'a place'}`,
+        detail: recommendation.message ?? undefined,
+        action: { label: 'View', onPress: () => onOpenRecommendation(recommendation) },
       };
     }
   }

@@ -47,7 +47,7 @@ test('announces a recommendation that arrives while the app is open', async () =
   );
 
   expect(await screen.findByText('Mikko recommends Kahvila')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'View' })).toBeOnTheScreen();
 });
 
 test('shows the text of a refused edit', async () => {
