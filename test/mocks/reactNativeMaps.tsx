@@ -1,22 +1,31 @@
 // Replaces only the native side of react-native-maps, so its components and the clustering
 // library run for real. The view reports that it is ready, and every camera command completes at
 // once with a region change event. Its `region` prop holds the visible region.
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { Component } from 'react';
 import { View } from 'react-native';
 
-function MockNativeMapView({ ref, initialRegion, onMapReady, onRegionChangeComplete, ...props }) {
-  const [region, setRegion] = useState(initialRegion);
+// A class, because the library passes this component's ref to `findNodeHandle`.
+class MockNativeMapView extends Component {
+  state = { region: this.props.initialRegion };
 
-  const changeRegion = (event) => {
-    setRegion(event.nativeEvent.region);
-    onRegionChangeComplete(event);
+  componentDidMount() {
+    this.props.onMapReady();
+  }
+
+  changeRegion = (event) => {
+    this.setState({ region: event.nativeEvent.region });
+    this.props.onRegionChangeComplete(event);
   };
-  useImperativeHandle(ref, () => ({
-    moveCamera: (changes) => changeRegion({ nativeEvent: { region: { ...region, ...changes } } }),
-  }));
-  useEffect(() => onMapReady(), [onMapReady]);
 
-  return <View {...props} region={region} onRegionChangeComplete={changeRegion} />;
+  moveCamera(changes) {
+    this.changeRegion({ nativeEvent: { region: { ...this.state.region, ...changes } } });
+  }
+
+  render() {
+    return (
+      <View {...this.props} region={this.state.region} onRegionChangeComplete={this.changeRegion} />
+    );
+  }
 }
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));

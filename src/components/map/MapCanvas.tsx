@@ -129,6 +129,7 @@ export function MapCanvas({
         pitchEnabled={false}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
+        clusteringEnabled={Boolean(onClusterPress)}
         radius={CLUSTER_RADIUS}
         // The library's layout animation would apply to every view of the next commit.
         animationEnabled={false}

@@ -40,6 +40,7 @@ export interface MapCanvasProps {
   onPinPress?: (pinId: string) => void;
   /** Makes the pins draggable. */
   onPinDragEnd?: (position: Coordinates) => void;
+  /** Required for a map with more than one pin. */
   onClusterPress?: (pinIds: string[]) => void;
   /** Called when the map comes to rest. */
   onRegionChange?: (region: MapRegion) => void;
