@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { deviceLocation } from '@/services/deviceLocation';
+import { devicePhotoPicker } from '@/services/devicePhotoPicker';
 import { createServerGeo } from '@/services/geo';
 import { createServerRouting } from '@/services/routing';
 import type { Services } from '@/services/services';
@@ -14,6 +15,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle w
 const services: Services = {
   ...createSyncServices(apiUrl),
   location: deviceLocation,
+  photoPicker: devicePhotoPicker,
   createGeo: createServerGeo,
   createRouting: createServerRouting,
 };

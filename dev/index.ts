@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { deviceLocation } from '@/services/deviceLocation';
+import { devicePhotoPicker } from '@/services/devicePhotoPicker';
 import { createServerGeo } from '@/services/geo';
 import { createServerRouting } from '@/services/routing';
 import type { Services } from '@/services/services';
@@ -23,6 +24,7 @@ function getApiUrl(): string {
 const services: Services = {
   ...createSyncServices(getApiUrl()),
   location: process.env.EXPO_PUBLIC_REAL_LOCATION ? deviceLocation : demoLocation,
+  photoPicker: devicePhotoPicker,
   createGeo: createServerGeo,
   createRouting: createServerRouting,
 };

@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { createFakeGeo } from './geo';
 import { createFakeLocation } from './location';
+import { createFakePhotoPicker } from './photoPicker';
 import { createFakeRouting } from './routing';
 import { createFakeSyncServices } from './syncServices';
 
@@ -11,6 +12,7 @@ export type FakeServicesOptions = NonNullable<Parameters<typeof createFakeSyncSe
   geo?: Geo;
   routing?: Routing;
   location?: Services['location'];
+  photoPicker?: Services['photoPicker'];
   /** Replaces any other service. */
   services?: Partial<Services>;
 };
@@ -19,6 +21,7 @@ export function createFakeServices({
   geo = createFakeGeo(),
   routing = createFakeRouting(),
   location = createFakeLocation(),
+  photoPicker = createFakePhotoPicker(),
   services,
   ...syncOptions
 }: FakeServicesOptions = {}) {
@@ -26,6 +29,7 @@ export function createFakeServices({
   return {
     ...syncServices,
     location,
+    photoPicker,
     createGeo: () => geo,
     createRouting: () => routing,
     ...services,
