@@ -15,6 +15,7 @@ MAX_TYPO_KEY_LENGTH = 24
 # Factors on population, which is the base rank.
 EXACT_MATCH_WEIGHT = 30
 PRIMARY_NAME_WEIGHT = 10
+_COUNTRY_BY_ALIAS = {"uk": "united kingdom", "usa": "united states", "uae": "united arab emirates"}
 _MAX_CODE_POINT = "\U0010ffff"
 
 
@@ -34,6 +35,10 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
         leading_key, _, last_word = key.rpartition(" ")
         cities = _find_cities(session, leading_key, last_word, _starts_with(leading_key))
 
+    # An unknown area, such as the state code in "Austin, TX", must not hide the city.
+    if not cities and area:
+        cities = _find_cities(session, key, "", _starts_with(key))
+
     if not cities and MIN_TYPO_KEY_LENGTH <= len(key) <= MAX_TYPO_KEY_LENGTH:
         variants = literal(generate_typo_variants(key), ARRAY(Text))
         cities = _find_cities(session, key, area, CityName.search_key == any_(variants))
@@ -42,7 +47,7 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
 
 def _starts_with(key: str) -> ColumnElement[bool]:
     # Unlike LIKE, a range uses the index in the generic plan of a prepared statement too.
-    return CityName.search_key.between(key, key + _MAX_CODE_POINT)
+    return (CityName.search_key >= key) & (CityName.search_key < key + _MAX_CODE_POINT)
 
 
 def _find_cities(
@@ -71,7 +76,8 @@ def _find_cities(
         .order_by((matches.c.weight * (City.population + 1.0)).desc(), City.id)
         .limit(MAX_RESULT_COUNT)
     )
-    if area_prefix := normalize_text(area):
+    if area_prefix := normalize_text(area).replace(".", ""):
+        area_prefix = _COUNTRY_BY_ALIAS.get(area_prefix, area_prefix)
         area_names = (City.admin_name, Country.name, Country.code)
         statement = statement.where(
             or_(

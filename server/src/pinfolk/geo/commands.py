@@ -16,7 +16,7 @@ from pinfolk.geo.bundled import load_bundled_data, load_world_data
 from pinfolk.geo.extract import InvalidExtractError
 from pinfolk.geo.importer import IMPORT_STEP_COUNT, import_region
 from pinfolk.models.geo import ProviderPlace, Region
-from pinfolk.settings import DatabaseSettings
+from pinfolk.settings import DatabaseSettings, load_settings
 
 app = typer.Typer(help="Manage the map data in the database at DATABASE_URL.", no_args_is_help=True)
 
@@ -44,10 +44,10 @@ def import_extract(
                 file,
                 lambda index, text: progress.update(task_id, completed=index, description=text),
             )
-            place_count = _count_places(session, region_id)
+            place_count = _format_place_count(session, region_id)
     except InvalidExtractError as error:
         _exit_with_error(f"{error}. Nothing was changed.")
-    typer.echo(f"Imported region {region_name} with {place_count:,} places.")
+    typer.echo(f"Imported region {region_name} with {place_count}.")
 
 
 @app.command("load-bundled")
@@ -63,8 +63,8 @@ def list_regions() -> None:
     """List the imported regions."""
     with _open_transaction() as session:
         for region in session.scalars(select(Region).order_by(Region.name)).all():
-            place_count = _count_places(session, region.id)
-            typer.echo(f"{region.name}\t{place_count:,} places\t{region.imported_at:%Y-%m-%d}")
+            place_count = _format_place_count(session, region.id)
+            typer.echo(f"{region.name}\t{place_count}\t{region.imported_at:%Y-%m-%d}")
 
 
 @app.command("remove")
@@ -78,7 +78,7 @@ def remove_region(name: str) -> None:
 
 @contextmanager
 def _open_transaction() -> Iterator[Session]:
-    engine = create_database_engine(DatabaseSettings())
+    engine = create_database_engine(load_settings(DatabaseSettings))
     try:
         with Session(engine) as session, session.begin():
             yield session
@@ -86,9 +86,10 @@ def _open_transaction() -> Iterator[Session]:
         engine.dispose()
 
 
-def _count_places(session: Session, region_id: int) -> int:
+def _format_place_count(session: Session, region_id: int) -> str:
     statement = select(func.count()).where(ProviderPlace.region_id == region_id)
-    return session.execute(statement).scalar_one()
+    place_count = session.execute(statement).scalar_one()
+    return "1 place" if place_count == 1 else f"{place_count:,} places"
 
 
 def _exit_with_error(message: str) -> NoReturn:

@@ -1,15 +1,16 @@
 """Parse the free-text phone and website tags of provider places."""
 
 import re
+from contextlib import suppress
 
 import phonenumbers
-from pydantic import HttpUrl, ValidationError
+from pydantic import TypeAdapter, ValidationError
 
-MAX_WEBSITE_LENGTH = 500
+from pinfolk.places.fields import Website
 
 # Letters are excluded: the parser would read them as keypad digits, or skip them.
 _PHONE_PATTERN = re.compile(r"[\d\s+()./\-\N{EN DASH}]+")
-_SCHEME_PATTERN = re.compile(r"[a-z][a-z+-]*:", re.IGNORECASE)
+_WEBSITE_ADAPTER: TypeAdapter[str | None] = TypeAdapter(Website)
 
 
 def parse_provider_phone(value: str, country_code: str | None) -> str | None:
@@ -27,14 +28,9 @@ def parse_provider_phone(value: str, country_code: str | None) -> str | None:
 
 
 def parse_provider_website(value: str) -> str | None:
-    """Return the first http(s) URL of a list separated by ";". The scheme defaults to https."""
-    for candidate in map(str.strip, value.split(";")):
-        url = candidate if _SCHEME_PATTERN.match(candidate) else f"https://{candidate}"
-        try:
-            parsed_url = HttpUrl(url)
-        except ValidationError:
-            continue
-        is_public = "." in (parsed_url.host or "") and parsed_url.username is None
-        if is_public and " " not in url and len(url) <= MAX_WEBSITE_LENGTH:
-            return url
+    """Return the first URL of a list separated by ";" that a saved place would accept."""
+    for candidate in value.split(";"):
+        with suppress(ValidationError):
+            if website := _WEBSITE_ADAPTER.validate_python(candidate):
+                return website
     return None

@@ -1,17 +1,19 @@
 """Read the features that the server uses from an OpenStreetMap extract."""
 
-from collections.abc import Iterable, Iterator
-from itertools import groupby
+from collections.abc import Iterator
+from itertools import chain, groupby, islice
 from pathlib import Path
 from typing import NamedTuple
 
 import osmium
-from osmium.osm import Area, Node, NodeRef, Way
+from osmium.osm import Area, Node, Way
 
 from pinfolk.geo.map_tags import MAP_KEYS, MapStyle, get_area_style, get_line_style
 from pinfolk.geo.place_tags import PLACE_KEYS, PlaceFields, get_place_fields
 
 MIN_RING_POINT_COUNT = 4
+
+_wkt_factory = osmium.geom.WKTFactory()
 
 
 class InvalidExtractError(Exception):
@@ -55,41 +57,56 @@ def read_header_bounds(pbf_path: Path) -> tuple[float, float, float, float]:
 def _read_node(node: Node) -> Iterator[Feature]:
     if node.location.valid():
         wkt = f"POINT({node.lon} {node.lat})"
-        yield from _create_feature(f"osm:node/{node.id}", wkt, dict(node.tags), style=None)
+        yield from _create_feature(f"osm:node/{node.id}", wkt, _read_tags(node), style=None)
 
 
 def _read_way(way: Way) -> Iterator[Feature]:
     provider_ref = f"osm:way/{way.id}"
-    tags = dict(way.tags)
-    # An extract may omit the nodes of a way that lie outside its bounds.
-    points = [_format_point(node) if node.location.valid() else "" for node in way.nodes]
-    known_points = [point for point in points if point]
+    tags = _read_tags(way)
+    runs = _read_point_runs(way)
 
     if line_style := get_line_style(tags):
-        for is_known, group in groupby(points, key=bool):
-            if is_known and len(run := list(group)) > 1:
+        for run in runs:
+            if len(run) > 1:
                 wkt = f"LINESTRING({','.join(run)})"
                 yield Feature(provider_ref, wkt, tags.get("name"), None, None, line_style, None)
 
-    if len(known_points) >= MIN_RING_POINT_COUNT and way.is_closed():
-        wkt = f"POLYGON(({','.join(known_points)},{known_points[0]}))"
+    points = list(chain.from_iterable(runs))
+    if len(points) >= MIN_RING_POINT_COUNT and way.is_closed():
+        wkt = f"POLYGON(({','.join(points)},{points[0]}))"
         yield from _create_feature(provider_ref, wkt, tags, get_area_style(tags))
-    elif known_points:
-        wkt = f"POINT({known_points[len(known_points) // 2]})"
+    elif points:
+        wkt = f"POINT({points[len(points) // 2]})"
         yield from _create_feature(provider_ref, wkt, tags, style=None)
 
 
+def _read_point_runs(way: Way) -> list[list[str]]:
+    """Return the way's WKT points, split where the extract omits nodes outside its bounds."""
+    try:
+        # Several times faster than iterating the nodes in Python.
+        wkt = _wkt_factory.create_linestring(way)
+    except (osmium.InvalidLocationError, RuntimeError):
+        return [
+            [f"{node.lon} {node.lat}" for node in nodes]
+            for is_valid, nodes in groupby(way.nodes, key=lambda node: node.location.valid())
+            if is_valid
+        ]
+    return [wkt.removeprefix("LINESTRING(").removesuffix(")").split(",")]
+
+
 def _read_multipolygon(area: Area) -> Iterator[Feature]:
-    polygons = [
-        ",".join(_format_ring(ring) for ring in (outer_ring, *area.inner_rings(outer_ring)))
-        for outer_ring in area.outer_rings()
-    ]
-    if polygons:
-        tags = dict(area.tags)
-        wkt = f"MULTIPOLYGON(({'),('.join(polygons)}))"
+    outer_ring_count, _ = area.num_rings()
+    if outer_ring_count > 0:
+        tags = _read_tags(area)
+        wkt = _wkt_factory.create_multipolygon(area)
         yield from _create_feature(
             f"osm:relation/{area.orig_id()}", wkt, tags, get_area_style(tags)
         )
+
+
+def _read_tags(entity: Node | Way | Area) -> dict[str, str]:
+    # Exhausting the iterator raises a C++ exception, which costs more than reading the tags.
+    return dict(islice(entity.tags, len(entity.tags)))
 
 
 def _create_feature(
@@ -100,11 +117,3 @@ def _create_feature(
     house_number = tags.get("addr:housenumber")
     if style or place or (street and house_number):
         yield Feature(provider_ref, wkt, None, street, house_number, style, place)
-
-
-def _format_ring(nodes: Iterable[NodeRef]) -> str:
-    return f"({','.join(_format_point(node) for node in nodes)})"
-
-
-def _format_point(node: NodeRef) -> str:
-    return f"{node.lon} {node.lat}"

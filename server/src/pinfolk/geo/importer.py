@@ -3,24 +3,20 @@
 from collections.abc import Callable
 from pathlib import Path
 
-from sqlalchemy import delete, func, select, text, true, update
+from sqlalchemy import delete, func, select, text
 from sqlalchemy.orm import Session
 
 from pinfolk.geo.bulk_copy import copy_into
-from pinfolk.geo.contacts import parse_provider_phone
 from pinfolk.geo.extract import InvalidExtractError, read_features, read_header_bounds
 from pinfolk.geo.map_tags import MapStyle
+from pinfolk.geo.place_importer import insert_places
 from pinfolk.geo.place_tags import PlaceFields
-from pinfolk.geo.reverse import select_city
 from pinfolk.geo.sea import insert_sea
-from pinfolk.geo.spatial import as_geometry
 from pinfolk.geo.tiles import REGION_MIN_ZOOM
-from pinfolk.models.geo import ProviderPlace, Region
+from pinfolk.models.geo import Region
 from pinfolk.routing.importer import import_road_graph
 
 IMPORT_STEP_COUNT = 5
-# Places in one grid cell of about 200 m share a city lookup.
-CITY_GRID_DEGREES = 0.002
 _IMPORT_LOCK_ID = 0x67656F
 _PROGRESS_INTERVAL = 5000
 
@@ -50,23 +46,6 @@ _INSERT_REGION = text("""
     ) AS extent
     WHERE ST_Area(boundary) > 0
     RETURNING id
-""")
-
-_INSERT_PLACES = text("""
-    INSERT INTO provider_places (
-        region_id, provider_ref, name, category_id, cuisine, street, house_number,
-        website, search_text, search_words, location
-    )
-    SELECT :region_id, provider_ref, name, category_id, cuisine, street, house_number,
-        website, search_text, search_words, ST_PointOnSurface(shape)
-    FROM staged_features
-    WHERE category_id IS NOT NULL
-""")
-
-_SELECT_UNPARSED_PHONES = text("""
-    SELECT provider_ref, unparsed_phone, country_code
-    FROM staged_features JOIN provider_places USING (provider_ref)
-    WHERE region_id = :region_id AND unparsed_phone IS NOT NULL
 """)
 
 _INSERT_ADDRESSES = text("""
@@ -111,7 +90,7 @@ def import_region(
 
     report_progress(1, "Indexing places")
     region_id = _replace_region(session, name, pbf_path)
-    _insert_places(session, region_id)
+    insert_places(session, region_id)
 
     report_progress(2, "Indexing addresses")
     session.execute(_INSERT_ADDRESSES, {"region_id": region_id})
@@ -152,43 +131,3 @@ def _replace_region(session: Session, name: str, pbf_path: Path) -> int:
     if region_id is None:
         raise InvalidExtractError(f"{pbf_path} holds no streets, buildings or places")
     return region_id
-
-
-def _insert_places(session: Session, region_id: int) -> None:
-    session.execute(_INSERT_PLACES, {"region_id": region_id})
-    _assign_cities(session, region_id)
-    _parse_phones(session, region_id)
-
-
-def _assign_cities(session: Session, region_id: int) -> None:
-    is_in_region = ProviderPlace.region_id == region_id
-    cell = func.ST_SnapToGrid(as_geometry(ProviderPlace.location), CITY_GRID_DEGREES).label("cell")
-    cells = (
-        select(cell, func.array_agg(ProviderPlace.provider_ref).label("provider_refs"))
-        .where(is_in_region)
-        .group_by(cell)
-        .subquery()
-    )
-    city = select_city(func.geography(cells.c.cell)).lateral()
-    assignments = (
-        select(func.unnest(cells.c.provider_refs).label("provider_ref"), city)
-        .join_from(cells, city, true())
-        .subquery()
-    )
-    session.execute(
-        update(ProviderPlace)
-        .where(is_in_region, ProviderPlace.provider_ref == assignments.c.provider_ref)
-        .values(city=assignments.c.name, country_code=assignments.c.country_code),
-        execution_options={"synchronize_session": False},
-    )
-
-
-def _parse_phones(session: Session, region_id: int) -> None:
-    """Run after the cities are assigned: a national number needs its country."""
-    rows = session.execute(_SELECT_UNPARSED_PHONES, {"region_id": region_id})
-    changes = [
-        {"region_id": region_id, "provider_ref": row.provider_ref, "phone": phone}
-        for row in rows
-        if (phone := parse_provider_phone(row.unparsed_phone, row.country_code))
-    ]
-    session.execute(update(ProviderPlace), changes)

@@ -76,7 +76,7 @@ class PlaceFields(NamedTuple):
     name: str
     category_id: str
     cuisine: str | None
-    unparsed_phone: str | None
+    unparsed_phone: str
     website: str | None
     search_text: str
     search_words: list[str]
@@ -85,8 +85,8 @@ class PlaceFields(NamedTuple):
 def get_place_fields(tags: Mapping[str, str]) -> PlaceFields | None:
     """Return None unless `tags` describe a named place that people visit."""
     name = " ".join(tags.get("name", "").split())
-    category_id = _get_category_id(tags)
-    if not name or category_id is None or tags.get("access") == "private":
+    category_id = _get_category_id(tags) if name else None
+    if category_id is None or tags.get("access") == "private":
         return None
 
     cuisines = [value.strip() for value in re.split("[;,]", tags.get("cuisine", ""))]
@@ -97,7 +97,7 @@ def get_place_fields(tags: Mapping[str, str]) -> PlaceFields | None:
         name=name[:MAX_NAME_LENGTH].rstrip(),
         category_id=category_id,
         cuisine=cuisines[0].replace("_", " ").capitalize() or None,
-        unparsed_phone=_join_values(tags, "phone", "contact:phone", "contact:mobile") or None,
+        unparsed_phone=_join_values(tags, "phone", "contact:phone", "contact:mobile"),
         website=parse_provider_website(_join_values(tags, "website", "contact:website", "url")),
         # The name keeps its punctuation for literal matches. Spaces enclose every word.
         search_text=f" {normalize_text(name)} {' '.join(words)} ",

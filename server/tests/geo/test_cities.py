@@ -1,0 +1,58 @@
+import pytest
+
+from pinfolk.geo.cities import search_cities
+
+pytestmark = pytest.mark.usefixtures("world_data")
+
+
+def test_returns_a_city_with_its_state_and_country(viewer):
+    cities = viewer.get("/geo/cities", params={"query": "munich"}).json()
+
+    assert cities[0] == {
+        "id": 2867714,
+        "name": "Munich",
+        "adminName": "Bavaria",
+        "countryCode": "DE",
+        "countryName": "Germany",
+        "lat": pytest.approx(48.137, abs=0.01),
+        "lng": pytest.approx(11.575, abs=0.01),
+    }
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name", "expected_country_code"),
+    [
+        ("München", "Munich", "DE"),
+        ("Cologne", "Köln", "DE"),
+        ("Roma", "Rome", "IT"),
+        ("Wien", "Vienna", "AT"),
+        ("Москва", "Moscow", "RU"),
+        ("東京", "Tokyo", "JP"),
+        (" SAO PAULO ", "São Paulo", "BR"),
+        ("helsi", "Helsinki", "FI"),
+        ("new york", "New York City", "US"),
+        ("st. petersburg", "Saint Petersburg", "RU"),
+        ("london", "London", "GB"),
+        ("London, Ontario", "London", "CA"),
+        ("Cambridge, UK", "Cambridge", "GB"),
+        ("Paris, USA", "Paris", "US"),
+        ("Portland, Maine, United States", "Portland", "US"),
+        ("paris texas", "Paris", "US"),
+        ("Barcleona", "Barcelona", "ES"),
+    ],
+)
+def test_ranks_the_expected_city_first(session, query, expected_name, expected_country_code):
+    city = search_cities(session, query)[0]
+
+    assert (city.name, city.country_code) == (expected_name, expected_country_code)
+
+
+def test_lists_a_city_once_when_several_of_its_names_match(session):
+    names = [city.name for city in search_cities(session, "helsin")]
+
+    assert names.count("Helsinki") == 1
+
+
+@pytest.mark.parametrize("query", ["", "%", "_", ",", "qqqqqqqq"])
+def test_finds_nothing_without_a_matching_name(session, query):
+    assert search_cities(session, query) == []
