@@ -1,6 +1,9 @@
+/** Translucent, so that it suits the land of both themes. */
+export const MAP_GRID_COLOR = 'rgba(124, 143, 166, 0.16)';
+export const VIEWER_DOT_COLOR = '#2B8CFF';
+
 const lightMapColors = {
   land: '#EDF1F6',
-  grid: '#DDE4ED',
   water: '#BBD8F4',
   park: '#CFE7D0',
   building: '#DCE3EC',
@@ -10,24 +13,21 @@ const lightMapColors = {
   boundary: '#B3C0D0',
   streetLabel: '#566577',
   cityLabel: '#1D4670',
-  viewerDot: '#2B8CFF',
 };
 
 export type MapColors = typeof lightMapColors;
 
 const darkMapColors: MapColors = {
-  land: '#18202B',
-  grid: '#232E3C',
-  water: '#0E2A47',
-  park: '#1A3530',
-  building: '#212B39',
-  road: '#344356',
-  roadCasing: '#141B24',
-  rail: '#3A485A',
+  land: '#0E141C',
+  water: '#112F50',
+  park: '#132B26',
+  building: '#161E29',
+  road: '#2B3849',
+  roadCasing: '#0B1016',
+  rail: '#2B3849',
   boundary: '#47586D',
   streetLabel: '#B0BDCC',
   cityLabel: '#B9D7F8',
-  viewerDot: '#2B8CFF',
 };
 
 /** The base map of the web client and of Google Maps. Apple Maps cannot be recoloured. */

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, Suspense, useState } from 'react';
 
 import { useIsOnline } from '@/store';
 
@@ -22,5 +22,10 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   if (isUnsupported) return <MapPlaceholder status="unsupported" />;
   if (!MapLibreCanvas)
     return <MapPlaceholder status={isError || !isOnline ? 'offline' : 'loading'} />;
-  return <MapLibreCanvas {...props} onUnsupported={() => setIsUnsupported(true)} />;
+  return (
+    // React suspends until MapLibre's stylesheet has loaded.
+    <Suspense fallback={<MapPlaceholder status="loading" />}>
+      <MapLibreCanvas {...props} onUnsupported={() => setIsUnsupported(true)} />
+    </Suspense>
+  );
 }

@@ -14,7 +14,7 @@ import { usePreference } from '@/store';
 
 import { type MapCameraControls, useMapCamera } from './useMapCamera';
 
-const NEIGHBOURHOOD_SIDE_METERS = 1200;
+const NEIGHBOURHOOD_SIDE_METERS = 880;
 const CITY_RADIUS_METERS = 15_000;
 /** A view of whole continents is not an area worth returning to. */
 const MAX_STORED_LNG_DELTA = 90;

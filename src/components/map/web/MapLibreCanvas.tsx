@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { Map as MapLibreMap, type MapRef } from '@vis.gl/react-maplibre';
 import * as maplibre from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
@@ -14,13 +12,13 @@ import { getMapColors } from '@/theme/mapColors';
 import { CAMERA_ANIMATION_MS } from '../mapMetrics';
 import type { MapCanvasProps } from '../mapTypes';
 import { buildBaseMapStyle, TILE_SOURCE_ID } from './baseMapStyle';
-import { drawGridImage, getGridImageId } from './gridImage';
-import { getGridStyle } from './MapPlaceholder';
+import { drawGridImage, getGridStyle } from './grid';
 import { toBoundingBox, toMapRegion } from './regionBounds';
 import { RouteLine } from './RouteLine';
 import { ClusteredMarkers, MAX_ZOOM, ViewerMarker, type Viewport } from './WebMarkers';
 
-// scripts/copy-maplibre-worker.mjs writes this file. The version keeps a cached copy from being used.
+// scripts/copy-maplibre-worker.mjs writes these files. The version invalidates cached copies.
+const STYLESHEET_URL = `/maplibre/maplibre-gl.css?v=${maplibre.getVersion()}`;
 maplibre.setWorkerUrl(`/maplibre/worker.js?v=${maplibre.getVersion()}`);
 
 function getPadding(bottom: number): Required<maplibre.PaddingOptions> {
@@ -48,7 +46,8 @@ export function MapLibreCanvas({
   const mapColors = getMapColors(isDark);
   const apiUrl = useApiUrl();
   const isOnline = useIsOnline();
-  const [map, setMap] = useState<MapRef | null>(null);
+  const [mapRef, setMapRef] = useState<MapRef | null>(null);
+  const map = mapRef?.getMap();
   const [initialCamera] = useState(camera);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isIdle, setIsIdle] = useState(false);
@@ -59,13 +58,12 @@ export function MapLibreCanvas({
       buildBaseMapStyle({
         apiUrl,
         colors: mapColors,
-        gridImageId: getGridImageId(mapColors.grid),
         fonts: { regular: fonts.medium, bold: fonts.semiBold },
       }),
     [apiUrl, mapColors],
   );
 
-  const reportViewport = useEffectEvent((source: MapRef) => {
+  const reportViewport = useEffectEvent((source: maplibre.Map) => {
     // A screen that is hidden has no size, and MapLibre then reports an arbitrary viewport.
     if (source.getContainer().clientWidth === 0) return;
     const region = toMapRegion(source.getBounds());
@@ -77,8 +75,9 @@ export function MapLibreCanvas({
     if (!map) return;
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
+    // The grid is the style's only image.
     map.setMissingStyleImageResolver((imageId) => {
-      map.addImage(imageId, drawGridImage(imageId));
+      map.addImage(imageId, drawGridImage());
     });
     const subscription = map.on('moveend', () => reportViewport(map));
     // Resizing emits the first `moveend`, without waiting for tiles as `load` would.
@@ -104,8 +103,9 @@ export function MapLibreCanvas({
 
   return (
     <View aria-busy={!isIdle} style={[StyleSheet.absoluteFill, getGridStyle(mapColors)]}>
+      <link rel="stylesheet" href={STYLESHEET_URL} precedence="default" />
       <MapLibreMap
-        ref={setMap}
+        ref={setMapRef}
         mapLib={maplibre}
         mapStyle={mapStyle}
         initialViewState={{

@@ -1,21 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui';
 import { spacing, useTheme } from '@/theme';
-import { getMapColors, type MapColors } from '@/theme/mapColors';
+import { getMapColors } from '@/theme/mapColors';
 
-export const GRID_CELL_SIZE = 32;
-
-/** The grid that stands in for map data, as CSS that react-native-web passes through. */
-export function getGridStyle({ land, grid }: MapColors): ViewStyle {
-  const gridLine = `${grid} 1px, transparent 1px`;
-  return {
-    backgroundColor: land,
-    backgroundImage: `linear-gradient(${gridLine}), linear-gradient(90deg, ${gridLine})`,
-    backgroundSize: `${GRID_CELL_SIZE}px ${GRID_CELL_SIZE}px`,
-  };
-}
+import { getGridStyle } from './grid';
 
 interface MapPlaceholderProps {
   status: 'loading' | 'offline' | 'unsupported';

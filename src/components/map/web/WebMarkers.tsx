@@ -8,7 +8,7 @@ import { type Coordinates, wrapLongitude } from '@/domain/distance';
 import { type MapRegion, scaleRegion } from '@/domain/mapRegions';
 import { type PinLocation, usePinIndex } from '@/hooks/map/usePinIndex';
 import { radii, useTheme } from '@/theme';
-import { getMapColors } from '@/theme/mapColors';
+import { VIEWER_DOT_COLOR } from '@/theme/mapColors';
 
 import { ClusterGlyph, getClusterLabel } from '../ClusterGlyph';
 import { CLUSTER_RADIUS, getPinZIndex } from '../mapMetrics';
@@ -122,8 +122,8 @@ export function ClusteredMarkers({
 }
 
 export function ViewerMarker({ position }: { position: Coordinates }): ReactElement {
-  const { colors, isDark } = useTheme();
-  const fill = { backgroundColor: getMapColors(isDark).viewerDot };
+  const { colors } = useTheme();
+  const fill = { backgroundColor: VIEWER_DOT_COLOR };
   return (
     <Marker latitude={position.lat} longitude={position.lng} style={{ pointerEvents: 'none' }}>
       <View role="img" aria-label="Your position" style={styles.viewer}>

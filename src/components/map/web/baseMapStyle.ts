@@ -1,8 +1,14 @@
-import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  FillLayerSpecification,
+  LayerSpecification,
+  StyleSpecification,
+} from 'maplibre-gl';
 
 import type { MapColors } from '@/theme/mapColors';
 
 export const TILE_SOURCE_ID = 'base';
+const GRID_IMAGE_ID = 'grid';
 const MAX_TILE_ZOOM = 16;
 /** From this zoom on, land outside the imported regions has no features to draw. */
 const GRID_MIN_ZOOM = 10;
@@ -10,7 +16,6 @@ const GRID_MIN_ZOOM = 10;
 interface BaseMapOptions {
   apiUrl: string;
   colors: MapColors;
-  gridImageId: string;
   /** Loaded CSS font families. The style has no `glyphs` URL, so the browser draws the labels. */
   fonts: { regular: string; bold: string };
 }
@@ -43,8 +48,8 @@ function buildRoadWidth(extraWidth: number): ExpressionSpecification {
   ];
 }
 
-function buildAreaLayers({ colors, gridImageId }: BaseMapOptions): LayerSpecification[] {
-  const buildFill = (sourceLayer: string, color: string): LayerSpecification => ({
+function buildAreaLayers({ colors }: BaseMapOptions): LayerSpecification[] {
+  const buildFill = (sourceLayer: string, color: string): FillLayerSpecification => ({
     id: sourceLayer,
     type: 'fill',
     source: TILE_SOURCE_ID,
@@ -54,7 +59,7 @@ function buildAreaLayers({ colors, gridImageId }: BaseMapOptions): LayerSpecific
   return [
     // Shows wherever a tile has not loaded.
     { id: 'background', type: 'background', paint: { 'background-color': colors.land } },
-    { id: 'background-grid', type: 'background', paint: { 'background-pattern': gridImageId } },
+    { id: 'background-grid', type: 'background', paint: { 'background-pattern': GRID_IMAGE_ID } },
     buildFill('sea', colors.water),
     buildFill('land', colors.land),
     {
@@ -63,9 +68,9 @@ function buildAreaLayers({ colors, gridImageId }: BaseMapOptions): LayerSpecific
       source: TILE_SOURCE_ID,
       'source-layer': 'land',
       minzoom: GRID_MIN_ZOOM,
-      filter: ['!=', ['get', 'detailed'], true],
-      paint: { 'fill-pattern': gridImageId },
+      paint: { 'fill-pattern': GRID_IMAGE_ID },
     },
+    { ...buildFill('land', colors.land), id: 'land-detailed', filter: ['get', 'detailed'] },
     buildFill('park', colors.park),
     buildFill('water', colors.water),
     buildFill('building', colors.building),
