@@ -47,12 +47,13 @@ def test_oversized_upload_is_refused_before_it_is_read(app, create_user):
         ("POST", "/auth/password-reset/code", {"email": "aino@example.com"}, 10),
         ("POST", "/me/email/code", None, 10),
         ("PUT", "/me/email", {"email": "aino@example.com"}, 10),
+        ("POST", "/me/email/confirmation", {"code": "000000"}, 50),
         ("GET", "/users?query=", None, 300),
         ("POST", "/feedback", None, 20),
     ],
 )
 def test_endpoint_is_rate_limited(create_user, method, url, body, allowed_count):
-    aino = create_user()
+    aino = create_user(is_email_confirmed=False)
 
     *allowed, refused = (aino.request(method, url, json=body) for _ in range(allowed_count + 1))
 

@@ -1,11 +1,11 @@
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
 
 from sqlalchemy import select, update
 
 from pinfolk import maintenance
 from pinfolk.images.processing import process_image
 from pinfolk.models.users import UserSession
+from tests.places.support import create_photo, create_place
 from tests.support import encode_image, list_stored_files
 
 
@@ -24,9 +24,7 @@ def test_only_unreferenced_images_are_deleted(
 ):
     monkeypatch.setattr(maintenance, "MIN_ORPHAN_AGE", timedelta(0))
     aino, image = create_user(), encode_image()
-    place = {"id": str(uuid4()), "name": "Nova", "categoryId": "cafe", "lat": 60.17, "lng": 24.94}
-    aino.post("/places", json=place)
-    aino.put(f"/places/{place['id']}/photos/{uuid4()}", files={"file": image}).raise_for_status()
+    create_photo(aino, create_place(aino))
     aino.put("/me/avatar", files={"file": image})
     aino.post("/feedback", data={"text": "Look"}, files={"screenshot": image})
     referenced_files = set(list_stored_files(settings))

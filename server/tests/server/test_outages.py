@@ -1,5 +1,4 @@
 from contextlib import contextmanager
-from uuid import uuid4
 
 import pytest
 
@@ -9,6 +8,7 @@ from pinfolk.mail.sender import SmtpMailSender
 from pinfolk.production import create_production_services
 from pinfolk.tasks.runner import TaskRunner
 from tests.auth.support import sign_in, sign_up
+from tests.places.support import create_friendship, create_place, recommend_place
 from tests.support import get_error
 
 
@@ -64,11 +64,9 @@ def test_sign_up_works_during_an_outage(client):
 @pytest.mark.usefixtures("outage")
 def test_saving_and_sharing_work_during_an_outage(create_user):
     aino, marco = create_user("Aino"), create_user("Marco")
-    marco.post(f"/invites/{aino.post('/invites').json()['code']}/redemption")
-    place = {"id": str(uuid4()), "name": "Nova", "categoryId": "cafe", "lat": 60.17, "lng": 24.94}
-    recommendation = {"id": str(uuid4()), "placeId": place["id"], "toId": str(marco.id)}
+    create_friendship(aino, marco)
 
-    aino.post("/places", json=place).raise_for_status()
-    aino.post("/recommendations", json=recommendation).raise_for_status()
+    place_id = create_place(aino)
+    recommend_place(aino, place_id, marco).raise_for_status()
 
-    assert [item["placeId"] for item in marco.get("/recommendations").json()] == [place["id"]]
+    assert [item["placeId"] for item in marco.get("/recommendations").json()] == [place_id]

@@ -1,25 +1,27 @@
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import inspect, text
 from starlette.websockets import WebSocketDisconnect
 
 from tests.auth.support import sign_in_with_token, sign_up
+from tests.places.support import (
+    create_category,
+    create_place,
+    like_place,
+    recommend_place,
+    upload_photo,
+)
 from tests.support import encode_image, list_stored_files
 
 
-def make_friends(inviter, invitee):
+def redeem_invite(inviter, invitee):
     code = inviter.post("/invites").json()["code"]
     invitee.post(f"/invites/{code}/redemption").raise_for_status()
 
 
-def create_liked_place(owner, friend, category_id="cafe"):
-    place_id = str(uuid4())
-    place = {"id": place_id, "name": "Nova", "categoryId": category_id, "lat": 60.17, "lng": 24.94}
-    recommendation = {"id": str(uuid4()), "placeId": place_id, "toId": str(friend.id)}
-    owner.post("/places", json=place, headers={"Idempotency-Key": place_id}).raise_for_status()
-    owner.post("/recommendations", json=recommendation).raise_for_status()
-    friend.put(f"/places/{place_id}/like-in", json={"note": "Good"}).raise_for_status()
+def create_liked_place(owner, friend, **fields):
+    place_id = create_place(owner, **fields)
+    recommend_place(owner, place_id, friend).raise_for_status()
+    like_place(friend, place_id, note="Good")
     return place_id
 
 
@@ -51,21 +53,20 @@ def aino(create_user):
 @pytest.fixture
 def marco(create_user, aino):
     account = create_user("Marco")
-    make_friends(aino, account)
+    redeem_invite(aino, account)
     return account
 
 
 @pytest.fixture
 def record_ids(client, create_user, aino, marco):
     """Use every feature as Aino, and return the ids of her records."""
-    category = {"id": str(uuid4()), "name": "Saunas", "icon": "fire"}
-    aino.post("/categories", json=category).raise_for_status()
-    place_id = create_liked_place(aino, marco, category["id"])
+    category = create_category(aino).json()
+    place_id = create_liked_place(aino, marco, categoryId=category["id"])
     create_liked_place(marco, aino)
-    make_friends(create_user("Lena"), aino)
+    redeem_invite(create_user("Lena"), aino)
     image = encode_image()
     for response in [
-        aino.put(f"/places/{place_id}/photos/{uuid4()}", files={"file": image}),
+        upload_photo(aino, place_id, headers={"Idempotency-Key": "key"}),
         aino.put("/me/avatar", files={"file": image}),
         aino.put("/me/push-token", json={"token": "device", "platform": "ios"}),
         aino.post("/feedback", data={"text": "Hello"}, files={"screenshot": image}),

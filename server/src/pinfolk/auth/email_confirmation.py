@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from limits import parse
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -13,6 +14,9 @@ from pinfolk.services import Services
 from pinfolk.settings import Settings
 from pinfolk.users.service import lock_user
 
+# By address, because new accounts would reset a limit by user.
+ATTEMPT_RATE_BY_EMAIL = parse("50/12 hours")
+
 
 def resend_confirmation_code(
     session: Session, settings: Settings, services: Services, user_id: UUID
@@ -22,9 +26,14 @@ def resend_confirmation_code(
     )
 
 
-def confirm_email(session: Session, settings: Settings, user_id: UUID, code: str) -> User:
+def confirm_email(
+    session: Session, settings: Settings, services: Services, user_id: UUID, code: str
+) -> User:
     user = lock_user(session, user_id)
     if not user.is_email_confirmed:
+        services.rate_limiter.count_request(
+            "confirmation attempt", ATTEMPT_RATE_BY_EMAIL, user.email
+        )
         consume_code(session, settings, user, "confirm_email", code)
         user.is_email_confirmed = True
     return user

@@ -148,5 +148,7 @@ def confirm_email(
     user_id: CurrentUserId,
     session: DatabaseSession,
     settings: SettingsDependency,
+    services: ServicesDependency,
 ) -> Me:
-    return Me.from_user(email_confirmation.confirm_email(session, settings, user_id, body.code))
+    user = email_confirmation.confirm_email(session, settings, services, user_id, body.code)
+    return Me.from_user(user)

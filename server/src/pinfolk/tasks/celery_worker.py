@@ -34,7 +34,11 @@ def create_worker_app(settings: Settings) -> Celery:
         images=ImageStorage(settings.storage_directory),
     )
     app = Celery("pinfolk", broker=settings.redis_url)
-    app.conf.update(task_acks_late=True, broker_connection_max_retries=None)
+    app.conf.update(
+        task_acks_late=True,
+        broker_connection_max_retries=None,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
+    )
 
     @app.task(
         name=TASK_NAME,
