@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete, func, select, union_all
+from sqlalchemy import delete, exists, func, select, union_all
 from sqlalchemy.orm import Session
 
 from pinfolk.images.storage import ImageStorage
@@ -25,6 +25,9 @@ def delete_expired_rows(session: Session) -> None:
 
 def delete_orphaned_images(session: Session, storage: ImageStorage) -> int:
     """Delete the images that a crash or a queue outage left behind, and return their count."""
+    # An empty database beside existing images is more likely a restore in progress.
+    if not session.scalar(select(exists(User))):
+        return 0
     stored_keys = set(storage.list_keys(saved_before=datetime.now(UTC) - MIN_ORPHAN_AGE))
     referenced_keys = session.scalars(
         union_all(

@@ -34,7 +34,15 @@ def test_only_unreferenced_images_are_deleted(
     assert set(list_stored_files(settings)) == referenced_files
 
 
-def test_image_of_a_transaction_in_progress_is_kept(session, services):
+def test_image_of_a_transaction_in_progress_is_kept(create_user, session, services):
+    create_user()
+    services.images.save(process_image(encode_image()))
+
+    assert maintenance.delete_orphaned_images(session, services.images) == 0
+
+
+def test_images_are_kept_while_the_database_has_no_users(session, services, monkeypatch):
+    monkeypatch.setattr(maintenance, "MIN_ORPHAN_AGE", timedelta(0))
     services.images.save(process_image(encode_image()))
 
     assert maintenance.delete_orphaned_images(session, services.images) == 0
