@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, Text, any_, case, func, literal, or_, sele
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
+from pinfolk.geo.planning import disable_generic_plans
 from pinfolk.geo.schemas import CityResult
 from pinfolk.geo.spatial import get_latitude, get_longitude
 from pinfolk.geo.text import generate_typo_variants, normalize_city_name, normalize_text
@@ -13,10 +14,9 @@ MAX_RESULT_COUNT = 10
 MIN_TYPO_KEY_LENGTH = 4
 MAX_TYPO_KEY_LENGTH = 24
 # Factors on population, which is the base rank.
-EXACT_MATCH_WEIGHT = 30
-PRIMARY_NAME_WEIGHT = 10
+EXACT_MATCH_WEIGHT = 50
+PRIMARY_NAME_WEIGHT = 30
 _COUNTRY_BY_ALIAS = {"uk": "united kingdom", "usa": "united states", "uae": "united arab emirates"}
-_MAX_CODE_POINT = "\U0010ffff"
 
 
 def search_cities(session: Session, query: str) -> list[CityResult]:
@@ -28,6 +28,7 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
     key = normalize_city_name(name)
     if not key:
         return []
+    disable_generic_plans(session)
     area = area.split(",")[0]
     cities = _find_cities(session, key, area, _starts_with(key))
 
@@ -46,8 +47,7 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
 
 
 def _starts_with(key: str) -> ColumnElement[bool]:
-    # Unlike LIKE, a range uses the index in the generic plan of a prepared statement too.
-    return (CityName.search_key >= key) & (CityName.search_key < key + _MAX_CODE_POINT)
+    return CityName.search_key.startswith(key, autoescape=True)
 
 
 def _find_cities(

@@ -29,7 +29,7 @@ _CREATE_STAGING_TABLE = text("""
         street text, house_number text,
         layer text, feature_class text, min_zoom integer,
         name text, category_id text, cuisine text, unparsed_phone text, website text,
-        search_text text, search_words text[]
+        search_text text
     )
 """)
 
@@ -99,7 +99,7 @@ def import_region(
     session.execute(_INSERT_MAP_FEATURES, {"region_id": region_id, "min_zoom": REGION_MIN_ZOOM})
     insert_sea(session, region_id, REGION_MIN_ZOOM)
     session.execute(text("DROP TABLE staged_features"))
-    session.execute(text("ANALYZE regions, provider_places, street_addresses, map_features"))
+    session.execute(text("ANALYZE provider_places, search_words, street_addresses, map_features"))
 
     report_progress(4, "Building the road graph")
     import_road_graph(session, region_id, pbf_path)

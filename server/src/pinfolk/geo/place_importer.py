@@ -11,19 +11,25 @@ from pinfolk.geo.reverse import select_city
 from pinfolk.geo.spatial import create_point
 
 BATCH_SIZE = 5000
-# Places in one grid cell of about 200 m share a city lookup.
-CELLS_PER_DEGREE = 500
+# Places in one grid cell of about 400 m share a city lookup.
+CELLS_PER_DEGREE = 250
 
 _SELECT_STAGED_PLACES = text("""
     SELECT provider_ref, name, category_id, cuisine, street, house_number, website,
-        search_text, search_words, unparsed_phone, ST_Y(location) AS lat, ST_X(location) AS lng
+        search_text, unparsed_phone, ST_Y(location) AS lat, ST_X(location) AS lng
     FROM staged_features, ST_PointOnSurface(shape) AS location
     WHERE category_id IS NOT NULL
 """).execution_options(yield_per=BATCH_SIZE)
 
+_INSERT_SEARCH_WORDS = text("""
+    INSERT INTO search_words (word, region_id)
+    SELECT DISTINCT word, :region_id
+    FROM staged_features, string_to_table(trim(search_text), ' ') AS word
+""")
+
 _COLUMN_NAMES = (
     *("provider_ref", "name", "category_id", "cuisine", "street", "house_number", "website"),
-    *("search_text", "search_words", "region_id", "city", "country_code", "phone", "location"),
+    *("search_text", "region_id", "city", "country_code", "phone", "location"),
 )
 
 
@@ -45,3 +51,4 @@ def insert_places(session: Session, region_id: int) -> None:
         with copy_into(session, "provider_places", _COLUMN_NAMES) as copy:
             for row in rows:
                 copy.write_row(row)
+    session.execute(_INSERT_SEARCH_WORDS, {"region_id": region_id})

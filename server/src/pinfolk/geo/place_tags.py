@@ -79,7 +79,6 @@ class PlaceFields(NamedTuple):
     unparsed_phone: str
     website: str | None
     search_text: str
-    search_words: list[str]
 
 
 def get_place_fields(tags: Mapping[str, str]) -> PlaceFields | None:
@@ -92,7 +91,7 @@ def get_place_fields(tags: Mapping[str, str]) -> PlaceFields | None:
     cuisines = [value.strip() for value in re.split("[;,]", tags.get("cuisine", ""))]
     names = " ".join(tags[key] for key in _NAME_KEYS if key in tags)
     keywords = " ".join(_get_keywords(tags, category_id, cuisines))
-    words = list(dict.fromkeys(split_words(f"{names} {keywords}")))
+    words = dict.fromkeys(split_words(f"{names} {keywords}"))
     return PlaceFields(
         name=name[:MAX_NAME_LENGTH].rstrip(),
         category_id=category_id,
@@ -101,7 +100,6 @@ def get_place_fields(tags: Mapping[str, str]) -> PlaceFields | None:
         website=parse_provider_website(_join_values(tags, "website", "contact:website", "url")),
         # The name keeps its punctuation for literal matches. Spaces enclose every word.
         search_text=f" {normalize_text(name)} {' '.join(words)} ",
-        search_words=words,
     )
 
 

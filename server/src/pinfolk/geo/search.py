@@ -3,9 +3,11 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, exists, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, Text, any_, exists, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session, aliased
 
+from pinfolk.geo.planning import disable_generic_plans
 from pinfolk.geo.reverse import format_address
 from pinfolk.geo.schemas import ProviderPlaceResult, ProviderSearchQuery, ProviderSearchResponse
 from pinfolk.geo.spatial import (
@@ -17,9 +19,10 @@ from pinfolk.geo.spatial import (
     is_within,
 )
 from pinfolk.geo.text import generate_typo_variants, normalize_text
-from pinfolk.models.geo import ProviderPlace, Region
+from pinfolk.models.geo import ProviderPlace, Region, SearchWord
 
 MAX_RESULT_COUNT = 50
+RADIUS_STEPS_METERS = (500, 1500)
 MAX_TERM_COUNT = 8
 # A shorter term is part of too many words, and one typo away from too many others.
 MIN_LOOSE_TERM_LENGTH = 4
@@ -36,10 +39,17 @@ _IS_NEWEST_COPY = ~exists().where(
 
 def search_places(session: Session, search: ProviderSearchQuery) -> ProviderSearchResponse:
     """Return the nearest places that match every term, allowing typos only if none does."""
+    disable_generic_plans(session)
     terms = _split_terms(search.query)
     rows = _find_nearest(session, search, [_match_term(term) for term in terms])
-    if not rows and any(_can_have_typo(term) for term in terms):
-        rows = _find_nearest(session, search, [_match_term_or_typo(term) for term in terms])
+    if not rows:
+        corrections = {term: _find_corrections(session, term) for term in terms}
+        if any(corrections.values()):
+            conditions = [
+                or_(_match_term(term), *(_contains(f" {word} ") for word in words))
+                for term, words in corrections.items()
+            ]
+            rows = _find_nearest(session, search, conditions)
     return ProviderSearchResponse(
         has_coverage=bool(rows) or _has_coverage(session, search),
         results=[
@@ -57,30 +67,41 @@ def _split_terms(query: str) -> list[str]:
     return terms[:MAX_TERM_COUNT]
 
 
-def _match_term(term: str) -> ColumnElement[bool]:
-    if term in _WHOLE_WORD_TERMS:
-        substring = f" {term} "
-    elif len(term) < MIN_LOOSE_TERM_LENGTH and term.isascii() and term.isalpha():
-        substring = f" {term}"
-    else:
-        substring = term
+def _contains(substring: str) -> ColumnElement[bool]:
     return ProviderPlace.search_text.contains(substring, autoescape=True)
 
 
-def _can_have_typo(term: str) -> bool:
+def _match_term(term: str) -> ColumnElement[bool]:
+    if term in _WHOLE_WORD_TERMS:
+        return _contains(f" {term} ")
+    if len(term) < MIN_LOOSE_TERM_LENGTH and term.isascii() and term.isalpha():
+        return _contains(f" {term}")
+    return _contains(term)
+
+
+def _find_corrections(session: Session, term: str) -> Sequence[str]:
+    """Return the indexed words that are one typo away from `term`."""
     is_word = term.replace("'", "").isalpha()
-    return is_word and MIN_LOOSE_TERM_LENGTH <= len(term) <= MAX_TYPO_TERM_LENGTH
-
-
-def _match_term_or_typo(term: str) -> ColumnElement[bool]:
-    if not _can_have_typo(term):
-        return _match_term(term)
-    return or_(_match_term(term), ProviderPlace.search_words.overlap(generate_typo_variants(term)))
+    if not is_word or not MIN_LOOSE_TERM_LENGTH <= len(term) <= MAX_TYPO_TERM_LENGTH:
+        return []
+    variants = literal(generate_typo_variants(term), ARRAY(Text))
+    statement = select(SearchWord.word).where(SearchWord.word == any_(variants)).distinct()
+    return session.scalars(statement).all()
 
 
 def _find_nearest(
     session: Session, search: ProviderSearchQuery, conditions: list[ColumnElement[bool]]
 ) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Widen the radius in steps: a city centre fills the result within a few hundred metres."""
+    smaller_radii = [radius for radius in RADIUS_STEPS_METERS if radius < search.radius_meters]
+    for radius in (*smaller_radii, search.radius_meters):
+        rows = session.execute(_select_places(search, radius).where(*conditions)).all()
+        if len(rows) == MAX_RESULT_COUNT:
+            break
+    return rows
+
+
+def _select_places(search: ProviderSearchQuery, radius: float) -> Select[*tuple[Any, ...]]:
     center = create_point(search.lat, search.lng)
     distance = get_distance(ProviderPlace.location, center).label("distance_meters")
     statement = select(
@@ -97,14 +118,10 @@ def _find_nearest(
         get_latitude(ProviderPlace.location).label("lat"),
         get_longitude(ProviderPlace.location).label("lng"),
         distance,
-    ).where(
-        is_within(ProviderPlace.location, center, search.radius_meters),
-        _IS_NEWEST_COPY,
-        *conditions,
-    )
+    ).where(is_within(ProviderPlace.location, center, radius), _IS_NEWEST_COPY)
     if search.category_id is not None:
         statement = statement.where(ProviderPlace.category_id == search.category_id)
-    return session.execute(statement.order_by(distance).limit(MAX_RESULT_COUNT)).all()
+    return statement.order_by(distance, ProviderPlace.provider_ref).limit(MAX_RESULT_COUNT)
 
 
 def _has_coverage(session: Session, search: ProviderSearchQuery) -> bool:

@@ -24,7 +24,6 @@ def get_longitude(point: Expression) -> ColumnElement[float]:
 
 
 def get_distance(first: Expression, second: Expression) -> ColumnElement[float]:
-    """A spatial index can return rows in the order of this operator."""
     return first.op("<->", return_type=Float)(second)
 
 

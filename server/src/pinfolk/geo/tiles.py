@@ -6,6 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from pinfolk.geo.planning import disable_generic_plans
 from pinfolk.geo.reverse import select_city
 from pinfolk.geo.spatial import create_point
 
@@ -133,6 +134,7 @@ class TileAddress(NamedTuple):
 
 
 def render_tile(session: Session, address: TileAddress) -> bytes:
+    disable_generic_plans(session)
     tile_width_meters = _WORLD_WIDTH_METERS / 2**address.z
     parameters = {
         **address._asdict(),

@@ -4,7 +4,6 @@ from datetime import datetime
 
 from geoalchemy2 import Geography, Geometry, WKBElement
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Text, func
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pinfolk.models.base import Base
@@ -33,12 +32,6 @@ class ProviderPlace(Base):
             postgresql_ops={"search_text": "gin_trgm_ops"},
             postgresql_with={"fastupdate": "off"},
         ),
-        Index(
-            "ix_provider_places_search_words",
-            "search_words",
-            postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
-        ),
     )
 
     provider_ref: Mapped[str] = mapped_column(primary_key=True)
@@ -55,8 +48,18 @@ class ProviderPlace(Base):
     phone: Mapped[str | None]
     website: Mapped[str | None]
     search_text: Mapped[str]
-    search_words: Mapped[list[str]] = mapped_column(ARRAY(Text))
     location: Mapped[WKBElement] = mapped_column(Geography("POINT", 4326, nullable=False))
+
+
+class SearchWord(Base):
+    """A word of a region's `search_text` values, against which typos are corrected."""
+
+    __tablename__ = "search_words"
+
+    word: Mapped[str] = mapped_column(primary_key=True)
+    region_id: Mapped[int] = mapped_column(
+        ForeignKey("regions.id", ondelete="CASCADE"), primary_key=True
+    )
 
 
 class StreetAddress(Base):

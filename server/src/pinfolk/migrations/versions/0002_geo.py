@@ -3,7 +3,6 @@
 import sqlalchemy as sa
 from alembic import op
 from geoalchemy2 import Geography, Geometry
-from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -98,7 +97,6 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("website", sa.Text(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=False),
-        sa.Column("search_words", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("location", Geography("POINT", 4326, spatial_index=False), nullable=False),
         sa.ForeignKeyConstraint(["region_id"], ["regions.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("provider_ref", "region_id"),
@@ -115,12 +113,13 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
     )
-    op.create_index(
-        "ix_provider_places_search_words",
-        "provider_places",
-        ["search_words"],
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
+
+    op.create_table(
+        "search_words",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.Column("region_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("word", "region_id"),
     )
 
     op.create_table(
@@ -141,6 +140,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("street_addresses")
+    op.drop_table("search_words")
     op.drop_table("provider_places")
     op.drop_table("map_features")
     op.drop_table("regions")
