@@ -12,7 +12,18 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, bindparam, func, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from pinfolk.errors import ApiError
@@ -33,7 +44,7 @@ FRIEND_IDS = (
     )
 )
 
-# `id IN (owned UNION ALL shared)` uses two indexes; `owner OR EXISTS (share)` scans every place.
+# For listing. It uses two indexes, where `IS_PLACE_READABLE` would scan every place.
 READABLE_PLACE_IDS = (
     select(Place.id)
     .where(Place.owner_id == VIEWER_ID)
@@ -41,22 +52,21 @@ READABLE_PLACE_IDS = (
     .union_all(select(PlaceShare.place_id).where(PlaceShare.friend_id == VIEWER_ID).correlate(None))
 )
 
-IS_PLACE_READABLE = Place.id.in_(READABLE_PLACE_IDS)
+
+def _match_reader(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    share = select(PlaceShare.place_id).where(
+        PlaceShare.place_id == Place.id, PlaceShare.friend_id == user_id
+    )
+    return or_(Place.owner_id == user_id, share.correlate_except(PlaceShare).exists())
+
+
+# For places that a statement already selects by id.
+IS_PLACE_READABLE = _match_reader(VIEWER_ID)
 IS_PLACE_OWNED = Place.owner_id == VIEWER_ID
 
-# The author is the viewer or a friend of the viewer, and can still read the place.
+# The author is the viewer, or a friend of the viewer who can still read the place.
 IS_LIKE_IN_VISIBLE = or_(
-    LikeIn.user_id == VIEWER_ID,
-    and_(
-        LikeIn.user_id.in_(FRIEND_IDS),
-        or_(
-            LikeIn.user_id == Place.owner_id,
-            select(PlaceShare.place_id)
-            .where(PlaceShare.place_id == LikeIn.place_id, PlaceShare.friend_id == LikeIn.user_id)
-            .correlate_except(PlaceShare)
-            .exists(),
-        ),
-    ),
+    LikeIn.user_id == VIEWER_ID, and_(LikeIn.user_id.in_(FRIEND_IDS), _match_reader(LikeIn.user_id))
 )
 
 IS_CATEGORY_ASSIGNABLE = or_(Category.owner_id.is_(None), Category.owner_id == VIEWER_ID)
@@ -64,7 +74,7 @@ VISIBLE_CATEGORY_IDS = (
     select(Category.id)
     .where(IS_CATEGORY_ASSIGNABLE)
     .correlate(None)
-    .union(select(Place.category_id).where(IS_PLACE_READABLE))
+    .union(select(Place.category_id).where(Place.id.in_(READABLE_PLACE_IDS)))
 )
 
 _LOCK_USERS = (

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from pinfolk.places.schemas import PlaceResponse
 from tests.places.support import (
     create_friendship,
     create_photo,
@@ -88,6 +89,15 @@ def test_a_place_created_again_under_its_id_has_a_new_version(owner, private_pla
     create_place(owner, id=private_place_id)
 
     assert get_place(owner, private_place_id)["version"] != version
+
+
+def test_batch_get_returns_exactly_the_response_model(owner, friend, shared_place_id):
+    create_photo(owner, shared_place_id)
+    like_place(friend, shared_place_id, note="Good")
+
+    places = get_json(owner.post("/places/batch-get", json={"ids": [shared_place_id]}))
+
+    assert places == [PlaceResponse.model_validate(places[0]).model_dump(mode="json")]
 
 
 def test_batch_get_omits_missing_and_repeated_ids(owner, private_place_id):

@@ -3,18 +3,18 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
-from pinfolk.access import READABLE_PLACE_IDS, lock_owned_place
+from pinfolk.access import IS_PLACE_READABLE, lock_owned_place
 from pinfolk.errors import ApiError
 from pinfolk.images.processing import ProcessedImage
 from pinfolk.images.service import delete_images_after_commit, store_image
-from pinfolk.models.places import Photo
+from pinfolk.models.places import Photo, Place
 from pinfolk.places.changes import record_place_change
 from pinfolk.services import Services
 
 MAX_PHOTOS_PER_PLACE = 6
 
-_SELECT_READABLE_PHOTO = select(Photo).where(
-    Photo.id == bindparam("photo_id"), Photo.place_id.in_(READABLE_PLACE_IDS)
+_SELECT_READABLE_PHOTO = (
+    select(Photo).join(Place).where(Photo.id == bindparam("photo_id"), IS_PLACE_READABLE)
 )
 
 

@@ -30,22 +30,22 @@ router = APIRouter(tags=["places"])
 def list_place_versions(
     viewer_id: CurrentUserId,
     session: DatabaseSession,
-    response: Response,
     known_etag: Annotated[str | None, Header(alias="If-None-Match")] = None,
-) -> list[PlaceVersion] | Response:
+) -> Response:
     """The version of every place that the viewer can read, with an `ETag`."""
     if known_etag and known_etag == queries.get_versions_etag(session, viewer_id):
         return Response(status_code=304, headers={"ETag": known_etag})
-    response.headers["ETag"], versions = queries.list_versions(session, viewer_id)
-    return versions
+    etag, content = queries.fetch_versions_json(session, viewer_id)
+    return Response(content, headers={"ETag": etag}, media_type="application/json")
 
 
-@router.post("/places/batch-get")
+@router.post("/places/batch-get", response_model=list[PlaceResponse])
 def batch_get_places(
     body: PlaceBatchRequest, viewer_id: CurrentUserId, session: DatabaseSession
-) -> list[PlaceResponse]:
+) -> Response:
     """The readable places among `ids`, in no particular order."""
-    return queries.list_places(session, viewer_id, body.ids)
+    content = queries.fetch_places_json(session, viewer_id, body.ids)
+    return Response(content, media_type="application/json")
 
 
 @router.post(

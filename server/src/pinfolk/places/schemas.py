@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -10,6 +9,8 @@ from pinfolk.schemas import ApiModel, Latitude
 MAX_BATCH_SIZE = 500
 
 IdBatch = Annotated[list[UUID], Field(max_length=MAX_BATCH_SIZE)]
+Timestamp = Annotated[str, Field(json_schema_extra={"format": "date-time"})]
+"""UTC with milliseconds, as `queries` formats it."""
 
 
 class OptionalPlaceFields(ApiModel):
@@ -62,8 +63,8 @@ class PlaceVersion(ApiModel):
 class LikeInResponse(ApiModel):
     user_id: UUID
     note: str | None
-    created_at: datetime
-    updated_at: datetime
+    created_at: Timestamp
+    updated_at: Timestamp
 
 
 class PlaceResponse(ApiModel):
@@ -87,5 +88,5 @@ class PlaceResponse(ApiModel):
     provider_ref: str | None
     like_in_count: int = Field(description="Includes the like-ins that the viewer cannot see")
     like_ins: list[LikeInResponse] = Field(description="Newest first")
-    created_at: datetime
-    updated_at: datetime
+    created_at: Timestamp
+    updated_at: Timestamp

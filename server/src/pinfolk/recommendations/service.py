@@ -6,10 +6,10 @@ from sqlalchemy import Row, and_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from pinfolk.access import READABLE_PLACE_IDS, VIEWER_ID
+from pinfolk.access import IS_PLACE_READABLE, VIEWER_ID
 from pinfolk.errors import ApiError
 from pinfolk.events.publisher import publish_event
-from pinfolk.models.places import Recommendation
+from pinfolk.models.places import Place, Recommendation
 from pinfolk.models.users import User
 from pinfolk.push.service import notify_user
 from pinfolk.recommendations.schemas import RecommendationCreate, RecommendationResponse
@@ -17,12 +17,11 @@ from pinfolk.services import Services
 from pinfolk.shares.service import share_place
 from pinfolk.users.schemas import PublicUser
 
-_READABLE_PLACES = READABLE_PLACE_IDS.subquery()
 _IS_INCOMING = Recommendation.to_id == VIEWER_ID
 _SELECT_RECOMMENDATIONS = (
     select(
         Recommendation.id,
-        _READABLE_PLACES.c.id.label("place_id"),
+        Place.id.label("place_id"),
         Recommendation.from_id,
         Recommendation.to_id,
         Recommendation.message,
@@ -31,7 +30,7 @@ _SELECT_RECOMMENDATIONS = (
         User,
     )
     .join(User, User.id == Recommendation.from_id)
-    .outerjoin(_READABLE_PLACES, _READABLE_PLACES.c.id == Recommendation.place_id)
+    .outerjoin(Place, and_(Place.id == Recommendation.place_id, IS_PLACE_READABLE))
 )
 _SELECT_INBOX = _SELECT_RECOMMENDATIONS.where(_IS_INCOMING).order_by(
     Recommendation.created_at.desc(), Recommendation.id
