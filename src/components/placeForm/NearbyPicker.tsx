@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import type { ProviderPlace } from '@/api/types';
+import { CitySearchSheet } from '@/components/nearby/CitySearchSheet';
+import { Card, ListRow, Sheet } from '@/components/ui';
+import type { CityOption } from '@/domain/cityOptions';
+import type { Coordinates } from '@/domain/distance';
+import type { PlaceFormValues } from '@/domain/placeForm/values';
+import { spacing } from '@/theme';
+
+import { NearbyResults } from './NearbyResults';
+
+const TITLE = 'Pick from nearby results';
+
+interface NearbyPickerProps {
+  cityCenter: Coordinates | null;
+  onSelect: (providerPlace: ProviderPlace) => void;
+  onShowCity: (city: CityOption) => void;
+}
+
+/** Searches the provider around the pin, or around the chosen city until there is a pin. */
+export function NearbyPicker({ cityCenter, onSelect, onShowCity }: NearbyPickerProps): ReactNode {
+  const position = useWatch<PlaceFormValues, 'position'>({ name: 'position' });
+  const [openSheet, setOpenSheet] = useState<'results' | 'city' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <Card contentStyle={styles.card}>
+        <ListRow
+          icon="map-marker-radius"
+          title={TITLE}
+          subtitle="Fills in the details for you"
+          onPress={() => {
+            Keyboard.dismiss();
+            setOpenSheet('results');
+          }}
+        />
+      </Card>
+      <Sheet isOpen={openSheet === 'results'} onClose={closeSheet} title={TITLE} isFullHeight>
+        <NearbyResults
+          center={cityCenter ?? position}
+          onSearchCity={() => setOpenSheet('city')}
+          onSelect={(providerPlace) => {
+            closeSheet();
+            onSelect(providerPlace);
+          }}
+        />
+      </Sheet>
+      <CitySearchSheet
+        isOpen={openSheet === 'city'}
+        onClose={closeSheet}
+        onSelect={(city) => {
+          onShowCity(city);
+          setOpenSheet('results');
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+});

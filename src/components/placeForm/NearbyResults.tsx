@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import type { ProviderPlace } from '@/api/types';
+import { ProviderResultRow } from '@/components/nearby/ProviderResultRow';
+import { AppText, EmptyState, ErrorState, SearchField, SkeletonRows } from '@/components/ui';
+import type { Coordinates } from '@/domain/distance';
+import { useProviderSearch } from '@/hooks/nearby/useProviderSearch';
+import { useLocation } from '@/hooks/useLocation';
+
+/** The server returns the nearest matches first, so a wide radius only helps a typed search. */
+const SEARCH_RADIUS_METERS = 5000;
+
+interface NearbyResultsProps {
+  center: Coordinates | null;
+  onSelect: (providerPlace: ProviderPlace) => void;
+  onSearchCity: () => void;
+}
+
+export function NearbyResults({ center, onSelect, onSearchCity }: NearbyResultsProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const { isLocating } = useLocation();
+  const { status, data, error, retry } = useProviderSearch({
+    center,
+    radiusMeters: SEARCH_RADIUS_METERS,
+    query,
+  });
+  const searchCityAction = { label: 'Search for a city', onPress: onSearchCity };
+
+  if (!center && !isLocating) {
+    return (
+      <EmptyState
+        isCompact
+        illustration="location"
+        title="Where should we look?"
+        message="Choose a city, or put the pin on the map first."
+        action={searchCityAction}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField label="Search around the pin" value={query} onChangeText={setQuery} isOutlined />
+      {(status === 'idle' || status === 'loading') && (
+        <SkeletonRows label="Searching nearby" rowCount={6} />
+      )}
+      {status === 'offline' && (
+        <ErrorState
+          isCompact
+          illustration="offline"
+          title="Needs a connection"
+          message="You can still type the details and save the place."
+          onRetry={retry}
+        />
+      )}
+      {status === 'error' && (
+        <ErrorState isCompact message={getErrorMessage(error)} onRetry={retry} />
+      )}
+      {data?.results.length === 0 && (
+        <EmptyState
+          isCompact
+          illustration="search"
+          title={data.hasCoverage ? 'Nothing found' : 'No place data here'}
+          message={
+            data.hasCoverage
+              ? 'Try other words, or type the details yourself.'
+              : 'Pinfolk has no listings for this area. You can type the details yourself.'
+          }
+          secondaryAction={searchCityAction}
+        />
+      )}
+      {data && data.results.length > 0 && (
+        <>
+          <View>
+            {data.results.map((result) => (
+              <ProviderResultRow key={result.providerRef} result={result} onSelect={onSelect} />
+            ))}
+          </View>
+          <AppText variant="caption" color="textSecondary" isCentered>
+            Place data © OpenStreetMap contributors
+          </AppText>
+        </>
+      )}
+    </>
+  );
+}

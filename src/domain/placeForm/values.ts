@@ -1,0 +1,159 @@
+import type { Place, ProviderPlace } from '@/api/types';
+import { type Coordinates, wrapLongitude } from '@/domain/distance';
+import { formatPhoneNumber, parsePhoneNumber } from '@/domain/phoneNumbers';
+import { collapseWhitespace } from '@/domain/text';
+import { parseTags, parseWebsite } from '@/domain/typedInput';
+import type { PlaceFields } from '@/sync/operations';
+
+import type { AddressAnchor } from './address';
+import { NO_PHOTO_EDITS, type PhotoEdits } from './photos';
+import type { ShareSelection } from './sharing';
+
+export const DEFAULT_CATEGORY_ID = 'other';
+
+/** What the place form holds. Text is as typed; `getPlaceFields` normalizes it. */
+export interface PlaceFormValues {
+  name: string;
+  /** Null until the user chooses one. */
+  categoryId: string | null;
+  likeInNote: string;
+  position: Coordinates | null;
+  /** True while the pin is merely where the device is. */
+  isPinAtDevice: boolean;
+  address: string;
+  isAddressTyped: boolean;
+  city: string;
+  isCityTyped: boolean;
+  countryCode: string | null;
+  providerRef: string | null;
+  anchor: AddressAnchor | null;
+  phone: string;
+  website: string;
+  notes: string;
+  tags: string[];
+  /** Text in the tag field that is not a chip yet. It is saved as tags too. */
+  tagInput: string;
+  photoEdits: PhotoEdits;
+  /** Null until the user changes the visibility selector. */
+  shareSelection: ShareSelection | null;
+}
+
+export const EMPTY_PLACE_FORM: PlaceFormValues = {
+  name: '',
+  categoryId: null,
+  likeInNote: '',
+  position: null,
+  isPinAtDevice: false,
+  address: '',
+  isAddressTyped: false,
+  city: '',
+  isCityTyped: false,
+  countryCode: null,
+  providerRef: null,
+  anchor: null,
+  phone: '',
+  website: '',
+  notes: '',
+  tags: [],
+  tagInput: '',
+  photoEdits: NO_PHOTO_EDITS,
+  shareSelection: null,
+};
+
+/** The values that a provider result and a saved place have in common. */
+export function getListingValues(listing: Place | ProviderPlace): Partial<PlaceFormValues> {
+  const { name, categoryId, lat, lng, address, city, countryCode, providerRef } = listing;
+  return {
+    name,
+    categoryId,
+    position: { lat, lng },
+    isPinAtDevice: false,
+    address: address ?? '',
+    isAddressTyped: false,
+    city: city ?? '',
+    isCityTyped: false,
+    countryCode,
+    providerRef,
+    anchor: { lat, lng, address, city, countryCode, providerRef },
+    ...(listing.phone && { phone: formatPhoneNumber(listing.phone) }),
+    ...(listing.website && { website: listing.website }),
+  };
+}
+
+export function getEditValues(place: Place, likeInNote: string | null): PlaceFormValues {
+  return {
+    ...EMPTY_PLACE_FORM,
+    ...getListingValues(place),
+    likeInNote: likeInNote ?? '',
+    notes: place.notes ?? '',
+    tags: place.tags,
+  };
+}
+
+export function mergeTags(tags: readonly string[], tagInput: string): string[] {
+  return Array.from(new Set([...tags, ...parseTags(tagInput)]));
+}
+
+/** Normalizes `values`, which must be valid. `regionCode` completes a national phone number. */
+export function getPlaceFields(values: PlaceFormValues, regionCode: string | null): PlaceFields {
+  if (!values.position) throw new Error('values.position is null: validate the form first');
+  return {
+    name: collapseWhitespace(values.name),
+    categoryId: values.categoryId ?? DEFAULT_CATEGORY_ID,
+    lat: values.position.lat,
+    lng: wrapLongitude(values.position.lng),
+    address: collapseWhitespace(values.address) || null,
+    city: collapseWhitespace(values.city) || null,
+    countryCode: values.countryCode,
+    providerRef: values.providerRef,
+    phone: parsePhoneNumber(values.phone, regionCode),
+    website: parseWebsite(values.website),
+    notes: values.notes.trim() || null,
+    tags: mergeTags(values.tags, values.tagInput),
+  };
+}
+
+function isEqual(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Only these are sent, so that another device's edits to the other fields survive. */
+export function getChangedFields(initial: PlaceFields, current: PlaceFields): Partial<PlaceFields> {
+  const changes: Partial<PlaceFields> = Object.fromEntries(
+    Object.entries(current).filter(
+      ([name, value]) => !isEqual(value, initial[name as keyof PlaceFields]),
+    ),
+  );
+  const hasMoved = 'lat' in changes || 'lng' in changes;
+  return hasMoved ? { ...changes, lat: current.lat, lng: current.lng } : changes;
+}
+
+/** Leaves out what the form fills in by itself: the device's position and the geocoded address. */
+function listUserInput(values: PlaceFormValues): unknown[] {
+  return [
+    values.name,
+    values.categoryId,
+    values.likeInNote,
+    values.isPinAtDevice ? null : values.position,
+    values.isAddressTyped && values.address,
+    values.isCityTyped && values.city,
+    values.providerRef,
+    values.phone,
+    values.website,
+    values.notes,
+    values.tags,
+    values.tagInput,
+    values.photoEdits,
+    values.shareSelection,
+  ];
+}
+
+export function hasUserChanges(initial: PlaceFormValues, current: PlaceFormValues): boolean {
+  return !isEqual(listUserInput(initial), listUserInput(current));
+}
+
+/** Whether `values` holds anything that picking a provider result could not fill in again. */
+export function hasPersonalInput(values: PlaceFormValues): boolean {
+  const { likeInNote, notes, tagInput, tags, photoEdits } = values;
+  return [likeInNote, notes, tagInput, tags, photoEdits.addedUris].some(({ length }) => length > 0);
+}

@@ -1,0 +1,117 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { ProviderPlace } from '@/api/types';
+import type { CityOption } from '@/domain/cityOptions';
+import type { Coordinates } from '@/domain/distance';
+import { type AddressDetails, getAnchoredDetails } from '@/domain/placeForm/address';
+import { getListingValues } from '@/domain/placeForm/values';
+import { useGeo } from '@/hooks/useGeo';
+import { useLocation } from '@/hooks/useLocation';
+
+import { type PlaceFormMethods, updateFormValues } from './usePlaceForm';
+
+export interface PinPosition {
+  /** The city that the user searched for, until a pin is placed. */
+  cityCenter: Coordinates | null;
+  /** True once the user has asked for their location, so that a failure needs explaining. */
+  hasRequestedLocation: boolean;
+  movePin: (position: Coordinates) => void;
+  movePinToDevice: () => Promise<void>;
+  showCity: (city: CityOption) => void;
+  applyProviderPlace: (providerPlace: ProviderPlace) => void;
+}
+
+/** Moves the pin, and keeps the address and city in step with it unless the user typed them. */
+export function usePinPosition(form: PlaceFormMethods): PinPosition {
+  const geo = useGeo();
+  const { locate, refreshPosition } = useLocation();
+  const [cityCenter, setCityCenter] = useState<Coordinates | null>(null);
+  const [hasRequestedLocation, setHasRequestedLocation] = useState(false);
+  const appliedContactRef = useRef(form.getValues('providerRef') ? getContact() : null);
+  // Each move increments it, so that a late position or address never undoes a newer move.
+  const moveCountRef = useRef(0);
+
+  function getContact() {
+    const { phone, website } = form.getValues();
+    return { phone, website };
+  }
+
+  function applyDetails({ address, city, countryCode, providerRef }: AddressDetails): void {
+    const { isAddressTyped, isCityTyped } = form.getValues();
+    updateFormValues(form, {
+      ...(!isAddressTyped && { address: address ?? '' }),
+      ...(!isCityTyped && { city: city ?? '' }),
+      countryCode,
+      providerRef,
+    });
+  }
+
+  async function placePin(position: Coordinates, isPinAtDevice: boolean): Promise<void> {
+    const moveCount = ++moveCountRef.current;
+    const anchored = getAnchoredDetails(form.getValues('anchor'), position);
+    setCityCenter(null);
+    updateFormValues(form, { position, isPinAtDevice });
+    applyDetails(anchored);
+
+    // After a failure the city stays blank, and the server fills it in when the place syncs.
+    const geocoded = await geo.reverseGeocode(position).catch(() => null);
+    if (!geocoded || moveCount !== moveCountRef.current) return;
+    applyDetails({
+      address: anchored.address ?? geocoded.address,
+      city: anchored.city ?? geocoded.city,
+      countryCode: anchored.countryCode ?? geocoded.countryCode,
+      providerRef: anchored.providerRef,
+    });
+  }
+
+  async function placePinAtDevice(readPosition: () => Promise<Coordinates | null>): Promise<void> {
+    const moveCount = moveCountRef.current;
+    const position = await readPosition();
+    if (position && moveCount === moveCountRef.current) await placePin(position, true);
+  }
+
+  const placeInitialPin = useEffectEvent(() => {
+    if (!form.getValues('position')) void placePinAtDevice(refreshPosition);
+  });
+  useEffect(() => placeInitialPin(), []);
+
+  function showCity({ name, countryCode, lat, lng }: CityOption): void {
+    setCityCenter({ lat, lng });
+    const { position, isPinAtDevice } = form.getValues();
+    if (position && !isPinAtDevice) return;
+    // A pin left at the device's position would be out of sight and in the wrong city.
+    moveCountRef.current += 1;
+    const anchor = { lat, lng, address: null, city: name, countryCode, providerRef: null };
+    updateFormValues(form, { position: null, isPinAtDevice: false, anchor });
+    applyDetails(anchor);
+  }
+
+  function applyProviderPlace(providerPlace: ProviderPlace): void {
+    moveCountRef.current += 1;
+    setCityCenter(null);
+    const listingValues = getListingValues(providerPlace);
+    const { phone, website } = getContact();
+    updateFormValues(form, {
+      // An earlier result's contact details go with it; those that the user typed stay.
+      phone: phone === appliedContactRef.current?.phone ? '' : phone,
+      website: website === appliedContactRef.current?.website ? '' : website,
+      ...listingValues,
+    });
+    appliedContactRef.current = {
+      phone: listingValues.phone ?? '',
+      website: listingValues.website ?? '',
+    };
+  }
+
+  return {
+    cityCenter,
+    hasRequestedLocation,
+    movePin: (position) => void placePin(position, false),
+    movePinToDevice() {
+      setHasRequestedLocation(true);
+      return placePinAtDevice(locate);
+    },
+    showCity,
+    applyProviderPlace,
+  };
+}
