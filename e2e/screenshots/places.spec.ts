@@ -129,10 +129,10 @@ test('Places during and after a failed first load', async ({ openApp }) => {
 
 test('Inbox with content', async ({ openApp }) => {
   const { aino, marco, leila, trattoria, bar } = await createCircle();
-  const closedPlace = await createPlace(leila, { name: 'Pop-up Kitchen' });
-  await recommendPlace(leila, closedPlace, aino, 'Only open this summer.');
-  const params = { path: { placeId: closedPlace.id } };
-  await unwrapResponse(leila.api.DELETE('/places/{placeId}', { params }));
+  const unsharedPlace = await createPlace(leila, { name: 'Pop-up Kitchen' });
+  await recommendPlace(leila, unsharedPlace, aino, 'Only open this summer.');
+  const params = { path: { placeId: unsharedPlace.id } };
+  await unwrapResponse(leila.api.DELETE('/places/{placeId}/shares', { params }));
   await recommendPlace(leila, bar, aino);
 
   const page = await openApp({ account: aino, path: '/places' });

@@ -29,14 +29,21 @@ function renderPlaces(places = [bakery, bar, trattoria], isOnline = true) {
   return renderApp({ signedIn: { places, friendships }, isOnline });
 }
 
-/** Returns the names on the cards, from top to bottom. */
+/** Returns the style that positions the list cell around `element`. */
+function getCellStyle(element) {
+  return element.props.style?.top === undefined
+    ? getCellStyle(element.parent)
+    : element.props.style;
+}
+
+/** Returns the names on the cards in reading order, which a recycling list's tree does not follow. */
 function getCardNames() {
-  function getTopOffset(element) {
-    return element.props.style?.top ?? getTopOffset(element.parent);
-  }
   return screen
     .queryAllByRole('button', { name: /, (Private|Shared)/ })
-    .sort((a, b) => getTopOffset(a) - getTopOffset(b))
+    .sort(
+      (a, b) =>
+        getCellStyle(a).top - getCellStyle(b).top || getCellStyle(a).left - getCellStyle(b).left,
+    )
     .map((card) => card.props.accessibilityLabel.split(',')[0]);
 }
 
@@ -168,7 +175,7 @@ describe('states', () => {
   it('explains an empty Friends’ list', async () => {
     const { user } = await renderPlaces([bakery]);
     await user.press(screen.getByRole('radio', { name: 'Friends’' }));
-    expect(await screen.findByText('Nothing from friends yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
   });
 
   it('keeps cached places under a banner while offline', async () => {

@@ -33,8 +33,8 @@ export function PlacesScreen(): ReactNode {
         skeleton={<PlaceCardSkeletons columnCount={columnCount} />}
       />
     );
-  // The "No places yet" state has its own Add button.
-  const hasAddButton = loadStatus === 'ready' && unfilteredCount === 0 && scope !== 'friends';
+  // An empty state has its own action, which the floating button would cover on a small phone.
+  const isEmpty = loadStatus === 'ready' && rows.length === 0;
 
   return (
     <Screen
@@ -55,7 +55,7 @@ export function PlacesScreen(): ReactNode {
         emptyState={emptyState}
         onScroll={onScroll}
       />
-      {!hasAddButton && (
+      {!isEmpty && (
         <FloatingButton
           icon="plus"
           label="Add place"

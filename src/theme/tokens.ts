@@ -115,8 +115,9 @@ export const typography = {
   screenTitle: { fontFamily: fonts.heading, fontSize: 28, lineHeight: 34 },
   headline: { fontFamily: fonts.heading, fontSize: 22, lineHeight: 28 },
   sectionTitle: { fontFamily: fonts.heading, fontSize: 19, lineHeight: 25 },
-  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
-  cardTitle: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
+  // Place names in right-to-left scripts stay aligned with the details below them.
+  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, textAlign: 'left' },
+  cardTitle: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22, textAlign: 'left' },
   button: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },

@@ -8,9 +8,7 @@ export function OfflineBanner(): ReactNode {
   const isOnline = useIsOnline();
   const loadStatus = useLoadStatus();
   if (isOnline || loadStatus !== 'ready') return null;
-  return (
-    <Banner variant="offline" message="You’re offline. Changes will sync when you reconnect." />
-  );
+  return <Banner variant="offline" message="You’re offline. Changes will sync later." />;
 }
 
 interface FirstLoadStateProps {

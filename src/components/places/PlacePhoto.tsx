@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 
 import { AuthenticatedImage } from '@/components/ui';
-import { useLocalPhotoUri } from '@/store';
+import { useIsPhotoQueued, useLocalPhotoUri } from '@/store';
 
 interface PlacePhotoProps extends Omit<ImageProps, 'source'> {
   photoId: string;
@@ -16,15 +16,9 @@ export function PlacePhoto({
   ...imageProps
 }: PlacePhotoProps): ReactNode {
   const localUri = useLocalPhotoUri(photoId);
-  if (localUri === null) {
+  const isQueued = useIsPhotoQueued(photoId);
+  if (!isQueued) {
     return <AuthenticatedImage {...imageProps} path={`/photos/${photoId}?size=${size}`} />;
   }
-  return (
-    <Image
-      accessibilityLabel=""
-      recyclingKey={photoId}
-      {...imageProps}
-      source={{ uri: localUri }}
-    />
-  );
+  return <Image accessibilityLabel="" recyclingKey={photoId} {...imageProps} source={localUri} />;
 }

@@ -30,7 +30,7 @@ export function PlacesEmptyState({ isSearching }: { isSearching: boolean }): Rea
     return (
       <EmptyState
         illustration="friends"
-        title="Nothing from friends yet"
+        title="Nothing shared yet"
         message="Places that your friends share with you appear here."
         action={{
           label: hasFriends ? 'See your friends' : 'Find friends',

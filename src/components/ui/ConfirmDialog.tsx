@@ -26,6 +26,11 @@ export const DISCARD_CHANGES_OPTIONS: ConfirmOptions = {
 };
 
 const ConfirmContext = createContext<Confirm | null>(null);
+const IsConfirmOpenContext = createContext(false);
+
+export function useIsConfirmOpen(): boolean {
+  return use(IsConfirmOpenContext);
+}
 
 /** Returns a function that opens the dialog and resolves to true only if the user confirms. */
 export function useConfirm(): Confirm {
@@ -55,7 +60,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <IsConfirmOpenContext value={options !== null}>{children}</IsConfirmOpenContext>
       {options && <ConfirmDialog {...options} onResult={handleResult} />}
     </ConfirmContext>
   );

@@ -8,6 +8,8 @@ interface ModalLayerProps {
   label: string;
   /** Called for Android's back button, Escape on the web and VoiceOver's escape gesture. */
   onRequestClose: () => void;
+  /** Hides the layer from screen readers while another is open above it. */
+  isCovered?: boolean;
   children: ReactNode;
 }
 
@@ -15,7 +17,12 @@ interface ModalLayerProps {
  * Renders `children` above the whole app without a portal, so they keep their React contexts.
  * On the web, `Modal` traps focus and restores it on unmount.
  */
-export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+export function ModalLayer({
+  label,
+  onRequestClose,
+  isCovered = false,
+  children,
+}: ModalLayerProps): ReactNode {
   const content = (
     <GestureHandlerRootView onAccessibilityEscape={onRequestClose} style={styles.root}>
       {children}
@@ -27,6 +34,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   return (
     <Modal
       aria-label={label}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

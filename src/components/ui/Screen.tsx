@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing, useTheme } from '@/theme';
@@ -80,6 +84,7 @@ interface FormScreenProps extends ScreenProps {
   /** Full-width content that scrolls with the form, above it. */
   hero?: ReactNode;
   maxWidth?: number;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Keeps the focused field and the `footer` above the keyboard. */
@@ -88,6 +93,7 @@ export function FormScreen({
   hero,
   footer,
   maxWidth = layout.maxContentWidth,
+  scrollRef,
   children,
 }: FormScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -96,6 +102,7 @@ export function FormScreen({
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}

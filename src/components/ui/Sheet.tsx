@@ -1,17 +1,14 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useTheme, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
-import { DISCARD_CHANGES_OPTIONS, useConfirm } from './ConfirmDialog';
+import { DISCARD_CHANGES_OPTIONS, useConfirm, useIsConfirmOpen } from './ConfirmDialog';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
@@ -51,24 +48,6 @@ export function Sheet(props: SheetProps): ReactNode {
   return isMounted ? <MountedSheet {...props} /> : null;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  const { colors } = useTheme();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      enableTouchThrough
-      pressBehavior="none"
-      style={[props.style, { backgroundColor: colors.scrim }]}
-    />
-  );
-}
-
 function MountedSheet({
   isOpen,
   onClose,
@@ -82,11 +61,15 @@ function MountedSheet({
 }: SheetProps) {
   const { colors } = useTheme();
   const confirm = useConfirm();
+  const isConfirmOpen = useIsConfirmOpen();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  // Runs from -1 when closed to 0 when open.
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 + animatedIndex.get() }));
   const maxHeight = window.height - insets.top - keyboardHeight - spacing.xl;
   const bottomPadding = insets.bottom + spacing.lg;
 
@@ -103,18 +86,22 @@ function MountedSheet({
   }
 
   return (
-    <ModalLayer label={title} onRequestClose={requestClose}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={requestClose}
-        style={StyleSheet.absoluteFill}
-      />
+    <ModalLayer label={title} onRequestClose={requestClose} isCovered={isConfirmOpen}>
       <KeyboardStickyView
         aria-hidden={!isOpen}
         offset={{ opened: insets.bottom }}
         style={[styles.layer, !isOpen && styles.closing]}
       >
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={requestClose}
+            style={styles.backdrop}
+          />
+        </Animated.View>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -125,7 +112,11 @@ function MountedSheet({
           snapPoints={isFullHeight ? [maxHeight] : undefined}
           maxDynamicContentSize={maxHeight}
           enablePanDownToClose={!hasUnsavedInput}
-          backdropComponent={Backdrop}
+          animatedIndex={animatedIndex}
+          // An attached sheet is padded below the screen, which would displace the footer, and its
+          // container clips, so a browser would scroll it to reveal a focused field.
+          detached
+          enableOverDrag={false}
           backgroundComponent={null}
           handleComponent={null}
           onClose={isOpen ? onClose : undefined}
@@ -178,7 +169,8 @@ function MountedSheet({
 const topCorners = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: 'box-none' },
+  layer: { flex: 1 },
+  backdrop: { flex: 1, cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 },
   closing: { pointerEvents: 'none' },
   sheet: { ...topCorners, overflow: 'hidden' },
   header: { ...topCorners, paddingLeft: HORIZONTAL_PADDING, paddingRight: spacing.sm },

@@ -12,10 +12,13 @@ import type { Action } from './types';
 
 const DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
+/** Keeps the header's Back button and bell uncovered. */
+const TOP_OFFSET = 60;
 
 const VARIANTS = {
   info: { icon: 'information', color: 'primary' },
   success: { icon: 'check-circle', color: 'success' },
+  likeIn: { icon: 'heart', color: 'likeIn' },
   error: { icon: 'alert-circle', color: 'error' },
 } as const;
 
@@ -46,13 +49,16 @@ function ToastCard({
   action,
   hide,
 }: ToastOptions & { hide: () => void }) {
-  const { colors, shadows } = useTheme();
+  const { colors, shadows, isDark } = useTheme();
   return (
     <View style={styles.margin}>
       <View
         style={[
           styles.card,
-          { backgroundColor: colors.surface, borderColor: colors.border },
+          {
+            backgroundColor: colors.surface,
+            borderColor: isDark ? colors.textSecondary : colors.border,
+          },
           { boxShadow: shadows.floating },
         ]}
       >
@@ -93,7 +99,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
 }
 
 const styles = StyleSheet.create({
