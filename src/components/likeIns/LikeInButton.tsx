@@ -59,11 +59,12 @@ export function LikeInButton({
   const largeLabel = `${isLikedByViewer ? 'You like it' : 'Like it'} · ${likeInCount}`;
 
   function offerNote(): void {
-    if (isLarge) return openNoteSheet(venue.id);
+    const placeId = venue.places.find(({ name }) => name === placeName)?.id ?? venue.id;
+    if (isLarge) return openNoteSheet(placeId);
     showToast({
       message: `You like ${placeName}`,
-      icon: 'heart',
-      action: { label: 'Add note', onPress: () => openNoteSheet(venue.id) },
+      variant: 'likeIn',
+      action: { label: 'Add note', onPress: () => openNoteSheet(placeId) },
     });
   }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Sheet, TextField } from '@/components/ui';
+import { AppText, Banner, Button, Icon, Sheet, TextField } from '@/components/ui';
 import { countCodePoints } from '@/domain/text';
 import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
 import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
@@ -37,8 +37,6 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
       isOpen={isOpen}
       onClose={onClose}
       title="What should friends know?"
-      icon="heart"
-      iconColor="likeIn"
       hasUnsavedInput={note.trim() !== initialNote}
       footer={
         <View style={styles.actions}>
@@ -57,6 +55,14 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
         </View>
       }
     >
+      {venue && (
+        <View style={styles.subject}>
+          <Icon name="heart" size={20} color="likeIn" />
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.subjectName}>
+            {venue.places.find(({ id }) => id === placeId)?.name}
+          </AppText>
+        </View>
+      )}
       {!venue && (
         <Banner
           variant="warning"
@@ -83,6 +89,8 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  subject: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  subjectName: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 });

@@ -21,6 +21,8 @@ import { LIKE_IN_BUTTON_WIDTH, LikeInButton } from './LikeInButton';
 import { LikeInFriendsRow } from './LikeInFriendsRow';
 import { NoteQuote } from './NoteQuote';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface PickCardProps {
   venue: Venue;
   /** The place that the card shows and opens. */
@@ -100,7 +102,7 @@ export const PickCard = memo(function PickCard({
               <HighlightedText text={place.name} terms={terms} />
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {[category.name, location].filter(Boolean).join(' · ')}
+              {[category.name, location?.replace(/ /g, NO_BREAK_SPACE)].filter(Boolean).join(' · ')}
               {matchingTags.length > 0 && (
                 <HighlightedText text={` · ${matchingTags.join(', ')}`} terms={terms} />
               )}

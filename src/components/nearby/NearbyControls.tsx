@@ -8,7 +8,7 @@ import { getFirstName } from '@/domain/likeInSummary';
 import { NEARBY_RADII_METERS, type NearbyVenue } from '@/domain/nearby';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useFriends } from '@/store';
-import { spacing } from '@/theme';
+import { spacing, useIsWideLayout } from '@/theme';
 
 import { TasteSheet } from './TasteSheet';
 
@@ -30,6 +30,15 @@ function formatTaste([firstFriend, ...otherFriends]: readonly Friend[]): string 
   return otherFriends.length > 0 ? `${name} + ${otherFriends.length}` : name;
 }
 
+/** A mouse cannot scroll sideways, so a wide layout wraps the chips. */
+function Chips({ children }: { children: ReactNode }) {
+  return useIsWideLayout() ? (
+    <View style={styles.wrappedChips}>{children}</View>
+  ) : (
+    <ChipRow>{children}</ChipRow>
+  );
+}
+
 export function NearbyControls({
   filters,
   categories,
@@ -49,7 +58,7 @@ export function NearbyControls({
         value={filters.radiusMeters}
         onChange={filters.setRadiusMeters}
       />
-      <ChipRow>
+      <Chips>
         <Chip
           icon="swap-vertical"
           label={orderLabel}
@@ -76,7 +85,7 @@ export function NearbyControls({
             onPress={() => filters.setCategoryId(id === filters.categoryId ? null : id)}
           />
         ))}
-      </ChipRow>
+      </Chips>
       <TasteSheet
         isOpen={isTasteSheetOpen}
         onClose={() => setIsTasteSheetOpen(false)}
@@ -88,5 +97,6 @@ export function NearbyControls({
 }
 
 const styles = StyleSheet.create({
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   controls: { gap: spacing.xs },
 });

@@ -141,7 +141,7 @@ export function NearbyList({
             <Banner
               variant="offline"
               title="Needs a connection"
-              message="Showing the places saved on this device."
+              message="Showing saved places only."
               action={{ label: 'Try again', onPress: providerSearch.retry }}
               style={styles.banner}
             />

@@ -1,10 +1,10 @@
-import type { Friend } from '@/api/types';
+import type { Friend, LikeIn } from '@/api/types';
 import { getFirstName, type LikeInSummary } from '@/domain/likeInSummary';
 import type { Venue } from '@/domain/venues';
 import { useFriendsById } from '@/store';
 
 interface LikeInAuthors {
-  /** The friends who like the venue: those in `preferredFriendIds`, then the newest. */
+  /** Those in `preferredFriendIds` first, then those with a note, then the newest. */
   friends: Friend[];
   summary: LikeInSummary;
 }
@@ -14,10 +14,11 @@ export function useLikeInAuthors(
   preferredFriendIds: readonly string[] = [],
 ): LikeInAuthors {
   const friendsById = useFriendsById();
-  const getPriority = ({ id }: Friend) => Number(preferredFriendIds.includes(id));
-  const friends = venue.friendLikeIns
-    .flatMap(({ userId }) => friendsById.get(userId) ?? [])
-    .sort((a, b) => getPriority(b) - getPriority(a));
+  const getPriority = ({ userId, note }: LikeIn) =>
+    2 * Number(preferredFriendIds.includes(userId)) + Number(Boolean(note));
+  const friends = [...venue.friendLikeIns]
+    .sort((a, b) => getPriority(b) - getPriority(a))
+    .flatMap(({ userId }) => friendsById.get(userId) ?? []);
 
   return {
     friends,

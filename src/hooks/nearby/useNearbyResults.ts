@@ -17,6 +17,9 @@ import type { NearbyFilterState } from './useNearbyFilters';
 import { useProviderSearch } from './useProviderSearch';
 import type { RemoteSearch } from './useRemoteSearch';
 
+/** Its short chip lets the next one show on a phone, which signals that the row scrolls. */
+const FIRST_CATEGORY_ID = 'cafe';
+
 export interface NearbyResults {
   /** Every venue that some radius can list, before filtering. */
   locatedVenues: readonly NearbyVenue[];
@@ -69,7 +72,9 @@ export function useNearbyResults(origin: NearbyOrigin, filters: NearbyFilterStat
 
   const filterCategories = useMemo(() => {
     const usedIds = new Set(locatedVenues.map(({ place }) => place.categoryId));
-    return categories.filter(({ id, ownerId }) => !ownerId || usedIds.has(id) || id === categoryId);
+    return categories
+      .filter(({ id, ownerId }) => !ownerId || usedIds.has(id) || id === categoryId)
+      .sort((a, b) => Number(b.id === FIRST_CATEGORY_ID) - Number(a.id === FIRST_CATEGORY_ID));
   }, [locatedVenues, categories, categoryId]);
 
   return { locatedVenues, sections, providerSearch, moreNearby: unsavedResults, filterCategories };
