@@ -1,25 +1,19 @@
-"""Demo data for development."""
+"""Demo data for development: six users and their places in three cities.
+
+The users, businesses and notes are invented, and the pictures are Pinfolk's own illustrations.
+"""
 
 from sqlalchemy.orm import Session
 
-from pinfolk.auth.passwords import hash_password
-from pinfolk.models.users import User
+from dev.seed.places import create_places, create_recommendations
+from dev.seed.users import create_friendships, create_users
 from pinfolk.services import Services
 from pinfolk.settings import Settings
-
-DEMO_PASSWORD = "pinfolk-demo"
 
 
 def seed_database(session: Session, settings: Settings, services: Services) -> None:
     """Fill a database that has no users. The caller commits."""
-    password_hash = hash_password(DEMO_PASSWORD, settings.password_hash_rounds)
-    for username, display_name in [("aino", "Aino"), ("marco", "Marco")]:
-        session.add(
-            User(
-                email=f"{username}@example.com",
-                is_email_confirmed=True,
-                password_hash=password_hash,
-                display_name=display_name,
-                username=username,
-            )
-        )
+    user_ids = create_users(session, settings)
+    create_friendships(session, user_ids)
+    create_places(session, services, user_ids)
+    create_recommendations(session, user_ids)
