@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, Text, any_, case, func, literal, or_, sele
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
-from pinfolk.geo.planning import disable_generic_plans
+from pinfolk.geo.planning import configure_planner
 from pinfolk.geo.schemas import CityResult
 from pinfolk.geo.spatial import get_latitude, get_longitude
 from pinfolk.geo.text import generate_typo_variants, normalize_city_name, normalize_text
@@ -28,7 +28,7 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
     key = normalize_city_name(name)
     if not key:
         return []
-    disable_generic_plans(session)
+    configure_planner(session)
     area = area.split(",")[0]
     cities = _find_cities(session, key, area, _starts_with(key))
 

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Row, Select, Text, any_, exists, func, lit
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session, aliased
 
-from pinfolk.geo.planning import disable_generic_plans
+from pinfolk.geo.planning import configure_planner
 from pinfolk.geo.reverse import format_address
 from pinfolk.geo.schemas import ProviderPlaceResult, ProviderSearchQuery, ProviderSearchResponse
 from pinfolk.geo.spatial import (
@@ -39,7 +39,7 @@ _IS_NEWEST_COPY = ~exists().where(
 
 def search_places(session: Session, search: ProviderSearchQuery) -> ProviderSearchResponse:
     """Return the nearest places that match every term, allowing typos only if none does."""
-    disable_generic_plans(session)
+    configure_planner(session)
     terms = _split_terms(search.query)
     rows = _find_nearest(session, search, [_match_term(term) for term in terms])
     if not rows:

@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from pinfolk.geo.planning import disable_generic_plans
+from pinfolk.geo.planning import configure_planner
 from pinfolk.geo.reverse import select_city
 from pinfolk.geo.spatial import create_point
 
@@ -134,7 +134,7 @@ class TileAddress(NamedTuple):
 
 
 def render_tile(session: Session, address: TileAddress) -> bytes:
-    disable_generic_plans(session)
+    configure_planner(session)
     tile_width_meters = _WORLD_WIDTH_METERS / 2**address.z
     parameters = {
         **address._asdict(),
@@ -153,4 +153,5 @@ def _find_surrounding_city(session: Session, address: TileAddress) -> str | None
     tile_count = 2**address.z
     lng = (address.x + 0.5) / tile_count * 360 - 180
     lat = math.degrees(math.atan(math.sinh(math.pi * (1 - 2 * (address.y + 0.5) / tile_count))))
-    return session.scalar(select_city(create_point(lat, lng)))
+    city = session.execute(select_city(create_point(lat, lng))).first()
+    return city.name if city else None
