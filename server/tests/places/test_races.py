@@ -12,6 +12,7 @@ from tests.places.support import (
     build_place_body,
     create_photo,
     create_place,
+    edit_place,
     get_json,
     get_place,
     get_versions,
@@ -155,6 +156,17 @@ def test_a_share_and_the_recipients_account_deletion_do_not_deadlock(
 
     assert statuses == [409 if is_reversed else 200, 204]
     assert get_place(owner, private_place_id)["visibility"] == "private"
+
+
+def test_an_edit_and_the_owners_account_deletion_do_not_deadlock(
+    owner, private_place_id, run_overlapping
+):
+    requests = [
+        lambda: edit_place(owner, private_place_id, name="Nova"),
+        lambda: owner.delete("/me"),
+    ]
+
+    assert run_overlapping("places", requests) == [200, 204]
 
 
 def test_two_friends_delete_their_accounts_at_once(owner, friend, run_overlapping):
