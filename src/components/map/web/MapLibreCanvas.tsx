@@ -3,16 +3,17 @@ import * as maplibre from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
 import { wrapLongitude } from '@/domain/distance';
 import { useApiUrl, useIsOnline } from '@/store';
-import { fonts, radii, spacing, useTheme } from '@/theme';
+import { fonts, useTheme } from '@/theme';
 import { getMapColors } from '@/theme/mapColors';
 
 import { CAMERA_ANIMATION_MS } from '../mapMetrics';
 import type { MapCanvasProps } from '../mapTypes';
 import { buildBaseMapStyle, TILE_SOURCE_ID } from './baseMapStyle';
+import { getCoverageCaption } from './coverageCaption';
 import { drawGridImage, getGridStyle } from './grid';
+import { MapFootnotes } from './MapFootnotes';
 import { toBoundingBox, toMapRegion } from './regionBounds';
 import { RouteLine } from './RouteLine';
 import { ClusteredMarkers, MAX_ZOOM, ViewerMarker, type Viewport } from './WebMarkers';
@@ -42,7 +43,7 @@ export function MapLibreCanvas({
   onUnsupported,
   ...markerProps
 }: MapLibreCanvasProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { isDark } = useTheme();
   const mapColors = getMapColors(isDark);
   const apiUrl = useApiUrl();
   const isOnline = useIsOnline();
@@ -51,6 +52,7 @@ export function MapLibreCanvas({
   const [initialCamera] = useState(camera);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isIdle, setIsIdle] = useState(false);
+  const [caption, setCaption] = useState<string | null>(null);
   const hasFailedTilesRef = useRef(false);
 
   const mapStyle = useMemo(
@@ -127,7 +129,10 @@ export function MapLibreCanvas({
         }}
         onMoveStart={() => setIsIdle(false)}
         onStyleData={() => setIsIdle(false)}
-        onIdle={() => setIsIdle(true)}
+        onIdle={({ target }) => {
+          setIsIdle(true);
+          setCaption(getCoverageCaption(target));
+        }}
         onError={({ target, error }) => {
           if (!target) onUnsupported();
           else if (error instanceof maplibre.AJAXError) hasFailedTilesRef.current = true;
@@ -138,26 +143,7 @@ export function MapLibreCanvas({
         {viewerPosition && <ViewerMarker position={viewerPosition} />}
         {viewport && <ClusteredMarkers viewport={viewport} {...markerProps} />}
       </MapLibreMap>
-      <AppText
-        color="textSecondary"
-        style={[styles.attribution, { bottom: bottomInset, backgroundColor: colors.surface }]}
-      >
-        © OpenStreetMap contributors · GeoNames
-      </AppText>
+      <MapFootnotes caption={caption} bottomInset={bottomInset} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  attribution: {
-    position: 'absolute',
-    marginBottom: 6,
-    left: spacing.lg,
-    paddingHorizontal: 6,
-    borderRadius: radii.round,
-    fontSize: 10,
-    lineHeight: 16,
-    opacity: 0.92,
-    pointerEvents: 'none',
-  },
-});

@@ -114,7 +114,7 @@ function buildLineLayers({ colors }: BaseMapOptions): LayerSpecification[] {
       id: 'rail',
       'source-layer': 'road',
       filter: matchClass('rail'),
-      paint: { 'line-color': colors.rail, 'line-width': 1 },
+      paint: { 'line-color': colors.rail, 'line-width': 1, 'line-opacity': 0.6 },
     },
     {
       ...street,
