@@ -54,7 +54,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   place_not_found: 'No longer shared',
   recommendation_not_found: 'That recommendation no longer exists.',
   stale_edit: 'This place was changed more recently on another device.',
-  unknown_category: 'That category no longer exists. Choose another one.',
+  unknown_category: 'That category no longer exists. Try again to save the place as Other.',
   unknown_photo: 'That photo has been removed.',
 
   no_route: 'We couldn’t find a route to this place.',

@@ -137,3 +137,15 @@ test('discarding a refused create discards its photos and shares', async () => {
   expect(app.getState().outboxEntries).toEqual([]);
   expect(app.services.photoStorage.uris.size).toBe(0);
 });
+
+test('a draft with an unknown category is resent as Other', async () => {
+  const app = await startSignedIn({ places: [place] });
+  app.services.network.stub('PATCH /places/{id}', () => buildRefusal(422, 'unknown_category'));
+  await app.editPlace(place.id, { categoryId: 'missing' });
+  await advanceTime();
+  app.services.network.setOnline(false);
+
+  await app.resendDraft(app.getState().drafts[0].id);
+
+  expect(app.getState().places[0].categoryId).toBe('other');
+});

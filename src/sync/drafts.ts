@@ -1,6 +1,7 @@
 import type { ApiErrorCode } from '@/api/errors';
 import type { Place } from '@/api/types';
 
+import { FALLBACK_CATEGORY_ID } from './builtInCategories';
 import { getPlaceId, isDraftOperation, type DraftOperation, type OutboxEntry } from './operations';
 import { isHeldBy } from './scheduling';
 
@@ -29,6 +30,24 @@ export function listDrafts(entries: Entries, placesById: ReadonlyMap<string, Pla
   });
 }
 
+/** Changes the category of a create or edit to Other, if it is `categoryId`. */
+export function replaceCategoryWithOther(entry: OutboxEntry, categoryId: string): OutboxEntry {
+  const { operation } = entry;
+  if (!('fields' in operation) || operation.fields.categoryId !== categoryId) return entry;
+  const fields = { ...operation.fields, categoryId: FALLBACK_CATEGORY_ID };
+  return { ...entry, operation: { ...operation, fields } as DraftOperation };
+}
+
+/** A draft cannot be edited, so one whose category is unknown to the server is resent as Other. */
+function reopenDraft(draft: OutboxEntry): OutboxEntry {
+  const { operation, errorCode } = draft;
+  const entry: OutboxEntry = { ...draft, status: 'pending', serverErrorCount: 0, errorCode: null };
+  const categoryId = 'fields' in operation ? operation.fields.categoryId : undefined;
+  return errorCode === 'unknown_category' && categoryId
+    ? replaceCategoryWithOther(entry, categoryId)
+    : entry;
+}
+
 function findDraft(entries: Entries, draftId: string): OutboxEntry | undefined {
   return entries.find(({ id, status }) => id === draftId && status === 'draft');
 }
@@ -44,8 +63,7 @@ export function resendDraft(
 ): Entries {
   const draft = findDraft(entries, draftId);
   if (!draft) return entries;
-  const resent: OutboxEntry = { ...draft, status: 'pending', serverErrorCount: 0, errorCode: null };
-  const resentEntries = entries.map((entry) => (entry === draft ? resent : entry));
+  const resentEntries = entries.map((entry) => (entry === draft ? reopenDraft(draft) : entry));
   if (draft.operation.type !== 'editPlace') return resentEntries;
 
   const { placeId } = draft.operation;

@@ -3,7 +3,7 @@ import { unwrapResponse } from '@/api/client';
 import { createFakeSyncServices } from '@test/fakes/syncServices';
 import { createAccount, getApiUrl, makeFriends } from '@test/server/accounts';
 import { startStore } from '@test/startStore';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 3);
 const STEP_COUNT = 60;

@@ -1,6 +1,6 @@
 import type { ApiError, ApiErrorCode } from '@/api/errors';
 
-import { FALLBACK_CATEGORY_ID } from './builtInCategories';
+import { replaceCategoryWithOther } from './drafts';
 import { getPlaceId, isDraftOperation, type Operation, type OutboxEntry } from './operations';
 
 type Entries = readonly OutboxEntry[];
@@ -43,13 +43,6 @@ export function countServerError(entries: Entries, entryId: string): Entries {
   );
 }
 
-function replaceCategory(entry: OutboxEntry, categoryId: string): OutboxEntry {
-  const { operation } = entry;
-  if (!('fields' in operation) || operation.fields.categoryId !== categoryId) return entry;
-  const fields = { ...operation.fields, categoryId: FALLBACK_CATEGORY_ID };
-  return { ...entry, operation: { ...operation, fields } as Operation };
-}
-
 /** Takes the rejected entry out of the queue. A refused create, edit or upload becomes a draft. */
 export function rejectEntry(
   entries: Entries,
@@ -68,6 +61,6 @@ export function rejectEntry(
   const remaining = entries.filter((entry) => entry.id !== id);
   // Places in a refused category are still saved, as Other.
   return operation.type === 'createCategory'
-    ? remaining.map((entry) => replaceCategory(entry, operation.categoryId))
+    ? remaining.map((entry) => replaceCategoryWithOther(entry, operation.categoryId))
     : remaining;
 }
