@@ -2,6 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import '@test/mocks/bottomSheet';
 import '@test/mocks/reactNativeMaps';
+import '@test/mocks/toastAnimation';
 
 import { format } from 'node:util';
 
