@@ -40,7 +40,7 @@ export function PhotoProblemBanner({ problem }: { problem: PhotoProblem | null }
       return (
         <Banner
           variant="warning"
-          message={`There was no room for the last ${formatCount(problem.fileCount, 'photo')}.`}
+          message={`There was no room for ${formatCount(problem.fileCount, 'photo')} that you chose.`}
         />
       );
   }

@@ -1,0 +1,63 @@
+/** Drives the Add and Edit Place screens as a user does. */
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { Outbox } from '@/sync/Outbox';
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function waitForFieldValue(label: string, expected: string) {
+  await waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(expected));
+}
+
+export async function waitForSheetToClose() {
+  const options = { includeHiddenElements: true };
+  await waitFor(() => expect(screen.queryByLabelText('Close', options)).toBeNull());
+}
+
+export async function waitForFormToClose() {
+  const options = { includeHiddenElements: true };
+  await waitFor(() => expect(screen.queryByLabelText('Name', options)).toBeNull());
+}
+
+export async function addPhotos(source = 'Choose from gallery') {
+  await pressButton('Add photos');
+  await pressButton(source);
+  await waitForSheetToClose();
+}
+
+export async function choosePhotoAction(photoName: string | RegExp, action: string) {
+  await pressButton(photoName);
+  await pressButton(action);
+  await waitForSheetToClose();
+}
+
+/** Opens the visibility selector, presses each of `names`, and closes it. */
+export async function chooseVisibility(...names: string[]) {
+  await pressButton(/^Who can see it/);
+  for (const name of names) {
+    const role = name === 'Private' ? 'radio' : 'checkbox';
+    await userEvent.press(await screen.findByRole(role, { name: new RegExp(`^${name}`) }));
+  }
+  await pressButton('Done');
+  await waitForSheetToClose();
+}
+
+/** The persisted outbox. Without a server, every write stays in it. */
+export async function listQueuedOperations(services) {
+  const outbox = new Outbox(services, services.serverData.me.id, () => {});
+  await outbox.reload();
+  return outbox.entries.map(({ operation }) => operation);
+}
+
+/** Presses Save, waits until the form has closed, and returns the queued operations. */
+export async function saveForm(services) {
+  await pressButton(/^Save (place|changes|as new place)$/);
+  await waitForFormToClose();
+  return listQueuedOperations(services);
+}
