@@ -2,7 +2,6 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import '@test/mocks/bottomSheet';
 import '@test/mocks/reactNativeMaps';
-import '@test/mocks/toastAnimation';
 
 import { format } from 'node:util';
 
@@ -29,6 +28,8 @@ configure({ asyncUtilTimeout: 10_000 });
 const consoleMessages: string[] = [];
 
 beforeEach(() => {
+  // The whole app runs on real timers and sockets, so it also renders between `act` calls.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   for (const level of ['warn', 'error'] as const) {
     jest.spyOn(console, level).mockImplementation((...values) => {
       consoleMessages.push(format(...values));

@@ -1,5 +1,3 @@
-import '@test/mocks/toastAnimation';
-
 import { buildFriendship, buildPlace, buildRecommendation, buildUser } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
 import { renderApp, startApp } from '@test/renderApp';
