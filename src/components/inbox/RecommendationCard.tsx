@@ -52,7 +52,7 @@ export const RecommendationCard = memo(function RecommendationCard({
       contentStyle={styles.content}
       accessory={
         <IconButton
-          icon={isRead ? 'email-mark-as-unread' : 'check'}
+          icon={isRead ? 'email-outline' : 'check'}
           variant={isRead ? 'plain' : 'tonal'}
           label={`Mark as ${isRead ? 'unread' : 'read'}: ${title}, from ${senderName}`}
           onPress={() => void markRecommendationsRead([id], !isRead)}
