@@ -14,7 +14,7 @@ import {
 import { renderApp } from '@test/renderApp';
 
 const NEXT_DOOR = { lat: 60.1701, lng: 24.9447 };
-const CURRENT_POSITION_NOTICE = /^The pin is at your current position/;
+const CURRENT_POSITION_NOTICE = /^At your current position/;
 
 async function renderNamedPlace(options = {}) {
   const app = await renderApp({ path: '/places/new', signedIn: {}, ...options });

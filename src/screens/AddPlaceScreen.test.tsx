@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { OperationOfType } from '@/sync/operations';
 import { buildFriendship, buildPlace } from '@test/factories';
 import { PROVIDER_PLACE } from '@test/fakes/geo';
 import { HELSINKI } from '@test/fakes/location';
@@ -163,11 +164,9 @@ describe('category and tags', () => {
     await createCategory(user, ' Sauna ');
 
     const [category, place] = await saveForm(services);
-    expect(category).toMatchObject({ type: 'createCategory', name: 'Sauna', icon: 'hot-tub' });
-    expect(category).toHaveProperty(
-      'categoryId',
-      place?.type === 'createPlace' && place.fields.categoryId,
-    );
+    const { categoryId } = category as OperationOfType<'createCategory'>;
+    expect(category).toMatchObject({ name: 'Sauna', icon: 'hot-tub' });
+    expect(place).toMatchObject({ fields: { categoryId } });
   });
 
   test('the name of an existing category selects that one', async () => {

@@ -5,7 +5,7 @@ import { SavedPlaceNotice } from '@/components/placeForm/SavedPlaceNotice';
 import { providerPlaceSchema } from '@/domain/placeForm/schema';
 import {
   EMPTY_PLACE_FORM,
-  getListingValues,
+  getProviderValues,
   hasPersonalInput,
   type PlaceFormValues,
 } from '@/domain/placeForm/values';
@@ -16,7 +16,7 @@ import type { RootScreenProps } from '@/navigation/types';
 export function AddPlaceScreen({ navigation, route }: RootScreenProps<'AddPlace'>): ReactElement {
   const formState = usePlaceForm(() => {
     const { data: providerPlace } = providerPlaceSchema.safeParse(route.params?.providerPlace);
-    return { ...EMPTY_PLACE_FORM, ...(providerPlace && getListingValues(providerPlace)) };
+    return { ...EMPTY_PLACE_FORM, ...(providerPlace && getProviderValues(providerPlace)) };
   });
   const { form, allowLeaving } = formState;
   const { saveNewPlace } = useSavePlace(formState);

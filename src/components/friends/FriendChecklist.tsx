@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Friend } from '@/api/types';
 import { AppText, Avatar, Button, CheckboxRow, SearchField } from '@/components/ui';
 import { buildSearchText, matchesQuery, parseQuery } from '@/domain/search';
 import { useFriends } from '@/store';
@@ -12,10 +13,19 @@ export const SEARCHABLE_FRIEND_COUNT = 8;
 interface FriendChecklistProps {
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
+  /** A row's subtitle, in place of the username. */
+  getStatus?: (friend: Friend) => string | undefined;
+  /** Defaults to true from `SEARCHABLE_FRIEND_COUNT` friends. */
+  isSearchable?: boolean;
 }
 
 /** The viewer's friends as checkboxes, for a sheet. Those selected at mount come first. */
-export function FriendChecklist({ selectedIds, onChange }: FriendChecklistProps): ReactNode {
+export function FriendChecklist({
+  selectedIds,
+  onChange,
+  getStatus,
+  isSearchable,
+}: FriendChecklistProps): ReactNode {
   const friends = useFriends();
   const [query, setQuery] = useState('');
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
@@ -30,7 +40,7 @@ export function FriendChecklist({ selectedIds, onChange }: FriendChecklistProps)
 
   return (
     <>
-      {friends.length >= SEARCHABLE_FRIEND_COUNT && (
+      {(isSearchable ?? friends.length >= SEARCHABLE_FRIEND_COUNT) && (
         <SearchField label="Search friends" value={query} onChangeText={setQuery} isOutlined />
       )}
       <View>
@@ -38,7 +48,7 @@ export function FriendChecklist({ selectedIds, onChange }: FriendChecklistProps)
           <CheckboxRow
             key={friend.id}
             title={friend.displayName}
-            subtitle={`@${friend.username}`}
+            subtitle={getStatus?.(friend) ?? `@${friend.username}`}
             leading={<Avatar user={friend} size={38} />}
             isChecked={selectedIds.includes(friend.id)}
             onChange={(isChecked) =>

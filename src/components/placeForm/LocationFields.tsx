@@ -33,7 +33,7 @@ function PinStatus({ hasPin, isPinAtDevice }: { hasPin: boolean; isPinAtDevice: 
   const { isLocating } = useLocation();
 
   function getText(): string {
-    if (isPinAtDevice) return 'The pin is at your current position. Not there? Tap the map.';
+    if (isPinAtDevice) return 'At your current position. Tap to move the pin.';
     if (hasPin) return 'Tap the map or drag the pin to move it.';
     return isLocating ? 'Finding your position…' : 'Tap the map to place the pin.';
   }

@@ -97,7 +97,7 @@ export function PlaceForm({
             control={form.control}
             name="likeInNote"
             label="What should friends know?"
-            placeholder="What to order, when to go, where to sit…"
+            placeholder="What to order, when to go…"
             hint="Friends who can see this place can read it."
             characterLimit={MAX_NOTE_LENGTH}
             multiline

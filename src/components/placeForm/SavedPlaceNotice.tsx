@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/ui';
 import { findSavedPlace } from '@/domain/placeForm/suggestions';
-import { DEFAULT_CATEGORY_ID, type PlaceFormValues } from '@/domain/placeForm/values';
+import {
+  DEFAULT_CATEGORY_ID,
+  getProviderRef,
+  type PlaceFormValues,
+} from '@/domain/placeForm/values';
 import { usePlaces, useViewerId } from '@/store';
 
 /** Offers the viewer's existing place when the form describes a venue that they already saved. */
 export function SavedPlaceNotice({ onOpen }: { onOpen: (placeId: string) => void }): ReactNode {
   const places = usePlaces();
   const viewerId = useViewerId();
-  const [name, categoryId, position, providerRef] = useWatch<
-    PlaceFormValues,
-    ['name', 'categoryId', 'position', 'providerRef']
-  >({ name: ['name', 'categoryId', 'position', 'providerRef'] });
+  const { control } = useFormContext<PlaceFormValues>();
+  const [name, categoryId, position, providerRef, providerName] = useWatch({
+    control,
+    name: ['name', 'categoryId', 'position', 'providerRef', 'providerName'],
+  });
 
   const savedPlace =
     position &&
@@ -21,7 +26,7 @@ export function SavedPlaceNotice({ onOpen }: { onOpen: (placeId: string) => void
       ...position,
       name,
       categoryId: categoryId ?? DEFAULT_CATEGORY_ID,
-      providerRef,
+      providerRef: getProviderRef({ name, providerName, providerRef }),
     });
   if (!savedPlace) return null;
 

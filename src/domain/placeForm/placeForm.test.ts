@@ -55,6 +55,16 @@ describe('typed input', () => {
   });
 });
 
+test.each([
+  ['Corner Bakery', 'osm:node/1'],
+  ['The best bakery', 'osm:node/1'],
+  ['Lamp Room', null],
+])('a picked Corner Bakery saved as "%s" has providerRef %s', (name, expected) => {
+  const values = buildValues({ name, providerName: 'Corner Bakery', providerRef: 'osm:node/1' });
+
+  expect(getPlaceFields(values, 'FI').providerRef).toBe(expected);
+});
+
 describe('changed fields', () => {
   const place = buildPlace({ phone: '+358401234567', tags: ['pasta'] });
   const initialValues = getEditValues(place, null);
@@ -134,7 +144,7 @@ describe('a saved place', () => {
     ],
     ['another provider record', { providerRef: 'osm:node/2' }, false],
     ['the same name in another district', { providerRef: null, lat: 60.2 }, false],
-  ])('against %s: %#', (_, overrides, isMatch) => {
+  ])('is compared with %s', (_, overrides, isMatch) => {
     expect(findSavedPlace([place], VIEWER_ID, { ...place, ...overrides }) === place).toBe(isMatch);
   });
 

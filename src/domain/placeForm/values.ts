@@ -1,7 +1,7 @@
 import type { Place, ProviderPlace } from '@/api/types';
 import { type Coordinates, wrapLongitude } from '@/domain/distance';
 import { formatPhoneNumber, parsePhoneNumber } from '@/domain/phoneNumbers';
-import { collapseWhitespace } from '@/domain/text';
+import { collapseWhitespace, foldText } from '@/domain/text';
 import { parseTags, parseWebsite } from '@/domain/typedInput';
 import type { PlaceFields } from '@/sync/operations';
 
@@ -26,6 +26,8 @@ export interface PlaceFormValues {
   isCityTyped: boolean;
   countryCode: string | null;
   providerRef: string | null;
+  /** The name of the provider result that filled in this form. */
+  providerName: string | null;
   anchor: AddressAnchor | null;
   phone: string;
   website: string;
@@ -50,6 +52,7 @@ export const EMPTY_PLACE_FORM: PlaceFormValues = {
   isCityTyped: false,
   countryCode: null,
   providerRef: null,
+  providerName: null,
   anchor: null,
   phone: '',
   website: '',
@@ -61,7 +64,7 @@ export const EMPTY_PLACE_FORM: PlaceFormValues = {
 };
 
 /** The values that a provider result and a saved place have in common. */
-export function getListingValues(listing: Place | ProviderPlace): Partial<PlaceFormValues> {
+function getListingValues(listing: Place | ProviderPlace): Partial<PlaceFormValues> {
   const { name, categoryId, lat, lng, address, city, countryCode, providerRef } = listing;
   return {
     name,
@@ -80,6 +83,10 @@ export function getListingValues(listing: Place | ProviderPlace): Partial<PlaceF
   };
 }
 
+export function getProviderValues(providerPlace: ProviderPlace): Partial<PlaceFormValues> {
+  return { ...getListingValues(providerPlace), providerName: providerPlace.name };
+}
+
 export function getEditValues(place: Place, likeInNote: string | null): PlaceFormValues {
   return {
     ...EMPTY_PLACE_FORM,
@@ -94,6 +101,21 @@ export function mergeTags(tags: readonly string[], tagInput: string): string[] {
   return Array.from(new Set([...tags, ...parseTags(tagInput)]));
 }
 
+/**
+ * Null once the name has no word in common with the picked result's: the user then means another
+ * place, which must not merge with friends' saves of that result.
+ */
+export function getProviderRef({
+  name,
+  providerName,
+  providerRef,
+}: Pick<PlaceFormValues, 'name' | 'providerName' | 'providerRef'>): string | null {
+  if (providerName === null) return providerRef;
+  const providerWords = foldText(providerName).split(/\s+/);
+  const foldedName = foldText(name);
+  return providerWords.some((word) => foldedName.includes(word)) ? providerRef : null;
+}
+
 /** Normalizes `values`, which must be valid. `regionCode` completes a national phone number. */
 export function getPlaceFields(values: PlaceFormValues, regionCode: string | null): PlaceFields {
   if (!values.position) throw new Error('values.position is null: validate the form first');
@@ -105,7 +127,7 @@ export function getPlaceFields(values: PlaceFormValues, regionCode: string | nul
     address: collapseWhitespace(values.address) || null,
     city: collapseWhitespace(values.city) || null,
     countryCode: values.countryCode,
-    providerRef: values.providerRef,
+    providerRef: getProviderRef(values),
     phone: parsePhoneNumber(values.phone, regionCode),
     website: parseWebsite(values.website),
     notes: values.notes.trim() || null,

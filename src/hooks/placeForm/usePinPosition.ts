@@ -4,7 +4,7 @@ import type { ProviderPlace } from '@/api/types';
 import type { CityOption } from '@/domain/cityOptions';
 import type { Coordinates } from '@/domain/distance';
 import { type AddressDetails, getAnchoredDetails } from '@/domain/placeForm/address';
-import { getListingValues } from '@/domain/placeForm/values';
+import { getProviderValues } from '@/domain/placeForm/values';
 import { useGeo } from '@/hooks/useGeo';
 import { useLocation } from '@/hooks/useLocation';
 
@@ -89,17 +89,17 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
   function applyProviderPlace(providerPlace: ProviderPlace): void {
     moveCountRef.current += 1;
     setCityCenter(null);
-    const listingValues = getListingValues(providerPlace);
+    const providerValues = getProviderValues(providerPlace);
     const { phone, website } = getContact();
     updateFormValues(form, {
       // An earlier result's contact details go with it; those that the user typed stay.
       phone: phone === appliedContactRef.current?.phone ? '' : phone,
       website: website === appliedContactRef.current?.website ? '' : website,
-      ...listingValues,
+      ...providerValues,
     });
     appliedContactRef.current = {
-      phone: listingValues.phone ?? '',
-      website: listingValues.website ?? '',
+      phone: providerValues.phone ?? '',
+      website: providerValues.website ?? '',
     };
   }
 

@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locator, Page } from '@playwright/test';
+
+import {
+  type Account,
+  createAccount,
+  createPlace,
+  makeFriends,
+  sharePlace,
+} from '@test/server/accounts';
+
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { waitForMapIdle } from '../support/map';
+import { addPhotos, drawPhoto, TEXT_FILE } from '../support/photos';
+import { getField, savePlace } from '../support/placeForm';
+
+let account: Account;
+let friend: Account;
+
+test.beforeAll(async () => {
+  account = await createAccount('Aino Virtanen');
+  for (const name of ['Leila Haddad', 'Marco Rossi']) {
+    friend = await createAccount(name);
+    await makeFriends(account, friend);
+  }
+  await createPlace(account, { name: 'Little Crane', tags: ['terrace', 'brunch', 'cosy'] });
+});
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function scrollToTop(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+async function closeSheet(page: Page) {
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('a new place', async ({ openApp }) => {
+  const page = await openApp({ account, path: '/places/new' });
+  await expect(getField(page, 'City')).toHaveValue('Helsinki');
+  await waitForMapIdle(page);
+  await captureScreen(page, 'place-form-empty');
+  await scrollToTop(page.getByRole('heading', { name: 'Location' }));
+  await captureScreen(page, 'place-form-location');
+
+  await pressButton(page, 'Pick from nearby results');
+  const firstResult = page
+    .getByRole('dialog')
+    .getByRole('button', { name: /, \d+ m/ })
+    .first();
+  await expect(firstResult).toBeVisible();
+  await captureScreen(page, 'place-form-nearby');
+  await firstResult.click();
+  await getField(page, 'What should friends know?').fill('Get the cacio e pepe at the counter.');
+  await addPhotos(page, [
+    await drawPhoto(page),
+    await drawPhoto(page, { leftColor: '#17866A', rightColor: '#BFE3C0' }),
+    { ...TEXT_FILE, mimeType: 'image/jpeg' },
+  ]);
+  await expect(page.getByText(/isn’t a photo/)).toBeVisible();
+  await captureScreen(page, 'place-form-photos');
+  await pressButton(page, 'Photo 2');
+  await captureScreen(page, 'place-form-photo-actions');
+});
+
+test('sheets', async ({ openApp }) => {
+  const page = await openApp({ account, path: '/places/new' });
+  await pressButton(page, 'Add photos');
+  await captureScreen(page, 'place-form-photo-source');
+  await closeSheet(page);
+  await pressButton(page, /^Who can see it/);
+  await page.getByRole('checkbox', { name: 'Marco Rossi' }).click();
+  await captureScreen(page, 'place-form-visibility');
+  await closeSheet(page);
+  await pressButton(page, /^Category/);
+  await captureScreen(page, 'place-form-category');
+  await pressButton(page, 'New category');
+  await getField(page, 'Category name').fill('Sauna');
+  await page.getByRole('radio', { name: 'Hot tub' }).click();
+  await captureScreen(page, 'place-form-new-category');
+});
+
+test('questions', async ({ openApp }) => {
+  const position = { lat: 60.1685, lng: 24.946 };
+  const page = await openApp({ account, path: '/places/new', position });
+  await getField(page, 'Name').fill('Little Crane');
+  await expect(page.getByText(/already in your places/)).toBeVisible();
+  await captureScreen(page, 'place-form-already-saved');
+  await getField(page, 'City').fill('Lisbon');
+  await pressButton(page, 'Save place');
+  await captureScreen(page, 'place-form-presence');
+  await pressButton(page, 'Move the pin');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Pick from nearby results');
+  await expect(page.getByRole('dialog').getByText('Needs a connection')).toBeVisible();
+  await captureScreen(page, 'place-form-nearby-offline');
+});
+
+test('without location, with errors', async ({ openApp }) => {
+  const page = await openApp({ account, path: '/places/new', position: null });
+  await pressButton(page, 'Pick from nearby results');
+  await captureScreen(page, 'place-form-nearby-no-pin');
+  await closeSheet(page);
+  await pressButton(page, 'Use my location');
+  await pressButton(page, 'Save place');
+  await captureScreen(page, 'place-form-errors');
+  await scrollToTop(page.getByRole('heading', { name: 'Location' }));
+  await waitForMapIdle(page);
+  await captureScreen(page, 'place-form-location-off');
+});
+
+test('editing', async ({ openApp }) => {
+  const place = await createPlace(account, {
+    name: 'The Old Observation Tower Café and Legendary Doughnut Bakery',
+    categoryId: 'cafe',
+    lat: 60.166,
+    lng: 24.951,
+    tags: ['doughnuts', 'view'],
+    phone: '+358401234567',
+    website: 'example.com/menu',
+    notes: 'The lift is behind the shop.',
+  });
+  await sharePlace(account, place, friend);
+  const page = await openApp({ account, path: `/places/${place.id}/edit` });
+  let uploadCount = 0;
+  // The first upload is refused and the second never ends, which keeps the third queued.
+  await page.route('**/places/*/photos/*', async (route) => {
+    uploadCount += 1;
+    if (uploadCount > 1) return;
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    await route.fulfill({ status: 422, headers, json: { code: 'invalid_image', detail: '' } });
+  });
+  const photo = await drawPhoto(page);
+  await addPhotos(page, [photo, photo, photo]);
+  await expect(page.getByRole('button', { name: 'Photo 3' })).toBeVisible();
+  await savePlace(page);
+  await expect.poll(() => uploadCount).toBe(2);
+  await page.goto(`/places/${place.id}/edit`);
+  await expect(page.getByText('A photo didn’t upload')).toBeVisible();
+  await captureScreen(page, 'place-form-uploads');
+
+  await getField(page, 'Phone').fill('040');
+  await pressButton(page, 'Save changes');
+  await scrollToTop(page.getByRole('heading', { name: 'Details' }));
+  await captureScreen(page, 'place-form-details');
+  await pressButton(page, 'Delete place');
+  await captureScreen(page, 'place-form-delete');
+  await pressButton(page, 'Cancel');
+
+  await account.api.DELETE('/places/{place_id}', { params: { path: { place_id: place.id } } });
+  await page.getByText('Deleted on another device').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'place-form-deleted-elsewhere');
+});
+
+test('places that cannot be edited', async ({ openApp }) => {
+  const place = await sharePlace(friend, await createPlace(friend, { name: 'Nova' }), account);
+  const page = await openApp({ account, path: `/places/${place.id}/edit` });
+  await expect(page.getByText('This is a friend’s place')).toBeVisible();
+  await captureScreen(page, 'place-form-not-owner');
+  await page.goto(`/places/${randomUUID()}/edit`);
+  await expect(page.getByText('No longer shared')).toBeVisible();
+  await captureScreen(page, 'place-form-missing');
+});
