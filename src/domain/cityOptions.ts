@@ -18,7 +18,7 @@ export interface CityOption extends Coordinates {
   hasPicks: boolean;
 }
 
-function isSearchResultFor(city: CityWithPicks, result: City): boolean {
+export function isSearchResultFor(city: CityWithPicks | CityOption, result: City): boolean {
   return (
     isSameCity({ ...city, city: city.name }, { ...result, city: result.name }) &&
     isWithinDistance(city, result, SAME_CITY_RADIUS_METERS)

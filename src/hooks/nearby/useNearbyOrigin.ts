@@ -2,12 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 
-import type { CityOption } from '@/domain/cityOptions';
+import { isSearchResultFor, type CityOption } from '@/domain/cityOptions';
 import { isWithinDistance, type Coordinates } from '@/domain/distance';
 import type { NearbyOrigin } from '@/domain/nearby';
 import { useGeo } from '@/hooks/useGeo';
 import { useLocation } from '@/hooks/useLocation';
 import { useIsOnline } from '@/store';
+
+import { useCitySearch } from './useCitySearch';
 
 /** A smaller change is GPS noise, and would repeat the provider search for nothing. */
 const MIN_MOVEMENT_METERS = 25;
@@ -41,6 +43,12 @@ function useCityName(position: Coordinates | null): string | null {
   return data?.city ?? null;
 }
 
+/** A city from the cache is centred among its picks until the server names its true centre. */
+function useCityCenter(city: CityOption | null): Coordinates | null {
+  const { data: results } = useCitySearch(city?.hasPicks ? city.name : '');
+  return city && (results?.find((result) => isSearchResultFor(city, result)) ?? city);
+}
+
 /** The point that Nearby searches around: a city that the user chose, or else their position. */
 export function useNearbyOrigin(): NearbyOriginState {
   const {
@@ -53,13 +61,19 @@ export function useNearbyOrigin(): NearbyOriginState {
   const position = useFilteredPosition(devicePosition);
   const currentCityName = useCityName(position);
   const [city, setCity] = useState<CityOption | null>(null);
+  const cityCenter = useCityCenter(city);
 
   useFocusEffect(useCallback(() => void refreshPosition(), [refreshPosition]));
 
   const origin = useMemo(() => {
-    if (!city) return position && { ...position, city: null, countryCode: null };
-    return { lat: city.lat, lng: city.lng, city: city.name, countryCode: city.countryCode };
-  }, [city, position]);
+    if (!city || !cityCenter) return position && { ...position, city: null, countryCode: null };
+    return {
+      lat: cityCenter.lat,
+      lng: cityCenter.lng,
+      city: city.name,
+      countryCode: city.countryCode,
+    };
+  }, [city, cityCenter, position]);
 
   function getLabel(): string {
     if (city) return city.title;
