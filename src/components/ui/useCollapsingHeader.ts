@@ -1,6 +1,8 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+
+import { useIsWideLayout } from '@/theme';
 
 const COLLAPSE_OFFSET = 56;
 const EXPAND_OFFSET = 8;
@@ -18,6 +20,13 @@ interface CollapsingHeader {
 export function useCollapsingHeader(): CollapsingHeader {
   const collapseProgress = useSharedValue(0);
   const isCollapsedRef = useRef(false);
+  const isWideLayout = useIsWideLayout();
+
+  // Switching between the tab bar and the side rail resets the scroll offset without an event.
+  useEffect(() => {
+    isCollapsedRef.current = false;
+    collapseProgress.set(0);
+  }, [isWideLayout, collapseProgress]);
 
   const onScroll = useCallback<CollapsingHeader['onScroll']>(
     ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
