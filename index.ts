@@ -2,9 +2,11 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { deviceFiles } from '@/services/deviceFiles';
 import { deviceLocation } from '@/services/deviceLocation';
 import { devicePhotoPicker } from '@/services/devicePhotoPicker';
 import { createServerGeo } from '@/services/geo';
+import { createIdentityProviders } from '@/services/identity/providers';
 import { createServerRouting } from '@/services/routing';
 import type { Services } from '@/services/services';
 import { createSyncServices } from '@/services/syncServices';
@@ -16,6 +18,13 @@ const services: Services = {
   ...createSyncServices(apiUrl),
   location: deviceLocation,
   photoPicker: devicePhotoPicker,
+  files: deviceFiles,
+  identityProviders: createIdentityProviders({
+    googleWebClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    appleServicesId: process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,
+    appleRedirectUri: process.env.EXPO_PUBLIC_APPLE_REDIRECT_URI,
+  }),
   createGeo: createServerGeo,
   createRouting: createServerRouting,
 };

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { deviceFiles } from '@/services/deviceFiles';
 import { deviceLocation } from '@/services/deviceLocation';
 import { devicePhotoPicker } from '@/services/devicePhotoPicker';
 import { createServerGeo } from '@/services/geo';
@@ -12,6 +13,8 @@ import type { Services } from '@/services/services';
 import { createSyncServices } from '@/services/syncServices';
 
 import { API_PORT } from './apiPort';
+import { DemoAccounts } from './DemoAccounts';
+import { demoIdentityProviders } from './demoIdentityProviders';
 import { demoLocation } from './demoLocation';
 
 /** The API runs on the machine that serves this bundle. */
@@ -25,6 +28,9 @@ const services: Services = {
   ...createSyncServices(getApiUrl()),
   location: process.env.EXPO_PUBLIC_REAL_LOCATION ? deviceLocation : demoLocation,
   photoPicker: devicePhotoPicker,
+  files: deviceFiles,
+  identityProviders: demoIdentityProviders,
+  SignInFooter: DemoAccounts,
   createGeo: createServerGeo,
   createRouting: createServerRouting,
 };

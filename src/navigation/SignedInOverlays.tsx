@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { FriendReviewPrompt } from '@/components/auth/FriendReviewPrompt';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 
 /** Components that stay mounted on every screen once onboarding is complete. */
@@ -7,6 +8,7 @@ export function SignedInOverlays(): ReactElement {
   return (
     <>
       <SyncNotices />
+      <FriendReviewPrompt />
     </>
   );
 }

@@ -1,5 +1,9 @@
+import type { ComponentType } from 'react';
+
 import type { ApiClient } from '@/api/client';
+import type { FileService } from '@/services/files';
 import type { Geo } from '@/services/geo';
+import type { IdentityProvider } from '@/services/identity/types';
 import type { LocationService } from '@/services/location';
 import type { PhotoPicker } from '@/services/photoPicker';
 import type { Routing } from '@/services/routing';
@@ -9,6 +13,10 @@ import type { SyncServices } from '@/services/syncServices';
 export interface Services extends SyncServices {
   location: LocationService;
   photoPicker: PhotoPicker;
+  files: FileService;
+  identityProviders: readonly IdentityProvider[];
+  /** Rendered under the sign-in form. */
+  SignInFooter?: ComponentType;
   createGeo(api: ApiClient): Geo;
   createRouting(api: ApiClient): Routing;
 }

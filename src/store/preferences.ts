@@ -13,6 +13,9 @@ interface UserPreferences {
   nearbyRadiusMeters: number;
   lastMapArea: { lat: number; lng: number; latDelta: number; lngDelta: number } | null;
   onboardingStep: 'profile' | 'location' | 'done' | null;
+  /** The name from Apple or Google, which onboarding offers. */
+  suggestedDisplayName: string | null;
+  shouldReviewFriends: boolean;
 }
 
 export type Preferences = DevicePreferences & UserPreferences;
@@ -27,6 +30,8 @@ export const DEFAULT_USER_PREFERENCES: UserPreferences = {
   nearbyRadiusMeters: 1000,
   lastMapArea: null,
   onboardingStep: null,
+  suggestedDisplayName: null,
+  shouldReviewFriends: false,
 };
 
 /** Opens the preferences of `userId`, or those of the device for null. */

@@ -2,6 +2,7 @@ import type { Geo } from '@/services/geo';
 import type { Routing } from '@/services/routing';
 import type { Services } from '@/services/services';
 
+import { createFakeFiles } from './files';
 import { createFakeGeo } from './geo';
 import { createFakeLocation } from './location';
 import { createFakePhotoPicker } from './photoPicker';
@@ -30,6 +31,8 @@ export function createFakeServices({
     ...syncServices,
     location,
     photoPicker,
+    files: createFakeFiles(),
+    identityProviders: [],
     createGeo: () => geo,
     createRouting: () => routing,
     ...services,
