@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, contentColumnStyle, IconButton, Screen, WaveBackground } from '@/components/ui';
+import { useRefreshControl } from '@/store';
+import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
+
+const BAR_HEIGHT = 64;
+const BAR_FADE_DISTANCE = 48;
+const HERO_HEIGHTS = { artwork: 156, photo: 250, wideArtwork: 200, widePhoto: 340 };
+
+export interface HeroFrame {
+  width: number;
+  height: number;
+  /** The height at the bottom that the content covers. */
+  overlap: number;
+}
+
+interface DetailLayoutProps {
+  /** Shown in the top bar once the hero has scrolled away. */
+  title: string;
+  hasPhotos?: boolean;
+  renderHero: (frame: HeroFrame) => ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function useHeroFrame(hasPhotos: boolean): HeroFrame {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  if (useIsWideLayout()) {
+    return {
+      width: layout.maxContentWidth - 2 * layout.screenMargin,
+      height: HERO_HEIGHTS[hasPhotos ? 'widePhoto' : 'wideArtwork'],
+      overlap: 0,
+    };
+  }
+  const height = insets.top + HERO_HEIGHTS[hasPhotos ? 'photo' : 'artwork'] + radii.sheet;
+  return { width, height, overlap: radii.sheet };
+}
+
+/** A hero under the status bar, overlapped by the scrolling content, with a floating Back button. */
+export function DetailLayout({
+  title,
+  hasPhotos = false,
+  renderHero,
+  footer,
+  children,
+}: DetailLayoutProps): ReactNode {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const refreshProps = useRefreshControl();
+  const frame = useHeroFrame(hasPhotos);
+  const scrollOffset = useSharedValue(0);
+  const scrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+  });
+
+  const heroEndOffset = frame.height - frame.overlap - insets.top - BAR_HEIGHT;
+  const barStyle = useAnimatedStyle(() => {
+    const fadeRange = [heroEndOffset - BAR_FADE_DISTANCE, heroEndOffset];
+    return { opacity: isWide ? 1 : interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp') };
+  });
+
+  const topBar = (
+    <View style={styles.topBar}>
+      <Animated.View aria-hidden style={[styles.barBackground, barStyle]}>
+        <WaveBackground style={[contentColumnStyle, styles.barRow]}>
+          <AppText
+            variant="headline"
+            color="onArtwork"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.barTitle}
+          >
+            {title}
+          </AppText>
+        </WaveBackground>
+      </Animated.View>
+      <View style={[contentColumnStyle, styles.barRow, styles.backRow, { top: insets.top }]}>
+        <IconButton variant="raised" icon="chevron-left" label="Back" onPress={navigation.goBack} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen header={topBar} footer={footer}>
+      <Animated.ScrollView
+        onScroll={scrollHandler}
+        scrollEventThrottle={16}
+        // Sheets render inside this view, which would otherwise take their first tap.
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          <RefreshControl
+            {...refreshProps}
+            colors={[colors.primary]}
+            tintColor={colors.primary}
+            progressBackgroundColor={colors.surface}
+            progressViewOffset={insets.top}
+          />
+        }
+      >
+        <View
+          style={[
+            { width: frame.width, height: frame.height },
+            isWide && [styles.wideHero, { marginTop: insets.top + BAR_HEIGHT + spacing.xl }],
+          ]}
+        >
+          {renderHero(frame)}
+        </View>
+        <View
+          style={[styles.panel, { marginTop: -frame.overlap, backgroundColor: colors.background }]}
+        >
+          <View style={[contentColumnStyle, styles.content]}>{children}</View>
+        </View>
+      </Animated.ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: { position: 'absolute', width: '100%', zIndex: 1, pointerEvents: 'box-none' },
+  barBackground: { pointerEvents: 'none' },
+  barRow: { height: BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  barTitle: { flex: 1, marginLeft: layout.minTouchTarget + spacing.md },
+  backRow: { position: 'absolute', pointerEvents: 'box-none' },
+  wideHero: { alignSelf: 'center', borderRadius: radii.card, overflow: 'hidden' },
+  panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  content: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,50 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Place } from '@/api/types';
+import { PagedRows } from '@/components/lists/PagedRows';
+import { Avatar, Card, ListRow, SectionTitle } from '@/components/ui';
+import { useFriendsById, useMe } from '@/store';
+import { spacing } from '@/theme';
+
+const PAGE_SIZE = 6;
+
+/** Links to the venue's other `places`. */
+export function OtherSavesSection({ places }: { places: readonly Place[] }): ReactNode {
+  const navigation = useNavigation();
+  const me = useMe();
+  const friendsById = useFriendsById();
+
+  function renderRow({ id: placeId, ownerId, name }: Place): ReactNode {
+    const isOwn = ownerId === me.id;
+    const owner = isOwn ? me : friendsById.get(ownerId);
+    return (
+      <ListRow
+        key={placeId}
+        title={isOwn ? 'You' : (owner?.displayName ?? 'A friend')}
+        subtitle={`Saved as ${name}`}
+        leading={owner && <Avatar user={owner} size={38} />}
+        onPress={() => navigation.dispatch(StackActions.push('PlaceDetail', { placeId }))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionTitle title="Also saved by" />
+      <Card contentStyle={styles.card}>
+        <PagedRows
+          items={places}
+          pageSize={PAGE_SIZE}
+          moreLabel="Show more friends"
+          renderItem={renderRow}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs },
+});

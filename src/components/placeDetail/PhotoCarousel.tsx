@@ -1,0 +1,109 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { PlacePhoto } from '@/components/places/PlacePhoto';
+import { AppText, Touchable } from '@/components/ui';
+import { usePhotoPager } from '@/hooks/placeDetail/usePhotoPager';
+import type { VenuePhoto } from '@/hooks/placeDetail/useVenuePhotos';
+import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
+
+import { getPhotoLabel, PhotoCaption } from './PhotoCaption';
+import { PhotoStepButtons } from './PhotoStepButtons';
+import { PhotoViewer } from './PhotoViewer';
+
+interface PhotoCarouselProps {
+  placeName: string;
+  /** At least one photo. */
+  photos: readonly VenuePhoto[];
+  width: number;
+  height: number;
+  /** The height at the bottom that the content below covers. */
+  overlap: number;
+}
+
+export function PhotoCarousel({
+  placeName,
+  photos,
+  width,
+  height,
+  overlap,
+}: PhotoCarouselProps): ReactNode {
+  const { colors } = useTheme();
+  const isWide = useIsWideLayout();
+  const { index, scrollToIndex, listProps } = usePhotoPager(photos, width);
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const visiblePhoto = photos[index];
+
+  function closeViewer(lastIndex: number): void {
+    setViewerIndex(null);
+    scrollToIndex(lastIndex);
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <FlatList
+        {...listProps}
+        renderItem={({ item, index: itemIndex }) => (
+          <Touchable
+            aria-label={getPhotoLabel(item, itemIndex, photos.length)}
+            onPress={() => setViewerIndex(itemIndex)}
+            style={[styles.page, { width, height }]}
+          >
+            {/* The thumbnail that the list cached shows until the full size loads, and offline. */}
+            <PlacePhoto photoId={item.id} style={StyleSheet.absoluteFill} />
+            <PlacePhoto photoId={item.id} size="full" style={StyleSheet.absoluteFill} />
+          </Touchable>
+        )}
+      />
+      {isWide ? (
+        <View style={styles.stepButtons}>
+          <PhotoStepButtons
+            variant="raised"
+            index={index}
+            photoCount={photos.length}
+            onSelect={scrollToIndex}
+          />
+        </View>
+      ) : (
+        <LinearGradient colors={[colors.scrim, 'transparent']} style={styles.statusBarScrim} />
+      )}
+      <View aria-hidden style={[styles.captions, { bottom: overlap + spacing.md }]}>
+        <View style={styles.caption}>{visiblePhoto && <PhotoCaption photo={visiblePhoto} />}</View>
+        {photos.length > 1 && (
+          <View style={[styles.counter, { backgroundColor: colors.scrim }]}>
+            <AppText variant="smallLabel" color="onArtwork">
+              {`${index + 1} / ${photos.length}`}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {viewerIndex !== null && (
+        <PhotoViewer
+          placeName={placeName}
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={closeViewer}
+        />
+      )}
+    </View>
+  );
+}
+
+const overlayRow = {
+  position: 'absolute',
+  left: layout.screenMargin,
+  right: layout.screenMargin,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+} as const;
+
+const styles = StyleSheet.create({
+  page: { outlineOffset: -3 },
+  statusBarScrim: { position: 'absolute', width: '100%', height: 96, pointerEvents: 'none' },
+  stepButtons: { ...overlayRow, top: 0, bottom: 0, pointerEvents: 'box-none' },
+  captions: { ...overlayRow, gap: spacing.sm, pointerEvents: 'none' },
+  caption: { flex: 1 },
+  counter: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.round },
+});

@@ -1,0 +1,98 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, IconButton, ModalLayer } from '@/components/ui';
+import { usePhotoPager } from '@/hooks/placeDetail/usePhotoPager';
+import type { VenuePhoto } from '@/hooks/placeDetail/useVenuePhotos';
+import { darkTheme, layout, spacing } from '@/theme';
+
+import { getPhotoLabel, PhotoCaption } from './PhotoCaption';
+import { PhotoStepButtons } from './PhotoStepButtons';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+const BAR_HEIGHT = 68;
+
+interface PhotoViewerProps {
+  placeName: string;
+  photos: readonly VenuePhoto[];
+  initialIndex: number;
+  /** Receives the index of the photo that was visible last. */
+  onClose: (index: number) => void;
+}
+
+export function PhotoViewer({
+  placeName,
+  photos,
+  initialIndex,
+  onClose,
+}: PhotoViewerProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { index, scrollToIndex, listProps } = usePhotoPager(photos, width, initialIndex);
+  const photoHeight = height - insets.top - insets.bottom - 2 * BAR_HEIGHT;
+  const visiblePhoto = photos[index];
+
+  return (
+    <ModalLayer label={`Photos of ${placeName}`} onRequestClose={() => onClose(index)}>
+      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <StatusBar style="light" />
+        <View style={styles.bar}>
+          <IconButton variant="header" icon="close" label="Close" onPress={() => onClose(index)} />
+          <AppText
+            variant="cardTitle"
+            color="onArtwork"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {placeName}
+          </AppText>
+          <View style={styles.caption}>
+            {visiblePhoto && <PhotoCaption photo={visiblePhoto} />}
+          </View>
+        </View>
+        <FlatList
+          {...listProps}
+          // A browser scrolls the focused list with the arrow keys.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          renderItem={({ item, index: itemIndex }) => (
+            <ZoomablePhoto
+              photoId={item.id}
+              label={getPhotoLabel(item, itemIndex, photos.length)}
+              width={width}
+              height={photoHeight}
+            />
+          )}
+        />
+        <View style={[styles.bar, styles.controls]}>
+          <PhotoStepButtons
+            variant="header"
+            index={index}
+            photoCount={photos.length}
+            onSelect={scrollToIndex}
+          >
+            <AppText aria-live="polite" variant="bodyStrong" color="onArtwork" isCentered>
+              {`${index + 1} of ${photos.length}`}
+            </AppText>
+          </PhotoStepButtons>
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: darkTheme.colors.background },
+  bar: {
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: layout.screenMargin,
+  },
+  title: { flex: 1 },
+  caption: { maxWidth: '50%' },
+  controls: { justifyContent: 'center', gap: spacing.xl },
+});

@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Place } from '@/api/types';
+import { LikeInButton } from '@/components/likeIns/LikeInButton';
+import { OfflineBanner } from '@/components/lists/ListStates';
+import { SharedWithSection } from '@/components/sharing/SharedWithSection';
+import { ShareSheet } from '@/components/sharing/ShareSheet';
+import { Button, CategoryCover } from '@/components/ui';
+import type { Venue } from '@/domain/venues';
+import { useOpenNoteSheet } from '@/hooks/likeIns/useOpenNoteSheet';
+import { useVenuePhotos } from '@/hooks/placeDetail/useVenuePhotos';
+import { useCategory } from '@/hooks/places/useCategory';
+import { spacing } from '@/theme';
+
+import { DetailLayout, type HeroFrame } from './DetailLayout';
+import { DetailsSection } from './DetailsSection';
+import { FailedUploads } from './FailedUploads';
+import { MissingLikeInOffer } from './MissingLikeInOffer';
+import { NotesSection } from './NotesSection';
+import { OtherSavesSection } from './OtherSavesSection';
+import { PhotoCarousel } from './PhotoCarousel';
+import { PlaceActions } from './PlaceActions';
+import { PlaceHeading } from './PlaceHeading';
+import { PrivateNotesSection } from './PrivateNotesSection';
+import { RecommendationNote } from './RecommendationNote';
+
+/** The fields of `place`, with the people, notes and photos of its whole `venue`. */
+export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): ReactNode {
+  const category = useCategory(place.categoryId);
+  const photos = useVenuePhotos(venue, place);
+  const openNoteSheet = useOpenNoteSheet();
+  // `openCount` gives each opening a fresh form.
+  const [shareSheet, setShareSheet] = useState({ isOpen: false, openCount: 0 });
+
+  const { ownPlace, viewerLikeIn } = venue;
+  const otherPlaces = venue.places.filter(({ id }) => id !== place.id);
+  const editNote = () => openNoteSheet(place.id);
+  const openShareSheet = () => setShareSheet({ isOpen: true, openCount: shareSheet.openCount + 1 });
+
+  function renderHero(frame: HeroFrame): ReactNode {
+    return (
+      <CategoryCover category={category} emblemSize={70} style={styles.cover}>
+        {photos.length > 0 && <PhotoCarousel {...frame} placeName={place.name} photos={photos} />}
+      </CategoryCover>
+    );
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <LikeInButton venue={venue} placeName={place.name} size="large" style={styles.likeInButton} />
+      {viewerLikeIn && (
+        <Button
+          variant="secondary"
+          icon="pencil-outline"
+          label={viewerLikeIn.note ? 'Edit note' : 'Add note'}
+          onPress={editNote}
+          style={styles.noteButton}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <DetailLayout
+        title={place.name}
+        hasPhotos={photos.length > 0}
+        renderHero={renderHero}
+        footer={footer}
+      >
+        <PlaceHeading venue={venue} place={place} />
+        <RecommendationNote venue={venue} />
+        <PlaceActions venue={venue} place={place} onShare={openShareSheet} />
+        <OfflineBanner />
+        {ownPlace && <FailedUploads place={ownPlace} />}
+        <MissingLikeInOffer venue={venue} />
+        <View style={styles.sections}>
+          <NotesSection venue={venue} onEditNote={editNote} />
+          <DetailsSection place={place} />
+          {ownPlace?.notes ? <PrivateNotesSection notes={ownPlace.notes} /> : null}
+          {ownPlace?.id === place.id && (
+            <SharedWithSection place={place} onShare={openShareSheet} />
+          )}
+          {otherPlaces.length > 0 && <OtherSavesSection places={otherPlaces} />}
+        </View>
+      </DetailLayout>
+      <ShareSheet
+        key={shareSheet.openCount}
+        venue={venue}
+        place={place}
+        isOpen={shareSheet.isOpen}
+        onClose={() => setShareSheet({ ...shareSheet, isOpen: false })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flex: 1 },
+  sections: { gap: spacing.md },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  likeInButton: { flexGrow: 4 },
+  noteButton: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Avatar } from '@/components/ui';
+import { formatRelativeDate } from '@/domain/formatting';
+import { getFirstName } from '@/domain/likeInSummary';
+import type { Venue } from '@/domain/venues';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useVenueRecommendation } from '@/hooks/venues/useVenueRecommendation';
+import { radii, spacing, useTheme } from '@/theme';
+
+/** Who recommended the venue to the viewer, with their message. */
+export function RecommendationNote({ venue }: { venue: Venue }): ReactNode {
+  const { colors } = useTheme();
+  const nowMs = useCurrentTime();
+  const recommendation = useVenueRecommendation(venue);
+  if (!recommendation) return null;
+
+  const { sender, message, createdAt } = recommendation;
+  return (
+    <View accessible style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
+      <Avatar user={sender} size={36} />
+      <View style={styles.text}>
+        <AppText variant="label" color="textHeading">
+          {`${getFirstName(sender)} recommended it to you`}
+        </AppText>
+        {message ? <AppText>{`“${message}”`}</AppText> : null}
+        <AppText variant="caption" color="textSecondary">
+          {formatRelativeDate(createdAt, nowMs)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radii.tile },
+  text: { flex: 1, gap: 2 },
+});

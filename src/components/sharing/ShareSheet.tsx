@@ -1,0 +1,119 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Friend, Place } from '@/api/types';
+import { FriendChecklist } from '@/components/friends/FriendChecklist';
+import { Banner, Button, EmptyState, Sheet, TextField } from '@/components/ui';
+import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
+import type { Venue } from '@/domain/venues';
+import { useShareForm } from '@/hooks/sharing/useShareForm';
+import { useFriends } from '@/store';
+import { spacing } from '@/theme';
+
+import { SharePreview } from './SharePreview';
+
+const TITLE = 'Share with friends';
+const MIN_SEARCHABLE_FRIEND_COUNT = 3;
+
+interface ShareSheetProps {
+  venue: Venue;
+  place: Place;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function describeExistingAccess(venue: Venue, { id }: Friend): string | undefined {
+  if (venue.ownPlace?.sharedWith.includes(id)) return 'Already has it';
+  if (venue.places.some(({ ownerId }) => ownerId === id)) return 'Already saved it';
+  return venue.friendLikeIns.some(({ userId }) => userId === id) ? 'Already likes it' : undefined;
+}
+
+function NoFriendsSheet({ isOpen, onClose }: Pick<ShareSheetProps, 'isOpen' | 'onClose'>) {
+  const navigation = useNavigation();
+
+  function openFriends(): void {
+    onClose();
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Friends' }));
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={TITLE}>
+      <EmptyState
+        isCompact
+        illustration="friends"
+        title="No friends yet"
+        message="Add a friend, then send them the places you love."
+        action={{ label: 'Add a friend', icon: 'account-plus-outline', onPress: openFriends }}
+      />
+    </Sheet>
+  );
+}
+
+/** Recommends the venue to the selected friends. Remount it for each use. */
+export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): ReactNode {
+  const friendCount = useFriends().length;
+  const form = useShareForm(venue, place);
+  if (friendCount === 0) return <NoFriendsSheet isOpen={isOpen} onClose={onClose} />;
+
+  const isSearchable = friendCount >= MIN_SEARCHABLE_FRIEND_COUNT;
+  const recipientCount = form.recipientIds.length;
+
+  async function submitForm(): Promise<void> {
+    if (await form.sendRecommendations()) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={TITLE}
+      isFullHeight={isSearchable}
+      hasUnsavedInput={form.message.trim() !== ''}
+      footer={
+        <>
+          {form.status === 'failed' && (
+            <Banner variant="error" message="It wasn’t sent. Free some space and try again." />
+          )}
+          {/* One row, so that the friends stay visible above the keyboard. */}
+          <View style={styles.composer}>
+            <TextField
+              label="Message"
+              isLabelHidden
+              multiline
+              placeholder="Add a message"
+              value={form.message}
+              onChangeText={form.setMessage}
+              error={form.messageError}
+              characterLimit={form.message === '' ? undefined : MAX_NOTE_LENGTH}
+              containerStyle={styles.messageField}
+              style={styles.messageInput}
+            />
+            <Button
+              label={recipientCount > 1 ? `Send (${recipientCount})` : 'Send'}
+              isDisabled={recipientCount === 0 || form.messageError !== undefined}
+              isLoading={form.status === 'sending'}
+              onPress={submitForm}
+              style={styles.sendButton}
+            />
+          </View>
+        </>
+      }
+    >
+      <SharePreview venue={venue} place={place} />
+      <FriendChecklist
+        selectedIds={form.recipientIds}
+        onChange={form.setRecipientIds}
+        isSearchable={isSearchable}
+        getStatus={(friend) => describeExistingAccess(venue, friend)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  messageField: { flex: 1 },
+  messageInput: { minHeight: 48, maxHeight: 112 },
+  sendButton: { minWidth: 88 },
+});

@@ -1,0 +1,31 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import type { Place } from '@/api/types';
+import { getDistanceMeters } from '@/domain/distance';
+import { formatCount } from '@/domain/formatting';
+import { getFirstName } from '@/domain/likeInSummary';
+import { useCategory } from '@/hooks/places/useCategory';
+import { useDistanceFormatter } from '@/hooks/useDistanceFormatter';
+import { useLocation } from '@/hooks/useLocation';
+import { useFriendsById, useViewerId } from '@/store';
+
+/** "Restaurant · Helsinki · 350 m · Shared by Marco". It never prompts for the location. */
+export function usePlaceSubtitle(place: Place): string {
+  const category = useCategory(place.categoryId);
+  const viewerId = useViewerId();
+  const owner = useFriendsById().get(place.ownerId);
+  const formatDistance = useDistanceFormatter();
+  const { position, refreshPosition } = useLocation();
+
+  useFocusEffect(useCallback(() => void refreshPosition(), [refreshPosition]));
+
+  function describeSharing(): string {
+    if (place.ownerId !== viewerId) return `Shared by ${owner ? getFirstName(owner) : 'a friend'}`;
+    const friendCount = place.sharedWith.length;
+    return friendCount === 0 ? 'Private' : `Shared with ${formatCount(friendCount, 'friend')}`;
+  }
+
+  const distance = position && formatDistance(getDistanceMeters(position, place));
+  return [category.name, place.city, distance, describeSharing()].filter(Boolean).join(' · ');
+}
