@@ -1,3 +1,5 @@
+import type { Client, MethodResponse } from 'openapi-fetch';
+
 import type { components, paths } from './schema.generated';
 
 export type Schemas = components['schemas'];
@@ -19,6 +21,7 @@ export type Recommendation = JsonResponse<paths['/recommendations']['get']>[numb
 export type PublicUser = Recommendation['sender'];
 export type ProviderPlace = JsonResponse<paths['/geo/search']['get']>['results'][number];
 export type City = JsonResponse<paths['/geo/cities']['get']>[number];
-export type Route = JsonResponse<paths['/geo/route']['get']>;
+// `openapi-fetch` widens the schema's `[lng, lat]` tuples to arrays.
+export type Route = MethodResponse<Client<paths>, 'get', '/geo/route'>;
 export type ServerEvent = Schemas['Event'];
 export type ErrorCode = Schemas['ErrorResponse']['code'];
