@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import { deviceFiles } from '@/services/deviceFiles';
 import { deviceLocation } from '@/services/deviceLocation';
+import { createDeviceNotifications } from '@/services/deviceNotifications';
 import { devicePhotoPicker } from '@/services/devicePhotoPicker';
 import { createServerGeo } from '@/services/geo';
 import { createIdentityProviders } from '@/services/identity/providers';
@@ -19,6 +20,7 @@ const services: Services = {
   location: deviceLocation,
   photoPicker: devicePhotoPicker,
   files: deviceFiles,
+  notifications: createDeviceNotifications(),
   identityProviders: createIdentityProviders({
     googleWebClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,

@@ -16,6 +16,7 @@ import { API_PORT } from './apiPort';
 import { DemoAccounts } from './DemoAccounts';
 import { demoIdentityProviders } from './demoIdentityProviders';
 import { demoLocation } from './demoLocation';
+import { createDemoNotifications } from './demoNotifications';
 
 /** The API runs on the machine that serves this bundle. */
 function getApiUrl(): string {
@@ -29,6 +30,7 @@ const services: Services = {
   location: process.env.EXPO_PUBLIC_REAL_LOCATION ? deviceLocation : demoLocation,
   photoPicker: devicePhotoPicker,
   files: deviceFiles,
+  notifications: createDemoNotifications(),
   identityProviders: demoIdentityProviders,
   SignInFooter: DemoAccounts,
   createGeo: createServerGeo,

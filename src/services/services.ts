@@ -5,6 +5,7 @@ import type { FileService } from '@/services/files';
 import type { Geo } from '@/services/geo';
 import type { IdentityProvider } from '@/services/identity/types';
 import type { LocationService } from '@/services/location';
+import type { NotificationService } from '@/services/notifications';
 import type { PhotoPicker } from '@/services/photoPicker';
 import type { Routing } from '@/services/routing';
 import type { SyncServices } from '@/services/syncServices';
@@ -14,6 +15,8 @@ export interface Services extends SyncServices {
   location: LocationService;
   photoPicker: PhotoPicker;
   files: FileService;
+  /** Null where there is no push, as on the web. */
+  notifications: NotificationService | null;
   identityProviders: readonly IdentityProvider[];
   /** Rendered under the sign-in form. */
   SignInFooter?: ComponentType;

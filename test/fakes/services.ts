@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { createFakeFiles } from './files';
 import { createFakeGeo } from './geo';
 import { createFakeLocation } from './location';
+import { createFakeNotifications } from './notifications';
 import { createFakePhotoPicker } from './photoPicker';
 import { createFakeRouting } from './routing';
 import { createFakeSyncServices } from './syncServices';
@@ -32,6 +33,7 @@ export function createFakeServices({
     location,
     photoPicker,
     files: createFakeFiles(),
+    notifications: createFakeNotifications(),
     identityProviders: [],
     createGeo: () => geo,
     createRouting: () => routing,

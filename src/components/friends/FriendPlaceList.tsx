@@ -1,0 +1,84 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Friend } from '@/api/types';
+import { PickCard } from '@/components/likeIns/PickCard';
+import { OfflineBanner } from '@/components/lists/ListStates';
+import { LiveList } from '@/components/lists/LiveList';
+import { contentColumnStyle, EmptyState, SectionTitle } from '@/components/ui';
+import { formatCount } from '@/domain/formatting';
+import { getFirstName } from '@/domain/likeInSummary';
+import { useVenues } from '@/hooks/venues/useVenues';
+import { spacing } from '@/theme';
+
+import { buildFriendPlaceRows, type FriendPlaceRow } from './friendPlaceRows';
+
+function getRowKey(row: FriendPlaceRow): string {
+  return row.key;
+}
+
+function getRowType(row: FriendPlaceRow): string {
+  return row.type;
+}
+
+/** A friend's places, each quoting that friend's note when there is one. */
+export function FriendPlaceList({
+  friend,
+  header,
+}: {
+  friend: Friend;
+  header: ReactNode;
+}): ReactNode {
+  const venues = useVenues();
+  const insets = useSafeAreaInsets();
+  const rows = useMemo(() => buildFriendPlaceRows(venues, friend.id), [venues, friend.id]);
+  const friendIds = useMemo(() => [friend.id], [friend.id]);
+
+  const renderRow = useCallback<ListRenderItem<FriendPlaceRow>>(
+    ({ item: row }) =>
+      row.type === 'heading' ? (
+        <SectionTitle
+          title={row.title}
+          detail={formatCount(row.placeCount, 'place')}
+          style={styles.heading}
+        />
+      ) : (
+        <View style={styles.card}>
+          <PickCard venue={row.venue} place={row.place} preferredFriendIds={friendIds} />
+        </View>
+      ),
+    [friendIds],
+  );
+
+  return (
+    <LiveList
+      data={rows}
+      getKey={getRowKey}
+      getItemType={getRowType}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <OfflineBanner />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          isCompact
+          title="Nothing shared yet"
+          message={`The places ${getFirstName(friend)} shares with you will appear here, with their notes.`}
+        />
+      }
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...contentColumnStyle, paddingTop: spacing.xl },
+  header: { gap: spacing.md, paddingBottom: spacing.lg },
+  heading: { paddingTop: spacing.xs, paddingBottom: 10 },
+  card: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Friend } from '@/api/types';
+import { openDialer } from '@/components/links/externalLinks';
+import { AppText, Avatar, Button, Card } from '@/components/ui';
+import { formatPhoneNumber } from '@/domain/phoneNumbers';
+import { useSharingCounts } from '@/hooks/friends/useSharingCounts';
+import { radii, spacing, useTheme } from '@/theme';
+
+function CountTile({ count, label }: { count: number; label: string }) {
+  const { colors } = useTheme();
+  return (
+    <View accessible style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
+      <AppText variant="title" color="textHeading">
+        {count}
+      </AppText>
+      <AppText variant="smallLabel" color="textHeading" isCentered>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+interface FriendProfileHeaderProps {
+  friend: Friend;
+  onSharePlaces: () => void;
+}
+
+export function FriendProfileHeader({
+  friend,
+  onSharePlaces,
+}: FriendProfileHeaderProps): ReactNode {
+  const { receivedCounts, sharedCounts } = useSharingCounts();
+  const { phone } = friend;
+
+  return (
+    <Card contentStyle={styles.content}>
+      <View style={styles.identity}>
+        <Avatar user={friend} size={80} />
+        <View style={styles.names}>
+          <AppText variant="title">{friend.displayName}</AppText>
+          <AppText color="textSecondary">@{friend.username}</AppText>
+          {phone !== null && (
+            <AppText selectable variant="caption" color="textSecondary">
+              {formatPhoneNumber(phone)}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <View style={styles.row}>
+        <CountTile count={receivedCounts.get(friend.id) ?? 0} label="shared with you" />
+        <CountTile count={sharedCounts.get(friend.id) ?? 0} label="shared by you" />
+      </View>
+      <View style={styles.row}>
+        <Button
+          size="small"
+          icon="share-variant"
+          label="Share places"
+          onPress={onSharePlaces}
+          style={styles.action}
+        />
+        {phone !== null && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon="phone"
+            label="Call"
+            onPress={() => void openDialer(phone)}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flex: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radii.tile },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PublicUser } from '@/api/types';
+import { AppText, Avatar } from '@/components/ui';
+import { spacing } from '@/theme';
+
+interface UserSummaryProps {
+  user: PublicUser;
+  /** A line below the username. */
+  detail?: string;
+}
+
+/** An avatar beside a name and a username. It fills the free width of a row. */
+export function UserSummary({ user, detail }: UserSummaryProps): ReactNode {
+  return (
+    <View style={styles.summary}>
+      <Avatar user={user} size={52} />
+      <View style={styles.text}>
+        <AppText variant="cardTitle" numberOfLines={2}>
+          {user.displayName}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          @{user.username}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" color="textHeading">
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});

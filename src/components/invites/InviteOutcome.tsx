@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import { AppText, Avatar, Banner, Button, type ButtonProps } from '@/components/ui';
+import { getFirstName } from '@/domain/likeInSummary';
+import { useChangeFriendship } from '@/hooks/friends/useRelationships';
+import { useSharingCounts } from '@/hooks/friends/useSharingCounts';
+import { useInviteRedemption, type InvitePreview } from '@/hooks/invites/useReceivedInvite';
+import { spacing } from '@/theme';
+
+function describeInvite({ status, inviter }: InvitePreview): { title: string; message: string } {
+  const name = getFirstName(inviter);
+  return {
+    valid: {
+      title: `${name} invited you`,
+      message: `Accept to become friends. ${name} will see only the places you choose to share, and your phone number if you’ve added one.`,
+    },
+    already_friends: {
+      title: `You and ${name} are friends`,
+      message: 'Your places stay private until you share them with each other.',
+    },
+    used: {
+      title: 'This invite has already been used',
+      message: `An invite works for one person. You can send ${name} a friend request instead.`,
+    },
+    expired: {
+      title: 'This invite has expired',
+      message: `An invite lasts 14 days. You can send ${name} a friend request instead.`,
+    },
+    own: {
+      title: 'This is your own invite',
+      message: 'Send it to a friend. You’ll become friends when they accept it.',
+    },
+  }[status];
+}
+
+interface InviteOutcomeProps {
+  preview: InvitePreview;
+  onClose: () => void;
+}
+
+/** Who sent an invite, its state, and the one thing that the viewer can do about it. */
+export function InviteOutcome({ preview, onClose }: InviteOutcomeProps): ReactNode {
+  const navigation = useNavigation();
+  const changeFriendship = useChangeFriendship();
+  const { ownPlaceCount } = useSharingCounts();
+  const { redeemInvite, isRedeeming, error } = useInviteRedemption(preview.code, openFriends);
+  const { inviter, status } = preview;
+  const { title, message } = describeInvite(preview);
+
+  function openFriends(): void {
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Friends' }, { pop: true });
+  }
+
+  function openSharePlaces(): void {
+    onClose();
+    navigation.navigate('SharePlaces', { friendId: inviter.id });
+  }
+
+  function sendRequest(): void {
+    changeFriendship({ type: 'request', user: inviter });
+    openFriends();
+  }
+
+  function getAction(): ButtonProps | null {
+    if (status === 'valid') {
+      return { label: 'Accept invite', isLoading: isRedeeming, onPress: redeemInvite };
+    }
+    if (status === 'used' || status === 'expired') {
+      return { label: 'Send friend request', icon: 'account-plus', onPress: sendRequest };
+    }
+    if (status === 'already_friends' && ownPlaceCount > 0) {
+      return { label: 'Share places', icon: 'share-variant', onPress: openSharePlaces };
+    }
+    return null;
+  }
+
+  const action = getAction();
+  return (
+    <>
+      <View style={styles.summary}>
+        <Avatar user={inviter} size={80} />
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {inviter.displayName} · @{inviter.username}
+        </AppText>
+        <AppText role="heading" aria-level={3} variant="headline" color="textHeading" isCentered>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {message}
+        </AppText>
+      </View>
+      {error && <Banner variant="error" message={getErrorMessage(error)} />}
+      <Button {...(action ?? { label: 'Done', onPress: onClose })} />
+      {action && <Button variant="text" size="small" label="Not now" onPress={onClose} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+});

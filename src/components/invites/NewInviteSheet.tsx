@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import { AppText, Button, ErrorState, Sheet } from '@/components/ui';
+import type { NewInvite } from '@/hooks/invites/useNewInvite';
+
+import { InviteTicket } from './InviteTicket';
+import { SendInviteButton } from './SendInviteButton';
+
+export function NewInviteSheet({
+  isOpen,
+  invite,
+  error,
+  createInvite,
+  onClose,
+}: NewInvite): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title="Invite a friend" icon="account-plus">
+      {error ? (
+        <ErrorState
+          isCompact
+          title="Couldn’t create an invite"
+          message={getErrorMessage(error)}
+          onRetry={createInvite}
+        />
+      ) : (
+        <>
+          <AppText color="textSecondary">
+            An invite works for one person and lasts 14 days. They’ll see only the places you choose
+            to share.
+          </AppText>
+          <InviteTicket invite={invite} />
+          <SendInviteButton key={invite?.code} invite={invite} />
+          <Button
+            variant="text"
+            size="small"
+            label="New invite for someone else"
+            isDisabled={!invite}
+            onPress={createInvite}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Banner } from '@/components/ui';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
+
+/** Says why this device gets no notifications, and how to change that. */
+export function NotificationPermissionBanner(): ReactNode {
+  const { permission, requestPermission } = useNotificationPermission();
+  switch (permission) {
+    case 'unsupported':
+      return (
+        <Banner
+          icon="cellphone"
+          message="Notifications arrive in the Pinfolk phone app. What you choose here applies to all your phones."
+        />
+      );
+    case 'undetermined':
+      return (
+        <Banner
+          icon="bell-off-outline"
+          title="Notifications are off"
+          message="Turn them on to hear from your friends on this phone."
+          action={{ label: 'Turn on', onPress: requestPermission }}
+        />
+      );
+    case 'blocked':
+      return (
+        <Banner
+          variant="warning"
+          icon="bell-off-outline"
+          title="Notifications are blocked"
+          message="Allow notifications for Pinfolk in Settings."
+          action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
+        />
+      );
+    default:
+      return null;
+  }
+}
