@@ -53,24 +53,30 @@ export const feedbackFormSchema = z.object({
     .trim(),
 });
 
-/** The output's `phone` is in E.164, or null when the field is blank. */
-export function createProfileFormSchema(
-  regionCode: string | null,
-): z.ZodType<ProfileFields, ProfileFormValues> {
+export type OnboardingFormValues = Record<'displayName' | 'phone', string>;
+export type ProfileFormValues = OnboardingFormValues & { username: string };
+
+/** After parsing, `phone` is in E.164, or null when its field was blank. */
+export type ParsedValues<Values> = Omit<Values, 'phone'> & { phone: string | null };
+
+function createContactSchema(regionCode: string | null) {
   return z.object({
     displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH).overwrite(collapseWhitespace),
-    username: usernameSchema,
     phone: createPhoneSchema(regionCode).transform((text) => parsePhoneNumber(text, regionCode)),
   });
 }
 
-export interface ProfileFormValues {
-  displayName: string;
-  username: string;
-  phone: string;
+export function createOnboardingFormSchema(
+  regionCode: string | null,
+): z.ZodType<ParsedValues<OnboardingFormValues>, OnboardingFormValues> {
+  return createContactSchema(regionCode);
 }
 
-export type ProfileFields = Omit<ProfileFormValues, 'phone'> & { phone: string | null };
+export function createProfileFormSchema(
+  regionCode: string | null,
+): z.ZodType<ParsedValues<ProfileFormValues>, ProfileFormValues> {
+  return createContactSchema(regionCode).extend({ username: usernameSchema });
+}
 
 /** Returns the code field's next value. A whole code pasted after `previousCode` replaces it. */
 export function parseCodeInput(input: string, previousCode: string): string {

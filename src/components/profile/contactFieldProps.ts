@@ -1,0 +1,18 @@
+import type { TextFieldProps } from '@/components/ui';
+
+export const NAME_FIELD_PROPS = {
+  label: 'Your name',
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} satisfies TextFieldProps;
+
+export const PHONE_FIELD_PROPS = {
+  label: 'Phone (optional)',
+  hint: 'Only your friends see it, so they can call you.',
+  inputMode: 'tel',
+  autoComplete: 'tel',
+  enterKeyHint: 'done',
+} satisfies TextFieldProps;

@@ -1,0 +1,24 @@
+import dayjs from 'dayjs';
+
+import { unwrapResponse } from '@/api/client';
+import { useBlockingAction, type BlockingAction } from '@/hooks/profile/useBlockingAction';
+import { useServices } from '@/services/ServicesProvider';
+import { useActions, useApi, useUnsyncedCount } from '@/store';
+
+export function useExportPlaces(): BlockingAction {
+  const api = useApi();
+  const { files, getCurrentTime } = useServices();
+  const { refresh } = useActions();
+  const unsyncedCount = useUnsyncedCount();
+
+  return useBlockingAction('Your places weren’t exported', async () => {
+    // The server writes the file, so it must first receive the queued changes.
+    if (unsyncedCount > 0) await refresh();
+    const featureCollection = await unwrapResponse(api.GET('/me/export'));
+    await files.exportFile({
+      name: `pinfolk-places-${dayjs(getCurrentTime()).format('YYYY-MM-DD')}.geojson`,
+      mimeType: 'application/geo+json',
+      text: JSON.stringify(featureCollection, null, 2),
+    });
+  });
+}

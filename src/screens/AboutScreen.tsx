@@ -1,0 +1,75 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { RowGroup } from '@/components/profile/RowGroup';
+import {
+  AppText,
+  Icon,
+  ListRow,
+  PinfolkMark,
+  ScrollScreen,
+  showToast,
+  StackHeader,
+} from '@/components/ui';
+import { spacing } from '@/theme';
+
+const DATA_SOURCES = [
+  {
+    icon: 'map-outline',
+    title: '© OpenStreetMap contributors',
+    subtitle: 'Places, streets and routes, under the Open Database License (ODbL 1.0)',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
+    icon: 'city-variant-outline',
+    title: 'GeoNames',
+    subtitle: 'City names and positions, under CC BY 4.0',
+    url: 'https://www.geonames.org/about.html',
+  },
+  {
+    icon: 'earth',
+    title: 'Natural Earth',
+    subtitle: 'Country outlines, in the public domain',
+    url: 'https://www.naturalearthdata.com/about/terms-of-use/',
+  },
+] as const;
+
+function openLink(url: string): void {
+  Linking.openURL(url).catch(() =>
+    showToast({ variant: 'error', message: 'That link didn’t open', detail: url }),
+  );
+}
+
+export function AboutScreen(): ReactNode {
+  return (
+    <ScrollScreen header={<StackHeader title="About" />}>
+      <View style={styles.brand}>
+        <PinfolkMark />
+        <AppText variant="screenTitle" color="textHeading" style={styles.name}>
+          Pinfolk
+        </AppText>
+        <AppText isCentered>Your places. Your friends’ best finds.</AppText>
+        <AppText variant="caption" color="textSecondary" selectable>
+          {`Version ${Constants.expoConfig?.version}`}
+        </AppText>
+      </View>
+      <RowGroup title="Map data">
+        {DATA_SOURCES.map(({ url, ...source }) => (
+          <ListRow
+            key={url}
+            {...source}
+            role="link"
+            trailing={<Icon name="open-in-new" size={18} />}
+            onPress={() => openLink(url)}
+          />
+        ))}
+      </RowGroup>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.lg },
+  name: { marginTop: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { ScreenshotField } from '@/components/profile/ScreenshotField';
+import { AppText, FormScreen, FormTextField, showToast, StackHeader } from '@/components/ui';
+import { feedbackFormSchema, MAX_FEEDBACK_LENGTH } from '@/domain/accountForms';
+import { useSendFeedback } from '@/hooks/profile/useSendFeedback';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): ReactNode {
+  const [screenshotUri, setScreenshotUri] = useState<string | null>(null);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(feedbackFormSchema),
+    defaultValues: { text: '' },
+  });
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty || screenshotUri !== null);
+  const { mutate, isPending, error } = useSendFeedback();
+
+  function handleSent(): void {
+    allowLeaving();
+    navigation.goBack();
+    showToast({ variant: 'success', message: 'Thanks! Your feedback was sent.' });
+  }
+
+  const submitForm = handleSubmit(({ text }) =>
+    mutate({ text, screenshotUri }, { onSuccess: handleSent }),
+  );
+
+  return (
+    <FormScreen
+      header={<StackHeader title="Feedback" />}
+      footer={
+        <SubmitButton label="Send" onPress={submitForm} isPending={isPending} error={error} />
+      }
+    >
+      <AppText color="textSecondary">
+        Found a bug, or have an idea? It goes to the people who make Pinfolk, with your email
+        address so that they can reply.
+      </AppText>
+      <FormTextField
+        control={control}
+        name="text"
+        label="Your message"
+        placeholder="What happened, and what did you expect?"
+        multiline
+        characterLimit={MAX_FEEDBACK_LENGTH}
+        style={styles.message}
+      />
+      <ScreenshotField uri={screenshotUri} onChange={setScreenshotUri} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { minHeight: 180 },
+});
