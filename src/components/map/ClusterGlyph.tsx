@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
@@ -11,7 +11,11 @@ export function getClusterLabel(pinCount: number): string {
   return `Group of ${formatCount(pinCount, 'place')}`;
 }
 
-export function ClusterGlyph({ pinCount }: { pinCount: number }): ReactElement {
+export const ClusterGlyph = memo(function ClusterGlyph({
+  pinCount,
+}: {
+  pinCount: number;
+}): ReactElement {
   const { colors } = useTheme();
   const diameter = 32 + 5 * String(pinCount).length;
   const fill = { backgroundColor: colors.textHeading };
@@ -26,7 +30,7 @@ export function ClusterGlyph({ pinCount }: { pinCount: number }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bounds: { padding: HALO_WIDTH },

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, useTheme } from '@/theme';
 
 /** The rounded outline of a small map among other content. */
-export function MapFrame({ style, ...viewProps }: ViewProps): ReactElement {
+export function MapFrame({
+  style,
+  ...viewProps
+}: ComponentPropsWithRef<typeof View>): ReactElement {
   const { colors } = useTheme();
   return <View {...viewProps} style={[styles.frame, { borderColor: colors.border }, style]} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
@@ -15,7 +15,7 @@ const SELECTED_SCALE = 1.2;
 const ASPECT_RATIO = 50 / 40;
 const OUTLINE_PATH = 'M20 2a18 18 0 0 1 13.4 30L22 46.4a2.6 2.6 0 0 1-4 0L6.6 32A18 18 0 0 1 20 2z';
 /** Android crops a marker to its bounds, so they include the count on both sides of the tip. */
-const COUNT_OVERHANG = { x: 20, y: 7 };
+const COUNT_OVERHANG = { x: 14, y: 8 };
 
 interface PinGlyphProps extends PinAppearance {
   isSelected: boolean;
@@ -37,7 +37,12 @@ export function measurePin(
   };
 }
 
-export function PinGlyph({ icon, owner, likeInCount, isSelected }: PinGlyphProps): ReactElement {
+export const PinGlyph = memo(function PinGlyph({
+  icon,
+  owner,
+  likeInCount,
+  isSelected,
+}: PinGlyphProps): ReactElement {
   const { colors } = useTheme();
   const { diameter, width, height } = measurePin(likeInCount, isSelected);
 
@@ -75,7 +80,7 @@ export function PinGlyph({ icon, owner, likeInCount, isSelected }: PinGlyphProps
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bounds: { alignItems: 'center', justifyContent: 'flex-end' },

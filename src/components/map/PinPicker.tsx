@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon } from '@/components/ui';
@@ -44,6 +44,7 @@ export function PinPicker({
   hasError = false,
 }: PinPickerProps): ReactElement {
   const { colors, shadows } = useTheme();
+  const frameRef = useRef<View>(null);
   const [lastMapArea] = usePreference('lastMapArea');
   const { camera, visibleRegion, setVisibleRegion, showRegion, panTo, scaleBy } = useMapCamera(
     (): MapRegion => {
@@ -72,6 +73,12 @@ export function PinPicker({
     onChange({ lat, lng });
   }
 
+  function pickCenter(): void {
+    pickPosition(visibleRegion);
+    // The pressed button disappears, and keyboard focus would return to the top of the page.
+    frameRef.current?.focus();
+  }
+
   const pins = useMemo((): MapPin[] => {
     if (!shownPosition) return [];
     const { lat, lng } = shownPosition;
@@ -83,7 +90,11 @@ export function PinPicker({
   const isPinCentered = position !== null && isCenteredOn(visibleRegion, position);
 
   return (
-    <MapFrame style={[styles.frame, hasError && { borderColor: colors.error }]}>
+    <MapFrame
+      ref={frameRef}
+      tabIndex={-1}
+      style={[styles.frame, hasError && { borderColor: colors.error }]}
+    >
       <MapCanvas
         accessibilityLabel="Map for placing the pin"
         camera={camera}
@@ -102,7 +113,7 @@ export function PinPicker({
             size="small"
             icon="map-marker"
             label="Put pin here"
-            onPress={() => pickPosition(visibleRegion)}
+            onPress={pickCenter}
             style={[styles.placeButton, { boxShadow: shadows.card }]}
           />
         </>
@@ -113,7 +124,7 @@ export function PinPicker({
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 232 },
+  frame: { height: 232, outlineWidth: 0, outlineStyle: 'solid' },
   crosshair: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   placeButton: { position: 'absolute', top: spacing.md, left: spacing.md, maxWidth: '70%' },
   zoomButtons: { position: 'absolute', top: spacing.md, right: spacing.md },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type DimensionValue, StyleSheet } from 'react-native';
 
 import { layout, spacing } from '@/theme';
 
@@ -13,12 +13,18 @@ interface StackHeaderProps {
   right?: ReactNode;
   /** Defaults to `navigation.goBack`. */
   onBack?: () => void;
+  maxWidth?: DimensionValue;
 }
 
-export function StackHeader({ title, right, onBack }: StackHeaderProps): ReactNode {
+export function StackHeader({
+  title,
+  right,
+  onBack,
+  maxWidth = layout.maxContentWidth,
+}: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
-    <WaveBackground style={styles.row}>
+    <WaveBackground style={[styles.row, { maxWidth }]}>
       <IconButton
         variant="header"
         icon="chevron-left"
@@ -44,7 +50,6 @@ export function StackHeader({ title, right, onBack }: StackHeaderProps): ReactNo
 const styles = StyleSheet.create({
   row: {
     width: '100%',
-    maxWidth: layout.maxContentWidth,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

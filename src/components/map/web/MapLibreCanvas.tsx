@@ -1,6 +1,6 @@
 import { Map as MapLibreMap, type MapRef } from '@vis.gl/react-maplibre';
 import * as maplibre from 'maplibre-gl';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { wrapLongitude } from '@/domain/distance';
@@ -21,6 +21,8 @@ import { ClusteredMarkers, MAX_ZOOM, ViewerMarker, type Viewport } from './WebMa
 // scripts/copy-maplibre-worker.mjs writes these files. The version invalidates cached copies.
 const STYLESHEET_URL = `/maplibre/maplibre-gl.css?v=${maplibre.getVersion()}`;
 maplibre.setWorkerUrl(`/maplibre/worker.js?v=${maplibre.getVersion()}`);
+
+const TILE_RETRY_DELAY_MS = 2000;
 
 function getPadding(bottom: number): Required<maplibre.PaddingOptions> {
   return { top: 0, right: 0, bottom, left: 0 };
@@ -53,7 +55,7 @@ export function MapLibreCanvas({
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isIdle, setIsIdle] = useState(false);
   const [caption, setCaption] = useState<string | null>(null);
-  const hasFailedTilesRef = useRef(false);
+  const [hasFailedTiles, setHasFailedTiles] = useState(false);
 
   const mapStyle = useMemo(
     () =>
@@ -98,10 +100,14 @@ export function MapLibreCanvas({
   }, [bottomInset, camera, initialCamera, map]);
 
   useEffect(() => {
-    if (!isOnline || !hasFailedTilesRef.current) return;
-    hasFailedTilesRef.current = false;
-    map?.refreshTiles(TILE_SOURCE_ID);
-  }, [isOnline, map]);
+    if (!isOnline || !hasFailedTiles) return;
+    // MapLibre never requests a failed tile again by itself.
+    const timer = setTimeout(() => {
+      setHasFailedTiles(false);
+      map?.refreshTiles(TILE_SOURCE_ID);
+    }, TILE_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasFailedTiles, isOnline, map]);
 
   return (
     <View aria-busy={!isIdle} style={[StyleSheet.absoluteFill, getGridStyle(mapColors)]}>
@@ -135,7 +141,7 @@ export function MapLibreCanvas({
         }}
         onError={({ target, error }) => {
           if (!target) onUnsupported();
-          else if (error instanceof maplibre.AJAXError) hasFailedTilesRef.current = true;
+          else if (error instanceof maplibre.AJAXError) setHasFailedTiles(true);
           else console.error(error);
         }}
       >

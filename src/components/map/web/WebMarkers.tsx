@@ -1,5 +1,5 @@
 import { Marker } from '@vis.gl/react-maplibre';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Supercluster from 'supercluster';
 
@@ -77,7 +77,7 @@ type ClusteredMarkersProps = { viewport: Viewport } & Pick<
 >;
 
 /** The pins and clusters in and around `viewport`. */
-export function ClusteredMarkers({
+export const ClusteredMarkers = memo(function ClusteredMarkers({
   viewport,
   pins,
   selectedPinId,
@@ -119,7 +119,7 @@ export function ClusteredMarkers({
       </Marker>
     );
   });
-}
+});
 
 export function ViewerMarker({ position }: { position: Coordinates }): ReactElement {
   const { colors } = useTheme();
