@@ -2,6 +2,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, field_validator
+from pydantic.json_schema import SkipJsonSchema
 
 from pinfolk.places import fields
 from pinfolk.schemas import ApiModel, Latitude
@@ -37,10 +38,10 @@ class PlaceCreate(OptionalPlaceFields):
 class PlaceUpdate(OptionalPlaceFields):
     """An absent field is unchanged. Null or blank text clears an optional field."""
 
-    name: fields.PlaceName | None = None
-    category_id: fields.CategoryId | None = None
-    lat: Latitude | None = None
-    lng: fields.WrappedLongitude | None = None
+    name: fields.PlaceName | SkipJsonSchema[None] = None
+    category_id: fields.CategoryId | SkipJsonSchema[None] = None
+    lat: Latitude | SkipJsonSchema[None] = None
+    lng: fields.WrappedLongitude | SkipJsonSchema[None] = None
     updated_at: AwareDatetime
 
     @field_validator("name", "category_id", "lat", "lng")
