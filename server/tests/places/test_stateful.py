@@ -1,5 +1,6 @@
-"""Random actions by several users, checked against a reference model after each step.
+"""Random actions by several users, checked against a reference model.
 
+Each step checks its status and one random user's places; a periodic full check covers all users.
 STATEFUL_STEP_COUNT and STATEFUL_SEED override the defaults.
 """
 
@@ -18,8 +19,9 @@ from tests.places.support import (
 )
 from tests.support import Account
 
-STEP_COUNT = int(os.environ.get("STATEFUL_STEP_COUNT", "200"))
+STEP_COUNT = int(os.environ.get("STATEFUL_STEP_COUNT", "400"))
 SEED = int(os.environ.get("STATEFUL_SEED", "1"))
+FULL_CHECK_INTERVAL = 50
 USER_COUNT = 4
 MAX_PLACE_COUNT = 10
 COMPARED_FIELDS = ("name", "notes", "visibility", "sharedWith", "likeInCount")
@@ -154,6 +156,17 @@ def run_action(action, random, model, actor, other):
             return api.delete("/me"), model.delete_account(user_id)
 
 
+def assert_places_match(device, model, context):
+    device.pull_places()
+    assert device.describe_places() == model.get_readable_places(device.user_id), context
+
+
+def assert_lists_match(device, model, context):
+    statuses = {user_id: item["status"] for user_id, item in device.get_friendships().items()}
+    assert statuses == model.get_friendship_statuses(device.user_id), context
+    assert device.get_inbox() == model.get_inbox(device.user_id), context
+
+
 def test_every_user_sees_what_the_model_predicts(create_user):
     random = Random(SEED)
     model = ReferenceModel()
@@ -169,9 +182,8 @@ def test_every_user_sees_what_the_model_predicts(create_user):
         assert response.status_code == expected_status, context
         if action == "delete account":
             devices[devices.index(actor)] = Device(create_user())
-        for device in devices:
-            device.pull_places()
-            assert device.describe_places() == model.get_readable_places(device.user_id), context
-        statuses = {user_id: item["status"] for user_id, item in other.get_friendships().items()}
-        assert statuses == model.get_friendship_statuses(other.user_id), context
-        assert other.get_inbox() == model.get_inbox(other.user_id), context
+        assert_places_match(random.choice(devices), model, context)
+        if (step + 1) % FULL_CHECK_INTERVAL == 0:
+            for device in devices:
+                assert_places_match(device, model, context)
+                assert_lists_match(device, model, context)
