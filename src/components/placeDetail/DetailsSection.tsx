@@ -6,10 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Place } from '@/api/types';
 import { openDialer, openWebsite } from '@/components/links/externalLinks';
 import { MapSnippet } from '@/components/map/MapSnippet';
-import { Card, Icon, ListRow, SectionTitle, showToast, TagPill } from '@/components/ui';
+import { Card, Icon, ListRow, showToast, TagPill } from '@/components/ui';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
 import { formatWebsite } from '@/domain/typedInput';
 import { spacing } from '@/theme';
+
+import { Section } from './Section';
 
 const MAX_WEBSITE_LENGTH = 60;
 
@@ -33,8 +35,7 @@ export function DetailsSection({ place }: { place: Place }): ReactNode {
   const address = place.address && [place.address, place.city].filter(Boolean).join(', ');
 
   return (
-    <>
-      <SectionTitle title="Details" />
+    <Section title="Details">
       <MapSnippet
         place={place}
         action={{
@@ -80,7 +81,7 @@ export function DetailsSection({ place }: { place: Place }): ReactNode {
           ))}
         </View>
       )}
-    </>
+    </Section>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, showToast } from '@/components/ui';
-import { getFirstName } from '@/domain/likeInSummary';
+import { formatFirstNames } from '@/domain/userNames';
 import { getPlacesMissingViewerLikeIn, type Venue } from '@/domain/venues';
 import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
 import { useFriendsById } from '@/store';
@@ -13,27 +13,26 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
   const { colors } = useTheme();
   const friendsById = useFriendsById();
   const { addMissingLikeIns } = useLikeInActions();
-  const [firstPlace, ...otherPlaces] = getPlacesMissingViewerLikeIn(venue);
-  if (!firstPlace) return null;
+  const owners = getPlacesMissingViewerLikeIn(venue).flatMap(
+    ({ ownerId }) => friendsById.get(ownerId) ?? [],
+  );
+  if (owners.length === 0) return null;
 
-  const owner = friendsById.get(firstPlace.ownerId);
-  const target =
-    otherPlaces.length > 0
-      ? `${otherPlaces.length + 1} friends’ saves`
-      : `${owner ? getFirstName(owner) : 'your friend'}’s save`;
-  const subject = venue.viewerLikeIn?.note ? 'your like-in and your note' : 'your like-in';
+  const names = formatFirstNames(owners);
+  const subject = venue.viewerLikeIn?.note ? 'your like-in and note' : 'your like-in';
+  const target = owners.length === 1 ? 'their save' : 'their saves';
 
   async function acceptOffer(): Promise<void> {
     if (!(await addMissingLikeIns(venue))) return;
-    showToast({ variant: 'likeIn', message: `Added to ${target}` });
+    showToast({ variant: 'likeIn', message: `${names} can now see ${subject}` });
   }
 
   return (
     <View style={[styles.card, { backgroundColor: colors.likeInContainer }]}>
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{`Like ${target} too?`}</AppText>
+        <AppText variant="bodyStrong">{`Tell ${names} you like it`}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {`Friends there will see ${subject}.`}
+          {`Add ${subject} to ${target} of this place, where friends can see it.`}
         </AppText>
       </View>
       <Button
@@ -41,7 +40,7 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
         size="small"
         icon="heart-plus"
         label="Add"
-        aria-label={`Add your like-in to ${target}`}
+        aria-label={`Add your like-in for ${names}`}
         onPress={acceptOffer}
       />
     </View>

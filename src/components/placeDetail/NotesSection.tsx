@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedRows } from '@/components/lists/PagedRows';
-import { AppText, Icon, SectionTitle } from '@/components/ui';
+import { AppText, Icon } from '@/components/ui';
 import { formatCount, formatRelativeDate } from '@/domain/formatting';
 import { getFirstName } from '@/domain/likeInSummary';
 import type { Venue } from '@/domain/venues';
@@ -12,6 +12,7 @@ import { useFriendsById, useMe } from '@/store';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { NoteBubble } from './NoteBubble';
+import { Section } from './Section';
 
 const PAGE_SIZE = 6;
 
@@ -34,11 +35,10 @@ export function NotesSection({ venue, onEditNote }: NotesSectionProps): ReactNod
   });
 
   return (
-    <>
-      <SectionTitle
-        title="What friends say"
-        detail={notes.length > 0 ? formatCount(notes.length, 'note') : undefined}
-      />
+    <Section
+      title="What friends say"
+      detail={notes.length > 0 ? formatCount(notes.length, 'note') : undefined}
+    >
       <PagedRows
         items={notes}
         pageSize={PAGE_SIZE}
@@ -65,7 +65,7 @@ export function NotesSection({ venue, onEditNote }: NotesSectionProps): ReactNod
           </AppText>
         </View>
       )}
-    </>
+    </Section>
   );
 }
 

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import type { Place } from '@/api/types';
 import { PagedRows } from '@/components/lists/PagedRows';
-import { Avatar, Card, ListRow, SectionTitle } from '@/components/ui';
+import { Avatar, Card, ListRow } from '@/components/ui';
 import { useFriendsById, useMe } from '@/store';
 import { spacing } from '@/theme';
+
+import { Section } from './Section';
 
 const PAGE_SIZE = 6;
 
@@ -31,8 +33,7 @@ export function OtherSavesSection({ places }: { places: readonly Place[] }): Rea
   }
 
   return (
-    <>
-      <SectionTitle title="Also saved by" />
+    <Section title="Also saved by">
       <Card contentStyle={styles.card}>
         <PagedRows
           items={places}
@@ -41,7 +42,7 @@ export function OtherSavesSection({ places }: { places: readonly Place[] }): Rea
           renderItem={renderRow}
         />
       </Card>
-    </>
+    </Section>
   );
 }
 

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlacePhoto } from '@/components/places/PlacePhoto';
 import { AppText, Touchable } from '@/components/ui';
@@ -30,6 +31,7 @@ export function PhotoCarousel({
   overlap,
 }: PhotoCarouselProps): ReactNode {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const { index, scrollToIndex, listProps } = usePhotoPager(photos, width);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
@@ -44,6 +46,8 @@ export function PhotoCarousel({
     <View style={StyleSheet.absoluteFill}>
       <FlatList
         {...listProps}
+        role="group"
+        aria-label="Photos"
         renderItem={({ item, index: itemIndex }) => (
           <Touchable
             aria-label={getPhotoLabel(item, itemIndex, photos.length)}
@@ -66,7 +70,10 @@ export function PhotoCarousel({
           />
         </View>
       ) : (
-        <LinearGradient colors={[colors.scrim, 'transparent']} style={styles.statusBarScrim} />
+        <LinearGradient
+          colors={[colors.scrim, 'transparent']}
+          style={[styles.statusBarScrim, { height: 2 * insets.top }]}
+        />
       )}
       <View aria-hidden style={[styles.captions, { bottom: overlap + spacing.md }]}>
         <View style={styles.caption}>{visiblePhoto && <PhotoCaption photo={visiblePhoto} />}</View>
@@ -101,7 +108,7 @@ const overlayRow = {
 
 const styles = StyleSheet.create({
   page: { outlineOffset: -3 },
-  statusBarScrim: { position: 'absolute', width: '100%', height: 96, pointerEvents: 'none' },
+  statusBarScrim: { position: 'absolute', width: '100%', pointerEvents: 'none' },
   stepButtons: { ...overlayRow, top: 0, bottom: 0, pointerEvents: 'box-none' },
   captions: { ...overlayRow, gap: spacing.sm, pointerEvents: 'none' },
   caption: { flex: 1 },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Place } from '@/api/types';
 import { LikeInButton } from '@/components/likeIns/LikeInButton';
 import { OfflineBanner } from '@/components/lists/ListStates';
-import { SharedWithSection } from '@/components/sharing/SharedWithSection';
 import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { Button, CategoryCover } from '@/components/ui';
 import type { Venue } from '@/domain/venues';
@@ -24,6 +23,7 @@ import { PlaceActions } from './PlaceActions';
 import { PlaceHeading } from './PlaceHeading';
 import { PrivateNotesSection } from './PrivateNotesSection';
 import { RecommendationNote } from './RecommendationNote';
+import { SharedWithSection } from './SharedWithSection';
 
 /** The fields of `place`, with the people, notes and photos of its whole `venue`. */
 export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): ReactNode {
@@ -75,15 +75,11 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
         <OfflineBanner />
         {ownPlace && <FailedUploads place={ownPlace} />}
         <MissingLikeInOffer venue={venue} />
-        <View style={styles.sections}>
-          <NotesSection venue={venue} onEditNote={editNote} />
-          <DetailsSection place={place} />
-          {ownPlace?.notes ? <PrivateNotesSection notes={ownPlace.notes} /> : null}
-          {ownPlace?.id === place.id && (
-            <SharedWithSection place={place} onShare={openShareSheet} />
-          )}
-          {otherPlaces.length > 0 && <OtherSavesSection places={otherPlaces} />}
-        </View>
+        <NotesSection venue={venue} onEditNote={editNote} />
+        <DetailsSection place={place} />
+        {ownPlace?.notes ? <PrivateNotesSection notes={ownPlace.notes} /> : null}
+        {ownPlace?.id === place.id && <SharedWithSection place={place} onShare={openShareSheet} />}
+        {otherPlaces.length > 0 && <OtherSavesSection places={otherPlaces} />}
       </DetailLayout>
       <ShareSheet
         key={shareSheet.openCount}
@@ -98,7 +94,6 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
 
 const styles = StyleSheet.create({
   cover: { flex: 1 },
-  sections: { gap: spacing.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   likeInButton: { flexGrow: 4 },
   noteButton: { flexGrow: 1, paddingHorizontal: spacing.md },

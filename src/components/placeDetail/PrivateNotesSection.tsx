@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Icon, SectionTitle } from '@/components/ui';
+import { AppText, Card, Icon } from '@/components/ui';
 import { spacing } from '@/theme';
+
+import { Section } from './Section';
 
 export function PrivateNotesSection({ notes }: { notes: string }): ReactNode {
   return (
-    <>
-      <SectionTitle title="Private notes" />
+    <Section title="Private notes">
       <Card contentStyle={styles.card}>
         <AppText selectable>{notes}</AppText>
         <View style={styles.hint}>
@@ -17,7 +18,7 @@ export function PrivateNotesSection({ notes }: { notes: string }): ReactNode {
           </AppText>
         </View>
       </Card>
-    </>
+    </Section>
   );
 }
 

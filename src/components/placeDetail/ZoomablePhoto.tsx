@@ -10,6 +10,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PlacePhoto } from '@/components/places/PlacePhoto';
+import { AppText, Icon } from '@/components/ui';
+import { useIsOnline } from '@/store';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -19,6 +21,21 @@ interface ZoomablePhotoProps {
   label: string;
   width: number;
   height: number;
+}
+
+/** Shows until a photo covers it. */
+function PhotoPlaceholder() {
+  const isOnline = useIsOnline();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      <Icon name={isOnline ? 'image-outline' : 'cloud-off-outline'} size={40} color="onArtwork" />
+      {!isOnline && (
+        <AppText variant="caption" color="onArtwork" maxFontSizeMultiplier={1.2}>
+          Needs a connection
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 /** Zooms with a pinch or a double tap. While zoomed, a drag pans instead of changing the page. */
@@ -63,6 +80,7 @@ export function ZoomablePhoto({ photoId, label, width, height }: ZoomablePhotoPr
       touchAction={isZoomed ? 'none' : 'pan-x'}
     >
       <View accessible role="img" aria-label={label} style={[styles.frame, { width, height }]}>
+        <PhotoPlaceholder />
         <Animated.View style={[styles.photo, zoomStyle]}>
           {/* The thumbnail is already cached, so it shows at once and offline. */}
           <PlacePhoto photoId={photoId} contentFit="contain" style={StyleSheet.absoluteFill} />
@@ -81,5 +99,6 @@ export function ZoomablePhoto({ photoId, label, width, height }: ZoomablePhotoPr
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
+  placeholder: { alignItems: 'center', justifyContent: 'center', opacity: 0.6 },
   photo: { flex: 1, pointerEvents: 'none' },
 });

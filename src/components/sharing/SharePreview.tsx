@@ -36,14 +36,12 @@ export function SharePreview({ venue, place }: { venue: Venue; place: Place }): 
   const likeIn = ownPlace
     ? ownPlace.likeIns.find(({ userId }) => userId === ownPlace.ownerId)
     : viewerLikeIn;
+  const location = [fields.address, fields.city].filter(Boolean).join(', ');
   const details = [
-    category.name,
-    fields.address,
-    fields.city,
     fields.phone && formatPhoneNumber(fields.phone),
     fields.website && formatWebsite(fields.website),
-    ...fields.tags.map((tag) => `#${tag}`),
-  ];
+    fields.tags.join(', '),
+  ].filter(Boolean);
 
   return (
     <View style={[styles.card, { backgroundColor: colors.background }]}>
@@ -54,10 +52,15 @@ export function SharePreview({ venue, place }: { venue: Venue; place: Place }): 
             {fields.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
+            {[category.name, location].filter(Boolean).join(' · ')}
           </AppText>
         </View>
       </View>
+      {details.length > 0 && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={4}>
+          {details.join(' · ')}
+        </AppText>
+      )}
       {photoIds.length > 0 && (
         <View style={styles.photos}>
           {photoIds.length > 1 &&

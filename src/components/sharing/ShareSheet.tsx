@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Friend, Place } from '@/api/types';
 import { FriendChecklist } from '@/components/friends/FriendChecklist';
@@ -54,6 +55,8 @@ function NoFriendsSheet({ isOpen, onClose }: Pick<ShareSheetProps, 'isOpen' | 'o
 export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): ReactNode {
   const friendCount = useFriends().length;
   const form = useShareForm(venue, place);
+  // Above a keyboard there is room for the preview or for the search results, not both.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (friendCount === 0) return <NoFriendsSheet isOpen={isOpen} onClose={onClose} />;
 
   const isSearchable = friendCount >= MIN_SEARCHABLE_FRIEND_COUNT;
@@ -100,7 +103,7 @@ export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): 
         </>
       }
     >
-      <SharePreview venue={venue} place={place} />
+      {!isKeyboardVisible && <SharePreview venue={venue} place={place} />}
       <FriendChecklist
         selectedIds={form.recipientIds}
         onChange={form.setRecipientIds}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import type { Friend, Place } from '@/api/types';
+import type { Place } from '@/api/types';
 import { showToast } from '@/components/ui';
-import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
 import { countCodePoints } from '@/domain/text';
 import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
+import { formatFirstNames } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useActions, useFriendsById, useIsOnline } from '@/store';
 
@@ -21,12 +20,6 @@ interface ShareForm {
   status: 'editing' | 'sending' | 'failed';
   /** Queues one recommendation for each recipient. Resolves with false when none was stored. */
   sendRecommendations: () => Promise<boolean>;
-}
-
-function describeRecipients(recipients: readonly Friend[]): string {
-  return recipients.length <= 2
-    ? recipients.map(getFirstName).join(' and ')
-    : formatCount(recipients.length, 'friend');
 }
 
 /** Only an owner can share a place, so the recommendations name the viewer's own copy of `place`. */
@@ -50,7 +43,7 @@ export function useShareForm(venue: Venue, place: Place): ShareForm {
       setStatus('failed');
       return false;
     }
-    const names = describeRecipients(recipients);
+    const names = formatFirstNames(recipients);
     showToast(
       isOnline
         ? { variant: 'success', message: `Sent to ${names}` }

@@ -1,23 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Friend, Place } from '@/api/types';
-import { AvatarStack, Card, ListRow, SectionTitle } from '@/components/ui';
-import { getFirstName } from '@/domain/likeInSummary';
+import type { Place } from '@/api/types';
+import { SharedWithSheet } from '@/components/sharing/SharedWithSheet';
+import { AvatarStack, Card, ListRow } from '@/components/ui';
+import { formatFirstNames } from '@/domain/userNames';
 import { useFriends } from '@/store';
 import { spacing } from '@/theme';
 
-import { SharedWithSheet } from './SharedWithSheet';
-
-const MAX_NAME_COUNT = 2;
-
-function formatFriendNames(friends: readonly Friend[]): string {
-  const names = friends.slice(0, MAX_NAME_COUNT).map(getFirstName);
-  const remainingCount = friends.length - names.length;
-  return remainingCount > 0
-    ? `${names.join(', ')} and ${remainingCount} more`
-    : names.join(' and ');
-}
+import { Section } from './Section';
 
 interface SharedWithSectionProps {
   /** A place that the viewer owns. */
@@ -31,8 +22,7 @@ export function SharedWithSection({ place, onShare }: SharedWithSectionProps): R
   const friends = useFriends().filter(({ id }) => recipientIds.has(id));
 
   return (
-    <>
-      <SectionTitle title="Who can see it" />
+    <Section title="Who can see it">
       <Card contentStyle={styles.card}>
         {friends.length === 0 ? (
           <ListRow
@@ -44,7 +34,7 @@ export function SharedWithSection({ place, onShare }: SharedWithSectionProps): R
         ) : (
           <ListRow
             leading={<AvatarStack users={friends} size={34} />}
-            title={formatFriendNames(friends)}
+            title={formatFirstNames(friends)}
             subtitle="Review or stop sharing"
             onPress={() => setIsSheetOpen(true)}
           />
@@ -56,7 +46,7 @@ export function SharedWithSection({ place, onShare }: SharedWithSectionProps): R
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       />
-    </>
+    </Section>
   );
 }
 

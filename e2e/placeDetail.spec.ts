@@ -1,0 +1,99 @@
+import {
+  createAccount,
+  createPlace,
+  likePlace,
+  makeFriends,
+  sharePlace,
+} from '@test/server/accounts';
+
+import { expect, test } from './support/fixtures';
+import { uploadPhotos } from './support/uploadPhotos';
+
+async function createSharedPlace() {
+  const [aino, marco] = await Promise.all([createAccount('Aino'), createAccount('Marco')]);
+  await makeFriends(aino, marco);
+  const place = await createPlace(marco, { name: 'Trattoria Nova', likeInNote: 'Sit at the bar' });
+  await sharePlace(marco, place, aino);
+  return { aino, marco, place, path: `/places/${place.id}` };
+}
+
+test('an open place turns into "No longer shared" when its owner stops sharing', async ({
+  openApp,
+}) => {
+  const { aino, marco, path } = await createSharedPlace();
+  const friendPage = await openApp({ account: aino, path });
+  await expect(friendPage.getByRole('heading', { name: 'Trattoria Nova' })).toBeVisible();
+  const ownerPage = await openApp({ account: marco, path });
+
+  await ownerPage.getByRole('button', { name: 'Aino, Review or stop sharing' }).click();
+  await ownerPage.getByRole('button', { name: 'Stop sharing with Aino' }).click();
+  await ownerPage.getByRole('button', { name: 'Stop sharing', exact: true }).click();
+
+  await expect(friendPage.getByRole('heading', { name: 'No longer shared' })).toBeVisible();
+  await expect(friendPage.getByText('Sit at the bar')).toHaveCount(0);
+  await expect(ownerPage.getByRole('button', { name: /^Only you/ })).toBeVisible();
+});
+
+test("a friend's like-in and note appear on an open place", async ({ openApp }) => {
+  const { aino, marco, place, path } = await createSharedPlace();
+  const page = await openApp({ account: marco, path });
+  await expect(page.getByRole('button', { name: 'You like it, see who' })).toBeVisible();
+
+  await likePlace(aino, place, 'Ask for the tiramisu');
+
+  await expect(page.getByRole('button', { name: 'You and Aino like it' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Aino, .*: Ask for the tiramisu/ })).toBeVisible();
+});
+
+test("a friend's place, shared offline, arrives as the sender's copy", async ({ openApp }) => {
+  const { aino, marco, place, path } = await createSharedPlace();
+  await uploadPhotos(marco, place, ['pasta']);
+  const leila = await createAccount('Leila');
+  await makeFriends(aino, leila);
+  const page = await openApp({ account: aino, path });
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Leila' }).click();
+  await page.context().setOffline(true);
+
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByText('Pending sync').last()).toBeVisible();
+  await page.context().setOffline(false);
+
+  const recipientPage = await openApp({ account: leila, path: '/inbox' });
+  await recipientPage.getByRole('button', { name: 'Unread, Trattoria Nova, from Aino' }).click();
+  await expect(recipientPage.getByText(/· Shared by Aino$/)).toBeVisible();
+  await expect(recipientPage.getByText('Sit at the bar')).toHaveCount(0);
+  await expect(recipientPage.getByRole('button', { name: /^Photo 1/ })).toHaveCount(0);
+});
+
+test('the carousel follows the photo chosen in the viewer', async ({ openApp }) => {
+  const { aino, marco, place, path } = await createSharedPlace();
+  await uploadPhotos(marco, place, ['pasta', 'wine', 'pizza']);
+  const page = await openApp({ account: aino, path });
+  await page.getByRole('button', { name: 'Photo 1 of 3' }).click();
+  const viewer = page.getByRole('dialog', { name: 'Photos of Trattoria Nova' });
+
+  await viewer.getByRole('button', { name: 'Previous photo' }).click();
+  await expect(viewer.getByRole('img', { name: 'Photo 3 of 3' })).toBeInViewport({ ratio: 0.99 });
+  await expect(viewer.getByText('3 of 3')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  const lastPhoto = page.getByRole('button', { name: 'Photo 3 of 3' });
+  await expect(lastPhoto).toBeInViewport({ ratio: 0.99 });
+  await lastPhoto.click();
+  await expect(viewer.getByRole('img', { name: 'Photo 3 of 3' })).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a double tap zooms a photo in the viewer', async ({ openApp }) => {
+  const { aino, marco, place, path } = await createSharedPlace();
+  await uploadPhotos(marco, place, ['pasta']);
+  const page = await openApp({ account: aino, path });
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+  const photo = page.getByRole('dialog').getByRole('img', { name: 'Photo 1 of 1' });
+  const getImageWidth = async () => (await photo.locator('img').last().boundingBox())?.width;
+  await expect.poll(getImageWidth).toBe(390);
+
+  await photo.dblclick();
+
+  await expect.poll(getImageWidth).toBeGreaterThan(900);
+});

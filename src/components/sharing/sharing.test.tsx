@@ -1,0 +1,168 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildFriend, buildFriendship, buildId, buildLikeIn, buildPlace } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+import { listWrites } from '@test/startStore';
+
+const marco = buildFriend({ displayName: 'Marco Rossi' });
+const leila = buildFriend({ displayName: 'Leila Haddad' });
+const paivi = buildFriend({ displayName: 'Päivi Berg' });
+
+const findButton = (name) => screen.findByRole('button', { name });
+const findCheckbox = (name) => screen.findByRole('checkbox', { name });
+
+/** Opens the first of `places`, with a server that accepts every write. */
+async function renderDetail(places, { friends = [marco, leila, paivi], isOnline = true } = {}) {
+  const friendships = friends.map((user) => buildFriendship({ user }));
+  const path = `/places/${places[0].id}`;
+  const app = await renderApp({ path, signedIn: { places, friendships }, isOnline });
+  for (const route of ['POST /places', 'POST /recommendations', 'DELETE /places/{id}/shares.*']) {
+    app.services.network.stub(route, () => ({ body: {} }));
+  }
+  return app;
+}
+
+async function openShareSheet(places, options?) {
+  const app = await renderDetail(places, options);
+  await app.user.press(await findButton('Share'));
+  return app;
+}
+
+function listBodies({ network }, expectedPath) {
+  return network.requests
+    .filter(({ method, path }) => method === 'POST' && path === expectedPath)
+    .map(({ body }) => body);
+}
+
+function expectRecommendations(services, expectedBodies) {
+  return waitFor(() =>
+    expect(listBodies(services, '/recommendations')).toMatchObject(expectedBodies),
+  );
+}
+
+describe('the Share sheet', () => {
+  const place = buildPlace();
+
+  it('sends the message to each selected friend', async () => {
+    const { services, user } = await openShareSheet([place]);
+    await user.press(await findCheckbox(/^Marco/));
+    await user.press(await findCheckbox(/^Leila/));
+    await user.paste(screen.getByLabelText('Message'), ' Friday? ');
+    await user.press(await findButton('Send (2)'));
+    await expectRecommendations(services, [
+      { placeId: place.id, toId: marco.id, message: 'Friday?' },
+      { placeId: place.id, toId: leila.id, message: 'Friday?' },
+    ]);
+  });
+
+  it('disables Send without a recipient', async () => {
+    await openShareSheet([place]);
+    expect(await findButton('Send')).toBeDisabled();
+  });
+
+  it('rejects a message of more than 280 characters', async () => {
+    const { user } = await openShareSheet([place]);
+    await user.press(await findCheckbox(/^Marco/));
+    await user.paste(screen.getByLabelText('Message'), 'x'.repeat(281));
+    expect(screen.getByText('Keep it to 280 characters.')).toBeOnTheScreen();
+    expect(await findButton('Send')).toBeDisabled();
+  });
+
+  it('searches friends without accents', async () => {
+    const { user } = await openShareSheet([place]);
+    await user.paste(await screen.findByRole('searchbox', { name: 'Search friends' }), 'paivi');
+    expect(await findCheckbox(/^Päivi/)).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox', { name: /^Marco/ })).not.toBeOnTheScreen();
+  });
+
+  it('marks the friends who already have the place', async () => {
+    await openShareSheet([
+      buildPlace({ sharedWith: [leila.id] }),
+      buildPlace({ ownerId: marco.id }),
+    ]);
+    expect(await findCheckbox('Leila Haddad, Already has it')).toBeOnTheScreen();
+    expect(await findCheckbox('Marco Rossi, Already saved it')).toBeOnTheScreen();
+  });
+
+  it('leads to Friends when there are none', async () => {
+    const { user } = await openShareSheet([place], { friends: [] });
+    await user.press(await findButton('Add a friend'));
+    expect(await screen.findByRole('heading', { name: 'Friends' })).toBeOnTheScreen();
+  });
+
+  it('queues offline, and sends when the connection returns', async () => {
+    const { services, user } = await openShareSheet([place], { isOnline: false });
+    await user.press(await findCheckbox(/^Marco/));
+    await user.press(await findButton('Send'));
+    expect(await screen.findByText('Sending to Marco once you’re back online')).toBeOnTheScreen();
+    await act(async () => services.network.setOnline(true));
+    await expectRecommendations(services, [{ toId: marco.id }]);
+  });
+
+  it('keeps the input when the device cannot store it', async () => {
+    const { services, user } = await openShareSheet([place]);
+    await user.press(await findCheckbox(/^Marco/));
+    await user.paste(screen.getByLabelText('Message'), 'Friday?');
+    services.keyValueStorage.isFull = true;
+    await user.press(await findButton('Send'));
+    expect(await screen.findByText(/^It wasn’t sent/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Friday?');
+  });
+});
+
+describe("sharing a friend's place", () => {
+  const friendPlace = buildPlace({ ownerId: marco.id, photoIds: [buildId()] });
+  const ownCopy = buildPlace({
+    name: 'Nova Trattoria',
+    photoIds: [buildId(), buildId()],
+    likeIns: [buildLikeIn({ note: 'Tiramisu' })],
+  });
+
+  it('explains the copy, and saves nothing before Send', async () => {
+    const { services } = await openShareSheet([friendPlace]);
+    expect(await screen.findByText(/saves your own copy.*without Marco’s/)).toBeOnTheScreen();
+    expect(listWrites(services)).toEqual([]);
+  });
+
+  it('saves a copy and recommends that', async () => {
+    const { services, user } = await openShareSheet([friendPlace]);
+    await user.press(await findCheckbox(/^Leila/));
+    await user.press(await findButton('Send'));
+    await waitFor(() => expect(listBodies(services, '/places')).toHaveLength(1));
+    const [copy] = listBodies(services, '/places');
+    await expectRecommendations(services, [{ placeId: copy.id, toId: leila.id }]);
+  });
+
+  it('previews the existing copy', async () => {
+    await openShareSheet([friendPlace, ownCopy]);
+    expect(await screen.findByText('Nova Trattoria')).toBeOnTheScreen();
+    expect(screen.getByText('With your 2 photos')).toBeOnTheScreen();
+    expect(screen.getByText('Your note: “Tiramisu”')).toBeOnTheScreen();
+  });
+
+  it('reuses the existing copy', async () => {
+    const { services, user } = await openShareSheet([friendPlace, ownCopy]);
+    await user.press(await findCheckbox(/^Leila/));
+    await user.press(await findButton('Send'));
+    await expectRecommendations(services, [{ placeId: ownCopy.id }]);
+    expect(listBodies(services, '/places')).toEqual([]);
+  });
+});
+
+describe('who can see it', () => {
+  const place = buildPlace({ sharedWith: [marco.id, leila.id] });
+
+  it.each([
+    ['Stop sharing with Leila Haddad', 'Stop sharing', `/shares/${leila.id}`],
+    ['Make it private', 'Make private', '/shares'],
+  ])('"%s" revokes access after confirmation', async (actionName, confirmName, expectedSuffix) => {
+    const { services, user } = await renderDetail([place]);
+    await user.press(await findButton(/^Leila and Marco/));
+    await user.press(await findButton(actionName));
+    expect(listWrites(services)).toEqual([]);
+    await user.press(await findButton(new RegExp(`^${confirmName}$`)));
+    await waitFor(() =>
+      expect(listWrites(services)).toEqual([`DELETE /places/${place.id}${expectedSuffix}`]),
+    );
+  });
+});
