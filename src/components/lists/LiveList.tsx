@@ -7,6 +7,7 @@ import { useStableOrder } from '@/hooks/useStableOrder';
 import { useRefreshControl } from '@/store';
 import { useTheme } from '@/theme';
 
+import { PauseWhileCovered } from './PauseWhileCovered';
 import { ReorderingCell, RowIdentitiesContext } from './ReorderingCell';
 
 /** When enabled, FlashList scrolls to follow a visible row that changes rank. */
@@ -46,28 +47,30 @@ export function LiveList<Item>({
 
   return (
     <RowIdentitiesContext value={rowIdentities}>
-      <FlashList
-        ref={listRef}
-        data={orderedItems}
-        keyExtractor={getKey}
-        CellRendererComponent={ReorderingCell}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={() => {
-              startSync();
-              onRefresh?.();
-            }}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
-        {...interactionProps}
-        {...listProps}
-      />
+      <PauseWhileCovered>
+        <FlashList
+          ref={listRef}
+          data={orderedItems}
+          keyExtractor={getKey}
+          CellRendererComponent={ReorderingCell}
+          maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={() => {
+                startSync();
+                onRefresh?.();
+              }}
+              tintColor={colors.primary}
+              colors={[colors.primary]}
+              progressBackgroundColor={colors.surface}
+            />
+          }
+          {...interactionProps}
+          {...listProps}
+        />
+      </PauseWhileCovered>
     </RowIdentitiesContext>
   );
 }
