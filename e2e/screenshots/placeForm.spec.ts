@@ -33,7 +33,10 @@ function pressButton(page: Page, name: string | RegExp) {
 }
 
 function scrollToTop(locator: Locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  return locator.evaluate((element) => {
+    element.style.scrollMarginTop = '24px';
+    element.scrollIntoView({ block: 'start' });
+  });
 }
 
 async function closeSheet(page: Page) {

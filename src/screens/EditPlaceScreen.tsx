@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
 import { EditPlaceForm } from '@/components/placeForm/EditPlaceForm';
-import { EmptyState, ErrorState, ScrollScreen, SkeletonRows, StackHeader } from '@/components/ui';
+import { MissingPlaceState } from '@/components/places/MissingPlaceState';
+import { EmptyState, ScrollScreen, SkeletonRows, StackHeader } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
-import { useIsOnline, useRequestedPlace, useViewerId } from '@/store';
+import { useRequestedPlace, useViewerId } from '@/store';
 
 export function EditPlaceScreen({ navigation, route }: RootScreenProps<'EditPlace'>): ReactElement {
   const { placeId } = route.params;
   const { place, status, retry } = useRequestedPlace(placeId);
   const viewerId = useViewerId();
-  const isOnline = useIsOnline();
   // Kept, so that the form and its input outlive the place's deletion on another device.
   const [initialPlace, setInitialPlace] = useState(place);
   if (place && place.id !== initialPlace?.id) setInitialPlace(place);
@@ -21,24 +21,8 @@ export function EditPlaceScreen({ navigation, route }: RootScreenProps<'EditPlac
   return (
     <ScrollScreen header={<StackHeader title="Edit place" />}>
       {status === 'loading' && <SkeletonRows label="Loading the place" rowCount={4} />}
-      {status === 'error' && (
-        <ErrorState
-          illustration={isOnline ? 'error' : 'offline'}
-          title={isOnline ? undefined : 'Needs a connection'}
-          message="This place isn’t on this device yet."
-          onRetry={retry}
-        />
-      )}
-      {status === 'unavailable' && (
-        <EmptyState
-          illustration="locked"
-          title="No longer shared"
-          message="This place was deleted, or its owner stopped sharing it."
-          action={{
-            label: 'Back to Places',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Places' }),
-          }}
-        />
+      {(status === 'error' || status === 'unavailable') && (
+        <MissingPlaceState status={status} onRetry={retry} />
       )}
       {status === 'available' && (
         <EmptyState

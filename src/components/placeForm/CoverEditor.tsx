@@ -45,7 +45,8 @@ export function CoverEditor(formPhotos: FormPhotos): ReactNode {
           />
           {photos.length < MAX_PHOTO_COUNT && !isPreparing && (
             <Chip
-              label="Add photos"
+              label="Photos"
+              aria-label="Add photos"
               icon="camera-plus-outline"
               onPress={() => openSheet('photoSource')}
             />

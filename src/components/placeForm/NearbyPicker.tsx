@@ -2,26 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import type { ProviderPlace } from '@/api/types';
 import { CitySearchSheet } from '@/components/nearby/CitySearchSheet';
 import { Card, ListRow, Sheet } from '@/components/ui';
-import type { CityOption } from '@/domain/cityOptions';
-import type { Coordinates } from '@/domain/distance';
 import type { PlaceFormValues } from '@/domain/placeForm/values';
+import type { PinPosition } from '@/hooks/placeForm/usePinPosition';
 import { spacing } from '@/theme';
 
 import { NearbyResults } from './NearbyResults';
 
 const TITLE = 'Pick from nearby results';
 
-interface NearbyPickerProps {
-  cityCenter: Coordinates | null;
-  onSelect: (providerPlace: ProviderPlace) => void;
-  onShowCity: (city: CityOption) => void;
-}
-
 /** Searches the provider around the pin, or around the chosen city until there is a pin. */
-export function NearbyPicker({ cityCenter, onSelect, onShowCity }: NearbyPickerProps): ReactNode {
+export function NearbyPicker({ pin }: { pin: PinPosition }): ReactNode {
   const position = useWatch<PlaceFormValues, 'position'>({ name: 'position' });
   const [openSheet, setOpenSheet] = useState<'results' | 'city' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -41,11 +33,12 @@ export function NearbyPicker({ cityCenter, onSelect, onShowCity }: NearbyPickerP
       </Card>
       <Sheet isOpen={openSheet === 'results'} onClose={closeSheet} title={TITLE} isFullHeight>
         <NearbyResults
-          center={cityCenter ?? position}
+          center={pin.cityCenter ?? position}
+          onUseLocation={pin.movePinToDevice}
           onSearchCity={() => setOpenSheet('city')}
           onSelect={(providerPlace) => {
             closeSheet();
-            onSelect(providerPlace);
+            pin.applyProviderPlace(providerPlace);
           }}
         />
       </Sheet>
@@ -53,7 +46,7 @@ export function NearbyPicker({ cityCenter, onSelect, onShowCity }: NearbyPickerP
         isOpen={openSheet === 'city'}
         onClose={closeSheet}
         onSelect={(city) => {
-          onShowCity(city);
+          pin.showCity(city);
           setOpenSheet('results');
         }}
       />

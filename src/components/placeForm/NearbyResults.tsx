@@ -16,11 +16,17 @@ interface NearbyResultsProps {
   center: Coordinates | null;
   onSelect: (providerPlace: ProviderPlace) => void;
   onSearchCity: () => void;
+  onUseLocation: () => void;
 }
 
-export function NearbyResults({ center, onSelect, onSearchCity }: NearbyResultsProps): ReactNode {
+export function NearbyResults({
+  center,
+  onSelect,
+  onSearchCity,
+  onUseLocation,
+}: NearbyResultsProps): ReactNode {
   const [query, setQuery] = useState('');
-  const { isLocating } = useLocation();
+  const { isLocating, permission } = useLocation();
   const { status, data, error, retry } = useProviderSearch({
     center,
     radiusMeters: SEARCH_RADIUS_METERS,
@@ -36,6 +42,11 @@ export function NearbyResults({ center, onSelect, onSearchCity }: NearbyResultsP
         title="Where should we look?"
         message="Choose a city, or put the pin on the map first."
         action={searchCityAction}
+        secondaryAction={
+          permission === 'blocked'
+            ? undefined
+            : { label: 'Use my location', onPress: onUseLocation }
+        }
       />
     );
   }

@@ -27,7 +27,7 @@ interface PlaceFormProps {
   place?: Place;
   /** Resolves with false when nothing was stored and the form must stay open. */
   onSave: (values: PlaceFormValues) => Promise<boolean>;
-  /** Shown above the fields, except while saving. */
+  /** Shown below the name, so that it never moves that field as the user types. */
   notice?: ReactNode;
   /** Shown below the fields. */
   children?: ReactNode;
@@ -75,12 +75,7 @@ export function PlaceForm({
             locationOffsetRef.current = layout.y + layout.height + spacing.lg;
           }}
         >
-          {!isSaving && notice}
-          <NearbyPicker
-            cityCenter={pin.cityCenter}
-            onSelect={pin.applyProviderPlace}
-            onShowCity={pin.showCity}
-          />
+          <NearbyPicker pin={pin} />
           <CoverEditor {...formPhotos} />
           <FormTextField
             control={form.control}
@@ -93,6 +88,7 @@ export function PlaceForm({
             enterKeyHint="next"
             onSubmitEditing={() => form.setFocus('likeInNote')}
           />
+          {!isSaving && notice}
           <FormTextField
             control={form.control}
             name="likeInNote"

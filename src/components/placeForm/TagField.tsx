@@ -51,7 +51,7 @@ export function TagField({ autoFocus }: { autoFocus: boolean }): ReactNode {
         ref={registerInput}
         label="Tags"
         icon="tag-outline"
-        placeholder="terrace, date night"
+        placeholder="Add a tag"
         value={tagInput}
         error={fieldState.error?.message}
         autoCapitalize="none"

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import type { Coordinates } from '@/domain/distance';
-import { parsePhoneNumber } from '@/domain/phoneNumbers';
+import {
+  createNameSchema,
+  createPhoneSchema,
+  createTextSchema,
+  isBlank,
+} from '@/domain/fieldSchemas';
 import { countCodePoints } from '@/domain/text';
 import { MAX_NOTE_LENGTH, parseWebsite } from '@/domain/typedInput';
 
@@ -15,23 +20,6 @@ const MAX_ADDRESS_LENGTH = 200;
 const MAX_CITY_LENGTH = 100;
 const MAX_WEBSITE_LENGTH = 2000;
 const MAX_CATEGORY_NAME_LENGTH = 40;
-
-function isBlank(text: string): boolean {
-  return text.trim() === '';
-}
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .refine(
-      (text) => countCodePoints(text.trim()) <= maxLength,
-      `Keep it to ${maxLength} characters.`,
-    );
-}
-
-function createNameSchema(maxLength: number) {
-  return createTextSchema(maxLength).refine((text) => !isBlank(text), 'Name required');
-}
 
 function isValidWebsite(text: string): boolean {
   const website = parseWebsite(text);
@@ -59,12 +47,7 @@ export function createPlaceFormSchema(
       .refine((position) => position !== null, 'Put the pin on the map.'),
     address: createTextSchema(MAX_ADDRESS_LENGTH),
     city: createTextSchema(MAX_CITY_LENGTH),
-    phone: z
-      .string()
-      .refine(
-        (text) => isBlank(text) || parsePhoneNumber(text, regionCode) !== null,
-        'Check the number. For one abroad, start with + and its country code.',
-      ),
+    phone: createPhoneSchema(regionCode),
     website: z
       .string()
       .refine(
