@@ -81,7 +81,15 @@ def serve(
 
     app = create_app(settings, services)
     app.include_router(create_dev_router(mail_sender, push_sender))
-    uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        access_log=False,
+        timeout_graceful_shutdown=2,
+        # A Jest process that renders for longer than this reuses a connection that has closed.
+        timeout_keep_alive=120,
+    )
 
 
 if __name__ == "__main__":
