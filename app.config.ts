@@ -41,7 +41,10 @@ const plugins: ExpoConfig['plugins'] = [
       motionUsagePermission: false,
     },
   ],
-  ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+  [
+    'expo-notifications',
+    { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+  ],
   ['expo-secure-store', { faceIDPermission: false }],
   [
     'expo-splash-screen',
@@ -78,6 +81,8 @@ export default withLargerAsyncStorage({
   },
   android: {
     package: APPLICATION_ID,
+    // Android issues a device push token only to an app that has this file.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     // A backup would copy the cached places and private notes to the user's Google account.
     allowBackup: false,

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { NoteSheetProvider } from '@/components/likeIns/NoteSheetProvider';
 import { UiProvider } from '@/components/ui';
+import { useInviteLinkCapture } from '@/hooks/invites/useInviteLinkCapture';
 import { VenuesProvider } from '@/hooks/venues/useVenues';
 import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -28,6 +29,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigation(): ReactElement {
+  useInviteLinkCapture();
   return (
     <NavigationContainer
       linking={linking}
