@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRelationships } from '@/hooks/friends/useRelationships';
 import { PlaceFiltersProvider } from '@/hooks/places/usePlaceFilters';
 import { TAB_ICON_SIZE, TabIcon } from '@/navigation/TabIcon';
 import type { TabParamList } from '@/navigation/types';
@@ -11,7 +12,6 @@ import { MapScreen } from '@/screens/MapScreen';
 import { NearbyScreen } from '@/screens/NearbyScreen';
 import { PlacesScreen } from '@/screens/PlacesScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
-import { useFriendships, useSession } from '@/store';
 import { fonts, spacing, useIsWideLayout, useTheme } from '@/theme';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -19,11 +19,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TAB_BAR_HEIGHT = 60;
 
 function useIncomingRequestCount(): number {
-  const session = useSession();
-  const viewerId = session.status === 'signedIn' ? session.me.id : null;
-  return useFriendships().filter(
-    ({ status, addresseeId }) => status === 'pending' && addresseeId === viewerId,
-  ).length;
+  return [...useRelationships().values()].filter(({ status }) => status === 'incoming').length;
 }
 
 /** A bottom tab bar on phones, and a side rail in the wide layout. */

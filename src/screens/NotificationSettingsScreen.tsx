@@ -1,16 +1,9 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NotificationPermissionBanner } from '@/components/notifications/NotificationPermissionBanner';
-import {
-  AppText,
-  Card,
-  Divider,
-  ScrollScreen,
-  SectionTitle,
-  StackHeader,
-  SwitchRow,
-} from '@/components/ui';
+import { RowGroup } from '@/components/profile/RowGroup';
+import { AppText, ScrollScreen, StackHeader, SwitchRow } from '@/components/ui';
 import { useNotificationSettings } from '@/hooks/notifications/useNotificationSettings';
 import { spacing } from '@/theme';
 
@@ -41,19 +34,16 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <ScrollScreen header={<StackHeader title="Notifications" />}>
       <NotificationPermissionBanner />
-      <SectionTitle title="Notify me about" />
-      <Card contentStyle={styles.topics}>
-        {TOPICS.map(({ topic, ...rowProps }, index) => (
-          <Fragment key={topic}>
-            {index > 0 && <Divider />}
-            <SwitchRow
-              {...rowProps}
-              isChecked={settings[topic]}
-              onChange={(isChecked) => changeSettings({ [topic]: isChecked })}
-            />
-          </Fragment>
+      <RowGroup title="Notify me about">
+        {TOPICS.map(({ topic, ...rowProps }) => (
+          <SwitchRow
+            key={topic}
+            {...rowProps}
+            isChecked={settings[topic]}
+            onChange={(isChecked) => changeSettings({ [topic]: isChecked })}
+          />
         ))}
-      </Card>
+      </RowGroup>
       <AppText variant="caption" color="textSecondary" style={styles.footnote}>
         Recommendations always reach your Inbox, and requests your Friends tab.
       </AppText>
@@ -62,6 +52,5 @@ export function NotificationSettingsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  topics: { gap: spacing.xs, paddingVertical: spacing.sm },
   footnote: { paddingHorizontal: spacing.lg },
 });

@@ -37,10 +37,14 @@ export function FriendProfileHeader({
   return (
     <Card contentStyle={styles.content}>
       <View style={styles.identity}>
-        <Avatar user={friend} size={80} />
+        <Avatar user={friend} size={72} />
         <View style={styles.names}>
-          <AppText variant="title">{friend.displayName}</AppText>
-          <AppText color="textSecondary">@{friend.username}</AppText>
+          <AppText variant="sectionTitle" color="textHeading" style={styles.name}>
+            {friend.displayName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            @{friend.username}
+          </AppText>
           {phone !== null && (
             <AppText selectable variant="caption" color="textSecondary">
               {formatPhoneNumber(phone)}
@@ -77,8 +81,9 @@ export function FriendProfileHeader({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   names: { flex: 1, gap: 2 },
+  name: { textAlign: 'left' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flex: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radii.tile },
   action: { flexGrow: 1 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/lists/ListStates';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { AppText, Button } from '@/components/ui';
 import { useActions, useRecommendations } from '@/store';
 import { layout, spacing } from '@/theme';
@@ -14,6 +15,7 @@ export function InboxToolbar(): ReactNode {
   return (
     <View style={styles.toolbar}>
       <OfflineBanner />
+      {recommendations.length > 0 && <NotificationPrompt />}
       {recommendations.length > 0 && (
         <View style={styles.row}>
           <AppText aria-live="polite" variant="sectionTitle" color="textHeading">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
+import { hasErrorCode } from '@/api/errors';
 import { AppText, Avatar, Banner, Button, type ButtonProps } from '@/components/ui';
 import { getFirstName } from '@/domain/likeInSummary';
 import { useChangeFriendship } from '@/hooks/friends/useRelationships';
@@ -10,8 +11,15 @@ import { useSharingCounts } from '@/hooks/friends/useSharingCounts';
 import { useInviteRedemption, type InvitePreview } from '@/hooks/invites/useReceivedInvite';
 import { spacing } from '@/theme';
 
-function describeInvite({ status, inviter }: InvitePreview): { title: string; message: string } {
-  const name = getFirstName(inviter);
+type InviteStatus = InvitePreview['status'];
+
+/** The status that a refused redemption reveals, when it changed after the preview. */
+function getRefusalStatus(error: unknown): InviteStatus | null {
+  if (hasErrorCode(error, 'invite_used')) return 'used';
+  return hasErrorCode(error, 'invite_expired') ? 'expired' : null;
+}
+
+function describeInvite(status: InviteStatus, name: string): { title: string; message: string } {
   return {
     valid: {
       title: `${name} invited you`,
@@ -47,8 +55,9 @@ export function InviteOutcome({ preview, onClose }: InviteOutcomeProps): ReactNo
   const changeFriendship = useChangeFriendship();
   const { ownPlaceCount } = useSharingCounts();
   const { redeemInvite, isRedeeming, error } = useInviteRedemption(preview.code, openFriends);
-  const { inviter, status } = preview;
-  const { title, message } = describeInvite(preview);
+  const { inviter } = preview;
+  const status = getRefusalStatus(error) ?? preview.status;
+  const { title, message } = describeInvite(status, getFirstName(inviter));
 
   function openFriends(): void {
     onClose();
@@ -93,7 +102,7 @@ export function InviteOutcome({ preview, onClose }: InviteOutcomeProps): ReactNo
           {message}
         </AppText>
       </View>
-      {error && <Banner variant="error" message={getErrorMessage(error)} />}
+      {error && status === 'valid' && <Banner variant="error" message={getErrorMessage(error)} />}
       <Button {...(action ?? { label: 'Done', onPress: onClose })} />
       {action && <Button variant="text" size="small" label="Not now" onPress={onClose} />}
     </>

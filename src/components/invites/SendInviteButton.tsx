@@ -10,6 +10,10 @@ type Invite = Schemas['InviteResponse'];
 
 const isWeb = Platform.OS === 'web';
 
+const SHARE_BUTTON = { label: 'Share invite', icon: 'share-variant' } as const;
+const COPY_BUTTON = { label: 'Copy invite', icon: 'content-copy' } as const;
+const COPIED_BUTTON = { label: 'Copied. Now paste it to a friend', icon: 'check' } as const;
+
 /** The code stands beside the link because a link does not survive installing the app. */
 function formatInviteMessage({ url, code }: Invite): string {
   return `Join me on Pinfolk and let’s swap our favourite places: ${url}\nInvite code: ${code}`;
@@ -23,11 +27,9 @@ async function sendMessage(message: string): Promise<void> {
 /** Opens the system share sheet, or copies on the web. Disabled without `invite`. */
 export function SendInviteButton({ invite }: { invite?: Invite }): ReactNode {
   const { mutate, isSuccess, isError } = useMutation({ mutationFn: sendMessage });
+  const copyButton = isSuccess ? COPIED_BUTTON : COPY_BUTTON;
   return (
     <>
-      {isWeb && isSuccess && (
-        <Banner icon="check-circle" message="Copied. Paste it in a message to your friend." />
-      )}
       {isError && (
         <Banner
           variant="error"
@@ -35,8 +37,8 @@ export function SendInviteButton({ invite }: { invite?: Invite }): ReactNode {
         />
       )}
       <Button
-        label={isWeb ? 'Copy invite' : 'Share invite'}
-        icon={isWeb ? 'content-copy' : 'share-variant'}
+        {...(isWeb ? copyButton : SHARE_BUTTON)}
+        aria-live="polite"
         isDisabled={!invite}
         onPress={() => invite && mutate(formatInviteMessage(invite))}
       />

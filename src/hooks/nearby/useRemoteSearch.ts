@@ -5,7 +5,7 @@ import { ApiError } from '@/api/errors';
 import { useActions, useIsOnline } from '@/store';
 
 const DEBOUNCE_MS = 250;
-const STALE_TIME_MS = 5 * 60_000;
+const DEFAULT_STALE_TIME_MS = 5 * 60_000;
 
 export type RemoteSearchStatus = 'idle' | 'offline' | 'loading' | 'error' | 'success';
 
@@ -24,6 +24,8 @@ interface RemoteSearchOptions<Data> {
   text: string;
   /** Null leaves the search idle. */
   fetchData: (() => Promise<Data>) | null;
+  /** How long a result is reused without a new request. */
+  staleTimeMs?: number;
 }
 
 /** A search-as-you-type request to the server, reduced to the one status that a screen shows. */
@@ -31,6 +33,7 @@ export function useRemoteSearch<Data>({
   queryKey,
   text,
   fetchData,
+  staleTimeMs = DEFAULT_STALE_TIME_MS,
 }: RemoteSearchOptions<Data>): RemoteSearch<Data> {
   const isOnline = useIsOnline();
   const { refresh } = useActions();
@@ -39,7 +42,7 @@ export function useRemoteSearch<Data>({
     queryKey,
     queryFn: () => fetchData?.(),
     enabled: fetchData !== null && isOnline && text === debouncedText,
-    staleTime: STALE_TIME_MS,
+    staleTime: staleTimeMs,
   });
 
   function getStatus(): RemoteSearchStatus {

@@ -1,0 +1,28 @@
+import { createAccount, createEmail } from '@test/server/accounts';
+
+import { completeOnboarding, getButton, signUp } from '../support/auth';
+import { expect, test } from '../support/fixtures';
+import { getFriendCard, openTab } from '../support/friends';
+
+test('Acceptance check 9: Invite', async ({ openApp }) => {
+  const inviterPage = await openApp({ account: await createAccount('Aino'), path: '/friends' });
+  await inviterPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await getButton(inviterPage, 'Invite a friend').click();
+  await getButton(inviterPage, 'Copy invite').click();
+  await expect(inviterPage.getByText('Copied.')).toBeVisible();
+  const message = await inviterPage.evaluate(() => navigator.clipboard.readText());
+  await getButton(inviterPage, 'Close').click();
+  const inviteUrl = new URL(/http\S+/.exec(message)![0]);
+
+  const inviteePage = await openApp({ path: inviteUrl.pathname });
+  await signUp(inviteePage, createEmail());
+  await completeOnboarding(inviteePage, 'Marco');
+
+  await expect(
+    inviteePage.getByRole('heading', { name: 'You and Aino are friends' }),
+  ).toBeVisible();
+  await getButton(inviteePage, 'Done').click();
+  await openTab(inviteePage, 'Friends');
+  await expect(getFriendCard(inviteePage, 'Aino')).toBeVisible();
+  await expect(getFriendCard(inviterPage, 'Marco')).toBeVisible();
+});

@@ -1,0 +1,155 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+
+import { buildFriend, buildFriendship } from '@test/factories';
+import { createFakeServices } from '@test/fakes/services';
+import { startApp } from '@test/renderApp';
+import { buildRefusal, listWrites } from '@test/startStore';
+
+const CODE = 'ABCD2345';
+const INVITE_URL = `https://pinfolk.example/invite/${CODE}`;
+const marco = buildFriend({ displayName: 'Marco Rossi', username: 'marco' });
+
+function createServices(status = 'valid') {
+  const services = createFakeServices({ signedIn: {} });
+  services.network.stub('GET /invites/{code}', () => buildRefusal(404, 'invite_not_found'));
+  services.network.stub(`GET /invites/${CODE}`, () => ({
+    body: { code: CODE, status, inviter: marco },
+  }));
+  return services;
+}
+
+function openInviteLink(status?) {
+  return startApp(createServices(status), `/invite/${CODE}`);
+}
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+async function submitTypedCode(text) {
+  const { user } = await startApp(createServices(), '/friends');
+  await user.press(await findButton('Enter a code'));
+  await user.paste(await screen.findByLabelText('Invite code'), text);
+  await user.press(await findButton('Continue'));
+}
+
+describe('sending', () => {
+  it('shares the code beside the link', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const { services, user } = await startApp(createServices(), '/friends');
+    services.network.stub('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
+    await user.press(await findButton('Invite a friend'));
+    await screen.findByText(CODE);
+    await user.press(await findButton('Share invite'));
+    const message = expect.stringContaining(`${INVITE_URL}\nInvite code: ${CODE}`);
+    await waitFor(() => expect(share).toHaveBeenCalledWith({ message }));
+  });
+
+  it('retries when the invite could not be created', async () => {
+    const { services, user } = await startApp(createServices(), '/friends');
+    await user.press(await findButton('Invite a friend'));
+    const retryButton = await findButton('Try again');
+    services.network.stub('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
+    await user.press(retryButton);
+    expect(await screen.findByText(CODE)).toBeOnTheScreen();
+  });
+});
+
+describe('a link', () => {
+  it('asks first, and makes the friendship only when accepted', async () => {
+    const { services, user } = await openInviteLink();
+    services.network.stub(`POST /invites/${CODE}/redemption`, () => {
+      services.serverData.friendships = [buildFriendship({ user: marco })];
+      return { body: services.serverData.friendships[0] };
+    });
+    const acceptButton = await findButton('Accept invite');
+    expect(listWrites(services)).toEqual([]);
+    await user.press(acceptButton);
+    expect(await findButton('Marco Rossi, @marco')).toBeOnTheScreen();
+  });
+
+  it('opens from a universal link while the app is running', async () => {
+    jest.mocked(Linking.addEventListener).mockClear();
+    await startApp(createServices());
+    await act(async () => {
+      for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) {
+        listener({ url: `${INVITE_URL}?utm_source=chat` });
+      }
+    });
+    expect(await screen.findByText('Marco invited you')).toBeOnTheScreen();
+  });
+
+  it('is kept while signed out', async () => {
+    const services = createServices();
+    const { credentials } = services.tokenStorage;
+    services.tokenStorage.credentials = null;
+    const { unmount } = await startApp(services, `/invite/${CODE}`);
+    await findButton('Sign in');
+    await unmount();
+
+    services.tokenStorage.credentials = credentials;
+    await startApp(services);
+    expect(await screen.findByText('Marco invited you')).toBeOnTheScreen();
+  });
+
+  it('does not return after it has been closed', async () => {
+    const { services, user, unmount } = await openInviteLink('already_friends');
+    await user.press(await findButton('Done'));
+    await unmount();
+
+    await startApp(services);
+    await screen.findByText('No places yet');
+    expect(screen.queryByText('Your invite')).toBeNull();
+  });
+
+  it.each([
+    ['own', 'This is your own invite'],
+    ['used', 'This invite has already been used'],
+    ['expired', 'This invite has expired'],
+    ['already_friends', 'You and Marco are friends'],
+  ])('explains the status %s', async (status, title) => {
+    await openInviteLink(status);
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  it.each(['used', 'expired'])('offers a friend request when it is %s', async (status) => {
+    const { services, user } = await openInviteLink(status);
+    const handler = jest.fn(() => ({ body: {} }));
+    services.network.stub('POST /friendships', handler);
+    await user.press(await findButton('Send friend request'));
+    const request = expect.objectContaining({ body: { addresseeId: marco.id } });
+    await waitFor(() => expect(handler).toHaveBeenCalledWith(request));
+  });
+
+  it('offers a friend request when someone else accepts it first', async () => {
+    const { services, user } = await openInviteLink();
+    services.network.stub('POST /invites/{code}/redemption', () =>
+      buildRefusal(409, 'invite_used'),
+    );
+    await user.press(await findButton('Accept invite'));
+    expect(await findButton('Send friend request')).toBeOnTheScreen();
+  });
+
+  it('can be checked again after a failure', async () => {
+    const services = createServices();
+    services.network.setOnline(false);
+    const { user } = await startApp(services, `/invite/${CODE}`);
+    const retryButton = await findButton('Try again');
+    await act(async () => services.network.setOnline(true));
+    await user.press(retryButton);
+    expect(await screen.findByText('Marco invited you')).toBeOnTheScreen();
+  });
+});
+
+describe('a typed code', () => {
+  it.each([
+    [' abcd 2345 ', 'Marco invited you'],
+    [INVITE_URL, 'Marco invited you'],
+    ['ZZZZ2222', 'We don’t know this invite code. Check it and try again.'],
+    ['ABC', 'An invite code has 8 letters and digits.'],
+  ])('answers "%s" with "%s"', async (text, expectedText) => {
+    await submitTypedCode(text);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,157 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildFriend, buildFriendship, buildPlace, buildUser, VIEWER_ID } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+import { buildRefusal, listWrites } from '@test/startStore';
+
+const marco = buildFriend({ displayName: 'Marco Rossi', username: 'marco' });
+const friendship = buildFriendship({ user: marco });
+const incomingRequest = { ...friendship, status: 'pending' as const };
+const sentRequest = { ...incomingRequest, requesterId: VIEWER_ID, addresseeId: marco.id };
+
+function renderFriends(friendships, places = [], isOnline = true) {
+  return renderApp({ path: '/friends', signedIn: { friendships, places }, isOnline });
+}
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+function stubDeferredResponse(services, route) {
+  const handler = jest.fn(() => deferredResponse);
+  let resolveResponse;
+  const deferredResponse = new Promise((resolve) => (resolveResponse = resolve));
+  services.network.stub(route, handler);
+  return { handler, sendResponse: (response) => act(async () => resolveResponse(response)) };
+}
+
+async function searchUsers({ services, user }, text, response) {
+  services.network.stub('GET /users', () => response);
+  await user.paste(screen.getByRole('searchbox', { name: 'Search username or email' }), text);
+}
+
+describe('the list', () => {
+  it('says how many places a friend shares', async () => {
+    await renderFriends([friendship], [buildPlace({ ownerId: marco.id })]);
+    expect(await findButton('Marco Rossi, @marco, Shares 1 place')).toBeOnTheScreen();
+  });
+
+  it('offers an invite when there are no friends', async () => {
+    await renderFriends([]);
+    expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
+    expect(await findButton('Invite a friend')).toBeOnTheScreen();
+  });
+
+  it('offers to share with a friend who can read none of the viewer’s places', async () => {
+    const { user } = await renderFriends([friendship], [buildPlace()]);
+    await user.press(await findButton('Share places with Marco'));
+    expect(await findButton('Select all in Helsinki')).toBeOnTheScreen();
+  });
+
+  it('drops that offer once a place is shared', async () => {
+    await renderFriends([friendship], [buildPlace({ sharedWith: [marco.id] })]);
+    await findButton('Marco Rossi, @marco');
+    expect(screen.queryByRole('button', { name: 'Share places with Marco' })).toBeNull();
+  });
+});
+
+describe('requests', () => {
+  it('shows and announces a request that arrives', async () => {
+    const { services } = await renderFriends([]);
+    services.serverData.friendships = [incomingRequest];
+    await act(async () => services.enterForeground());
+    expect(await findButton('Accept Marco Rossi')).toBeOnTheScreen();
+    expect(await screen.findByText('Marco Rossi wants to be your friend')).toBeOnTheScreen();
+  });
+
+  it('shows the friend before the server answers an accept, then offers to share', async () => {
+    const { services, user } = await renderFriends([incomingRequest]);
+    const { handler, sendResponse } = stubDeferredResponse(services, 'PATCH /friendships/{id}');
+    await user.press(await findButton('Accept Marco Rossi'));
+    expect(await findButton('Marco Rossi, @marco')).toBeOnTheScreen();
+    expect(handler).toHaveBeenCalledWith(expect.objectContaining({ body: { status: 'accepted' } }));
+
+    services.serverData.friendships = [friendship];
+    await sendResponse({ body: friendship });
+    expect(await screen.findByText('Marco is now your friend')).toBeOnTheScreen();
+    expect(await findButton('Share places')).toBeOnTheScreen();
+  });
+
+  it('restores a request and says why when the answer fails', async () => {
+    const { user } = await renderFriends([incomingRequest], [], false);
+    await user.press(await findButton('Accept Marco Rossi'));
+    expect(await screen.findByText('Couldn’t accept Marco’s request')).toBeOnTheScreen();
+    expect(await findButton('Accept Marco Rossi')).toBeOnTheScreen();
+  });
+
+  it('declines a request', async () => {
+    const { services, user } = await renderFriends([incomingRequest]);
+    services.network.stub('PATCH /friendships/{id}', ({ body }) => {
+      if (body.status === 'declined') services.serverData.friendships = [];
+      return { body: { ...friendship, ...body } };
+    });
+    await user.press(await findButton('Decline Marco Rossi'));
+    expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
+    await waitFor(() => expect(services.serverData.friendships).toEqual([]));
+  });
+
+  it('cancels a sent request without an error when it is already gone', async () => {
+    const { services, user } = await renderFriends([sentRequest]);
+    services.network.stub('DELETE /friendships/{id}', () => {
+      services.serverData.friendships = [];
+      return buildRefusal(404, 'friendship_not_found');
+    });
+    await user.press(await findButton('Cancel request to Marco Rossi'));
+    await waitFor(() => expect(listWrites(services)).toHaveLength(1));
+    expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/Couldn’t/)).toBeNull();
+  });
+});
+
+describe('search', () => {
+  const leila = buildUser({ displayName: 'Leila Haddad', username: 'leila' });
+
+  it('shows a request as sent before the server answers', async () => {
+    const app = await renderFriends([]);
+    const { handler, sendResponse } = stubDeferredResponse(app.services, 'POST /friendships');
+    await searchUsers(app, 'lei', { body: [leila] });
+    await app.user.press(await findButton('Add Leila Haddad'));
+    expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+    expect(handler).toHaveBeenCalledWith(
+      expect.objectContaining({ body: { addresseeId: leila.id } }),
+    );
+    await sendResponse({ body: {} });
+  });
+
+  it('gives the reason when a request is refused', async () => {
+    const app = await renderFriends([]);
+    app.services.network.stub('POST /friendships', () =>
+      buildRefusal(409, 'friend_request_cooldown'),
+    );
+    await searchUsers(app, 'lei', { body: [leila] });
+    await app.user.press(await findButton('Add Leila Haddad'));
+    expect(await screen.findByText(/You can ask again after 7 days/)).toBeOnTheScreen();
+    expect(await findButton('Add Leila Haddad')).toBeOnTheScreen();
+  });
+
+  it('explains what it matches and offers an invite when nobody is found', async () => {
+    await searchUsers(await renderFriends([friendship]), 'leila@example', { body: [] });
+    expect(await screen.findByText(/their whole email address/)).toBeOnTheScreen();
+    expect(await findButton('Invite a friend')).toBeOnTheScreen();
+  });
+
+  it('finds a friend by surname while offline', async () => {
+    await searchUsers(await renderFriends([friendship], [], false), 'ROSSI ', { body: [] });
+    expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+    expect(await findButton('Marco Rossi, @marco')).toBeOnTheScreen();
+  });
+
+  it('retries a failed search', async () => {
+    const app = await renderFriends([]);
+    await searchUsers(app, 'lei', buildRefusal(500, 'internal_error'));
+    const retryButton = await findButton('Try again');
+    app.services.network.stub('GET /users', () => ({ body: [leila] }));
+    await app.user.press(retryButton);
+    expect(await findButton('Add Leila Haddad')).toBeOnTheScreen();
+  });
+});

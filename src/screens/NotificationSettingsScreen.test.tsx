@@ -1,0 +1,149 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildFriend, buildFriendship, buildId, buildMe, buildPlace } from '@test/factories';
+import { createFakeNotifications } from '@test/fakes/notifications';
+import { createFakeServices } from '@test/fakes/services';
+import { startApp } from '@test/renderApp';
+
+const SETTINGS_PATH = '/profile/notifications';
+const marco = buildFriend({ displayName: 'Marco Rossi' });
+const place = buildPlace({ ownerId: marco.id });
+
+async function renderWithPush(
+  path,
+  options = {},
+  friendships = [buildFriendship({ user: marco })],
+) {
+  const notifications = createFakeNotifications(options);
+  const services = createFakeServices({
+    signedIn: { friendships, places: [place] },
+    services: { notifications },
+  });
+  services.network.stub('PUT /me/push-token', () => ({ status: 204 }));
+  return { ...(await startApp(services, path)), notifications };
+}
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+function expectRegisteredTokens(services, expectedTokens) {
+  return waitFor(() => {
+    const requests = services.network.requests.filter(({ path }) => path === '/me/push-token');
+    expect(requests.map(({ body }) => body.token)).toEqual(expectedTokens);
+  });
+}
+
+describe('the settings', () => {
+  const name = 'Like-ins on my places';
+
+  it('shows a change before the server answers, and sends only that setting', async () => {
+    const { services } = await renderWithPush(SETTINGS_PATH);
+    let sendResponse;
+    const handler = jest.fn(() => new Promise((resolve) => (sendResponse = resolve)));
+    services.network.stub('PATCH /me', handler);
+    await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+
+    expect(await screen.findByRole('switch', { name, checked: false })).toBeOnTheScreen();
+    const body = { notificationSettings: { likeIns: false } };
+    await waitFor(() => expect(handler).toHaveBeenCalledWith(expect.objectContaining({ body })));
+    await act(async () => sendResponse({ body: buildMe() }));
+  });
+
+  it('reverts a change that fails', async () => {
+    await renderWithPush(SETTINGS_PATH);
+    await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+    expect(await screen.findByText('Couldn’t save your choice')).toBeOnTheScreen();
+    expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+  });
+
+  it('leads to Settings when permission is denied', async () => {
+    const { user } = await renderWithPush(SETTINGS_PATH, {
+      permission: 'undetermined',
+      promptResult: 'blocked',
+    });
+    await user.press(await findButton('Turn on'));
+    await user.press(await findButton('Open Settings'));
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  it('notices a permission that was granted in Settings', async () => {
+    const { services, notifications } = await renderWithPush(SETTINGS_PATH);
+    await screen.findByText('Notifications are blocked');
+    notifications.device.permission = 'granted';
+    await act(async () => services.enterForeground());
+    await expectRegisteredTokens(services, ['first-token']);
+    expect(screen.queryByText('Notifications are blocked')).toBeNull();
+  });
+});
+
+describe('the permission prompt', () => {
+  it('does not appear before the user has a friend or a request', async () => {
+    const { notifications } = await renderWithPush('/friends', { permission: 'undetermined' }, []);
+    await screen.findByText('No friends yet');
+    expect(screen.queryByText('Hear from your friends')).toBeNull();
+    expect(notifications.device.promptCount).toBe(0);
+  });
+
+  it('registers the device once the user agrees', async () => {
+    const { services, user } = await renderWithPush('/friends', { permission: 'undetermined' });
+    await user.press(await findButton('Turn on notifications'));
+    await expectRegisteredTokens(services, ['first-token']);
+  });
+
+  it('leaves the system prompt unused after "Not now"', async () => {
+    const { notifications, user } = await renderWithPush('/friends', {
+      permission: 'undetermined',
+    });
+    await user.press(await findButton('Not now'));
+    expect(screen.queryByText('Hear from your friends')).toBeNull();
+    expect(notifications.device.promptCount).toBe(0);
+  });
+});
+
+describe('the device token', () => {
+  it('is registered again when it rotates', async () => {
+    const { services, notifications } = await renderWithPush('/places', { permission: 'granted' });
+    await expectRegisteredTokens(services, ['first-token']);
+    notifications.rotateToken('second-token');
+    await expectRegisteredTokens(services, ['first-token', 'second-token']);
+  });
+
+  it('is registered when the connection returns', async () => {
+    const notifications = createFakeNotifications({ permission: 'granted' });
+    const services = createFakeServices({
+      signedIn: {},
+      isOnline: false,
+      services: { notifications },
+    });
+    await startApp(services);
+    await act(async () => services.network.setOnline(true));
+    await expectRegisteredTokens(services, ['first-token']);
+  });
+});
+
+describe('a tap', () => {
+  it('that launches the app opens the place and marks its recommendation read', async () => {
+    const recommendationId = buildId();
+    const launchData = { type: 'recommendation', placeId: place.id, recommendationId };
+    const { services } = await renderWithPush(undefined, { launchData });
+    expect(await findButton('Directions')).toBeOnTheScreen();
+    const body = { ids: [recommendationId], read: true };
+    await waitFor(() =>
+      expect(services.network.requests).toContainEqual(expect.objectContaining({ body })),
+    );
+  });
+
+  it('on a friend request opens Friends from another screen', async () => {
+    const { notifications } = await renderWithPush(SETTINGS_PATH);
+    await act(async () => notifications.tapNotification({ type: 'friend_request' }));
+    expect(await findButton('Invite a friend')).toBeOnTheScreen();
+  });
+
+  it('with unknown data stays on the screen', async () => {
+    const { notifications } = await renderWithPush(SETTINGS_PATH);
+    await act(async () => notifications.tapNotification({ type: 'like_in' }));
+    expect(screen.getByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
+  });
+});
