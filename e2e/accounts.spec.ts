@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { createAccount, createEmail, createPlace } from '@test/server/accounts';
+import { createAccount, createEmail, createPlace, getApiUrl } from '@test/server/accounts';
 
 import {
   completeOnboarding,
@@ -42,6 +42,21 @@ test('a link opened while signed out is followed after sign-in', async ({ openAp
 
   await expect(page.getByRole('heading', { name: 'Trattoria Nova' })).toBeVisible();
   await expect(page).toHaveURL(`/places/${place.id}`);
+});
+
+test('sign-in offers "Try again" after 10 s without an answer', async ({ openApp }) => {
+  const page = await openApp();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await page.clock.install();
+  await page.route(`${getApiUrl()}/auth/session`, () => {});
+  const request = page.waitForRequest(`${getApiUrl()}/auth/session`);
+
+  await signIn(page, { email: 'aino@example.com', password: 'correct horse' });
+  await request;
+  await page.clock.fastForward(10_000);
+
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getField(page, 'Password')).toHaveValue('correct horse');
 });
 
 test('a reset of an unconfirmed account opens Friends for review', async ({ openApp }) => {

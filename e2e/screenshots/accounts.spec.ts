@@ -11,8 +11,6 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { drawPhoto } from '../support/photos';
 
-test.slow();
-
 test('sign-in', async ({ openApp }) => {
   const page = await openApp();
   await expect(getButton(page, 'Sign in')).toBeVisible();
@@ -26,6 +24,12 @@ test('sign-in', async ({ openApp }) => {
   await getButton(page, 'Sign in').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'sign-in-unreachable');
+});
+
+test('a waiting invite', async ({ openApp }) => {
+  const page = await openApp({ path: '/invite/K7M2QX9P' });
+  await expect(page.getByText('An invite is waiting')).toBeVisible();
+  await captureScreen(page, 'sign-in-invite');
 });
 
 test('an expired session', async ({ openApp }) => {

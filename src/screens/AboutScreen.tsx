@@ -24,13 +24,13 @@ const DATA_SOURCES = [
   {
     icon: 'city-variant-outline',
     title: 'GeoNames',
-    subtitle: 'City names and positions, under CC BY 4.0',
+    subtitle: 'Cities, under CC BY 4.0',
     url: 'https://www.geonames.org/about.html',
   },
   {
     icon: 'earth',
     title: 'Natural Earth',
-    subtitle: 'Country outlines, in the public domain',
+    subtitle: 'Country outlines, public domain',
     url: 'https://www.naturalearthdata.com/about/terms-of-use/',
   },
 ] as const;

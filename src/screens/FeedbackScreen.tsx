@@ -38,8 +38,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
       }
     >
       <AppText color="textSecondary">
-        Found a bug, or have an idea? It goes to the people who make Pinfolk, with your email
-        address so that they can reply.
+        Found a bug, or have an idea? It goes to the people who make Pinfolk, with your username.
       </AppText>
       <FormTextField
         control={control}

@@ -92,5 +92,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   // iOS sends no touches to a view with an opacity of 0.01 or less, and Safari zooms in below 16.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+  },
 });

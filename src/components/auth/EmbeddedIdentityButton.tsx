@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui';
 import type { EmbeddedIdentityProvider, IdentityCredential } from '@/services/identity/types';
@@ -10,15 +10,17 @@ import { PROVIDER_LABELS } from './IdentityButton';
 
 interface EmbeddedIdentityButtonProps {
   provider: EmbeddedIdentityProvider;
+  isLoading: boolean;
   onCredential: (credential: IdentityCredential) => void;
 }
 
 /** Hosts the button that `provider` renders. Web only, where a `View` is a DOM element. */
 export function EmbeddedIdentityButton({
   provider,
+  isLoading,
   onCredential,
 }: EmbeddedIdentityButtonProps): ReactNode {
-  const { isDark } = useTheme();
+  const { colors, isDark } = useTheme();
   const isFocused = useIsFocused();
   const containerRef = useRef<View & HTMLElement>(null);
   const [width, setWidth] = useState(0);
@@ -47,11 +49,20 @@ export function EmbeddedIdentityButton({
     );
   }
   return (
-    <View
-      ref={containerRef}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.fullWidth, styles.container]}
-    />
+    <>
+      <View
+        ref={containerRef}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.fullWidth, styles.container]}
+      />
+      {isLoading && (
+        <ActivityIndicator
+          aria-label="Signing in"
+          color={colors.primary}
+          style={styles.fullWidth}
+        />
+      )}
+    </>
   );
 }
 

@@ -65,6 +65,7 @@ export function IdentitySignIn(): ReactNode {
             <EmbeddedIdentityButton
               key={provider.name}
               provider={provider}
+              isLoading={isPending && latestProvider === provider.name}
               onCredential={(credential) =>
                 signIn({ provider: provider.name, requestCredential: async () => credential })
               }

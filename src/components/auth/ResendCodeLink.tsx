@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { showToast } from '@/components/ui';
-import { useBlockingAction } from '@/hooks/profile/useBlockingAction';
+import { useBlockingAction } from '@/hooks/useBlockingAction';
 
 import { PromptLink } from './PromptLink';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/ui';
-import type { BlockingAction } from '@/hooks/profile/useBlockingAction';
+import type { BlockingAction } from '@/hooks/useBlockingAction';
 import { useTheme } from '@/theme';
 
 /** A row that runs `action` without leaving the screen. */

@@ -16,24 +16,26 @@ export function ProfileCard(): ReactNode {
   return (
     <Card contentStyle={styles.card}>
       <View style={styles.identity}>
-        <Avatar user={me} size={72} />
+        <Avatar user={me} size={88} />
         <View style={styles.names}>
-          <AppText variant="sectionTitle" color="textHeading" style={styles.name}>
+          <AppText variant="headline" color="textHeading" isCentered>
             {me.displayName}
           </AppText>
-          <AppText color="textSecondary">{`@${me.username}`}</AppText>
+          <AppText color="textSecondary" isCentered>{`@${me.username}`}</AppText>
           {me.phone !== null && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" isCentered>
               {formatPhoneNumber(me.phone)}
             </AppText>
           )}
         </View>
-        <IconButton
-          variant="tonal"
-          icon="pencil-outline"
-          label="Edit profile"
-          onPress={() => navigation.navigate('EditProfile')}
-        />
+        <View style={styles.editButton}>
+          <IconButton
+            variant="tonal"
+            icon="pencil-outline"
+            label="Edit profile"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </View>
       </View>
       <ProfileStats />
     </Card>
@@ -42,7 +44,7 @@ export function ProfileCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1 },
-  name: { textAlign: 'left' },
+  identity: { alignItems: 'center', gap: spacing.sm },
+  names: { alignSelf: 'stretch' },
+  editButton: { position: 'absolute', top: 0, right: 0 },
 });

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   pill: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',

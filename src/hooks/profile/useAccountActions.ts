@@ -1,7 +1,7 @@
 import { unwrapResponse } from '@/api/client';
 import { showToast, useConfirm, type ConfirmOptions } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
-import { useBlockingAction, type BlockingAction } from '@/hooks/profile/useBlockingAction';
+import { useBlockingAction, type BlockingAction } from '@/hooks/useBlockingAction';
 import { useServices } from '@/services/ServicesProvider';
 import { useActions, useApi, useUnsyncedCount } from '@/store';
 

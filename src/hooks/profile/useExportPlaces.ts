@@ -1,12 +1,13 @@
 import dayjs from 'dayjs';
 
 import { unwrapResponse } from '@/api/client';
-import { useBlockingAction, type BlockingAction } from '@/hooks/profile/useBlockingAction';
+import { useTransferApi } from '@/hooks/profile/useTransferApi';
+import { useBlockingAction, type BlockingAction } from '@/hooks/useBlockingAction';
 import { useServices } from '@/services/ServicesProvider';
-import { useActions, useApi, useUnsyncedCount } from '@/store';
+import { useActions, useUnsyncedCount } from '@/store';
 
 export function useExportPlaces(): BlockingAction {
-  const api = useApi();
+  const api = useTransferApi();
   const { files, getCurrentTime } = useServices();
   const { refresh } = useActions();
   const unsyncedCount = useUnsyncedCount();

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/api/client';
-import { useUploadApi } from '@/hooks/profile/useUploadApi';
+import { useTransferApi } from '@/hooks/profile/useTransferApi';
 import { useServices } from '@/services/ServicesProvider';
 
 interface Feedback {
@@ -10,7 +10,7 @@ interface Feedback {
 }
 
 export function useSendFeedback(): UseMutationResult<unknown, Error, Feedback> {
-  const api = useUploadApi();
+  const api = useTransferApi();
   const { files } = useServices();
 
   return useMutation({

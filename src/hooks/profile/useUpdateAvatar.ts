@@ -2,13 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/api/client';
 import type { Me } from '@/api/types';
-import { useUploadApi } from '@/hooks/profile/useUploadApi';
+import { useTransferApi } from '@/hooks/profile/useTransferApi';
 import { useServices } from '@/services/ServicesProvider';
 import { useActions } from '@/store';
 
 /** A mutation that uploads the photo at a URI as the viewer's avatar, or removes it for null. */
 export function useUpdateAvatar(): UseMutationResult<Me, Error, string | null> {
-  const api = useUploadApi();
+  const api = useTransferApi();
   const { files } = useServices();
   const { updateMe } = useActions();
 

@@ -1,4 +1,4 @@
-import { AppleAuthenticationScope, formatFullName, signInAsync } from 'expo-apple-authentication';
+import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 
 import { createNonce } from './nonce';
 import type { PromptIdentityProvider } from './types';
@@ -19,7 +19,8 @@ export const appleProvider: PromptIdentityProvider = {
       });
       if (!identityToken) throw new Error('The Apple credential has no identityToken');
       // Apple reveals the name only at the first authorization.
-      return { identityToken, nonce, fullName: (fullName && formatFullName(fullName)) || null };
+      const nameParts = [fullName?.givenName, fullName?.familyName].filter(Boolean);
+      return { identityToken, nonce, fullName: nameParts.join(' ') || null };
     } catch (error) {
       if (isCancellation(error)) return null;
       throw error;

@@ -2,12 +2,12 @@ import { createApiClient, type ApiClient } from '@/api/client';
 import { useServices } from '@/services/ServicesProvider';
 import { useSession } from '@/store';
 
-const UPLOAD_TIMEOUT_MS = 60_000;
+const TRANSFER_TIMEOUT_MS = 60_000;
 
-/** A client whose timeout lets a photo upload over a slow connection. */
-export function useUploadApi(): ApiClient {
+/** A client whose timeout lets a photo or an export transfer over a slow connection. */
+export function useTransferApi(): ApiClient {
   const { apiUrl: baseUrl, fetch } = useServices();
   const session = useSession();
   const token = session.status === 'signedIn' ? session.token : undefined;
-  return createApiClient({ baseUrl, fetch, token, timeoutMs: UPLOAD_TIMEOUT_MS });
+  return createApiClient({ baseUrl, fetch, token, timeoutMs: TRANSFER_TIMEOUT_MS });
 }

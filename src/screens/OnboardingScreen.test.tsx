@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { listRequestBodies, stubMeUpdate } from '@test/auth';
+import { buildMe } from '@test/factories';
+import { createFakeLocation } from '@test/fakes/location';
+import { fillField, pressButton } from '@test/placeForm';
+import { renderApp, startApp } from '@test/renderApp';
+
+async function renderOnboarding() {
+  const app = await renderApp({
+    signedIn: { me: buildMe({ displayName: null }) },
+    location: createFakeLocation({ permission: 'undetermined', promptResult: 'denied' }),
+  });
+  stubMeUpdate(app.services, 'PATCH /me');
+  return app;
+}
+
+async function submitName(name = 'Aino') {
+  await fillField('Your name', name);
+  await pressButton('Continue');
+}
+
+test('saves the name, and the phone number in E.164', async () => {
+  const { services } = await renderOnboarding();
+
+  await fillField('Phone (optional)', '+358 (0)40-123 4567');
+  await submitName(' Aino  Laine ');
+
+  await screen.findByRole('button', { name: 'Allow location' });
+  expect(listRequestBodies(services, 'PATCH /me')).toEqual([
+    { displayName: 'Aino Laine', phone: '+358401234567' },
+  ]);
+});
+
+test('requires a name', async () => {
+  await renderOnboarding();
+
+  await submitName('   ');
+
+  expect(await screen.findByText('Name required')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Allow location', 'denied'],
+  ['Not now', 'undetermined'],
+])('"%s" leads to Places with the permission %s', async (buttonName, expectedPermission) => {
+  const { services } = await renderOnboarding();
+
+  await submitName();
+  await pressButton(buttonName);
+
+  expect(await screen.findByText('No places yet')).toBeOnTheScreen();
+  expect(await services.location.getPermission()).toBe(expectedPermission);
+});
+
+test('resumes at the location step after a restart', async () => {
+  const { services, unmount } = await renderOnboarding();
+  await submitName();
+  await screen.findByRole('button', { name: 'Allow location' });
+
+  await unmount();
+  await startApp(services);
+
+  expect(await screen.findByText('Step 2 of 2')).toBeOnTheScreen();
+});
