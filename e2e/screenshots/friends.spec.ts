@@ -62,7 +62,7 @@ test('Friends, search and a new invite', async ({ openApp }) => {
   await captureScreen(page, 'friends-search-empty');
 
   await getButton(page, 'Invite a friend').click();
-  await getButton(page, 'Copy invite').click();
+  await expect(getButton(page, 'Copy invite')).toBeEnabled();
   await captureScreen(page, 'invite-new');
   await getButton(page, 'Close').click();
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/api/errorMessages';
-import { AppText, Button, ErrorState, Sheet } from '@/components/ui';
+import { AppText, ErrorState, Sheet } from '@/components/ui';
 import type { NewInvite } from '@/hooks/invites/useNewInvite';
 
 import { InviteTicket } from './InviteTicket';
@@ -30,14 +30,7 @@ export function NewInviteSheet({
             to share.
           </AppText>
           <InviteTicket invite={invite} />
-          <SendInviteButton key={invite?.code} invite={invite} />
-          <Button
-            variant="text"
-            size="small"
-            label="New invite for someone else"
-            isDisabled={!invite}
-            onPress={createInvite}
-          />
+          <SendInviteButton invite={invite} onClose={onClose} />
         </>
       )}
     </Sheet>

@@ -34,16 +34,32 @@ async function submitTypedCode(text) {
   await user.press(await findButton('Continue'));
 }
 
+async function shareNewInvite() {
+  const { services, user } = await startApp(createServices(), '/friends');
+  services.network.stub('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
+  await user.press(await findButton('Invite a friend'));
+  await screen.findByText(CODE);
+  await user.press(await findButton('Share invite'));
+}
+
 describe('sending', () => {
   it('shares the code beside the link', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    const { services, user } = await startApp(createServices(), '/friends');
-    services.network.stub('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
-    await user.press(await findButton('Invite a friend'));
-    await screen.findByText(CODE);
-    await user.press(await findButton('Share invite'));
+    await shareNewInvite();
     const message = expect.stringContaining(`${INVITE_URL}\nInvite code: ${CODE}`);
     await waitFor(() => expect(share).toHaveBeenCalledWith({ message }));
+  });
+
+  it('closes its own sheet, which would cover the system’s on iOS', async () => {
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await shareNewInvite();
+    await waitFor(() => expect(screen.queryByText(CODE)).toBeNull());
+  });
+
+  it('gives the code when the share sheet fails', async () => {
+    jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
+    await shareNewInvite();
+    expect(await screen.findByText(`Give your friend the code ${CODE} instead.`)).toBeOnTheScreen();
   });
 
   it('retries when the invite could not be created', async () => {
