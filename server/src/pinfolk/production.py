@@ -1,6 +1,9 @@
 """The API's production entry: `uvicorn --factory pinfolk.production:create_production_app`."""
 
+import sys
+
 from fastapi import FastAPI
+from uvicorn.config import STARTUP_FAILURE
 
 from pinfolk.auth.openid import create_identity_verifiers
 from pinfolk.database import Database, create_database_engine
@@ -24,6 +27,11 @@ def create_production_services(settings: Settings) -> Services:
 
 
 def create_production_app() -> FastAPI:
-    settings = load_settings(Settings)
+    try:
+        settings = load_settings(Settings)
+    except SystemExit as error:
+        print(error, file=sys.stderr)
+        # After any other exit code, Uvicorn keeps the port open and restarts the worker forever.
+        sys.exit(STARTUP_FAILURE)
     configure_logging(settings.log_level)
     return create_app(settings, create_production_services(settings))

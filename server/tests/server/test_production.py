@@ -2,6 +2,7 @@ import json
 
 import pytest
 from typer.testing import CliRunner
+from uvicorn.config import STARTUP_FAILURE
 
 from pinfolk import cli
 from pinfolk.auth.openid import OpenIdVerifier
@@ -32,11 +33,14 @@ def environment(monkeypatch, database_url, tmp_path):
 
 
 @pytest.mark.parametrize("secret_key", ["", "changeme", "x" * 64, "changeme" * 8])
-def test_server_refuses_to_start_without_a_real_secret(environment, secret_key):
+def test_server_refuses_to_start_without_a_real_secret(environment, secret_key, capsys):
     environment.setenv("SECRET_KEY", secret_key)
 
-    with pytest.raises(SystemExit, match="SECRET_KEY"):
+    with pytest.raises(SystemExit) as exit_info:
         create_production_app()
+
+    assert exit_info.value.code == STARTUP_FAILURE
+    assert "SECRET_KEY" in capsys.readouterr().err
 
 
 def test_origins_are_a_comma_separated_list(environment):
