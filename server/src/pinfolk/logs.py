@@ -54,3 +54,5 @@ def configure_logging(level: str) -> None:
     uvicorn_logger.propagate = True
     # Uvicorn's access log includes the query string, and so the viewer's position.
     logging.getLogger("uvicorn.access").disabled = True
+    # Celery quotes a failed task's exception message, which may hold an address or a device token.
+    logging.getLogger("celery.app.trace").disabled = True

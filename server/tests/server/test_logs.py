@@ -5,7 +5,11 @@ import pytest
 from sqlalchemy import text
 
 from pinfolk.database import DatabaseSession
-from pinfolk.logs import JsonFormatter
+from pinfolk.logs import JsonFormatter, configure_logging
+from pinfolk.push.sender import DisabledPushSender
+from pinfolk.tasks.celery_queue import TASK_NAME
+from pinfolk.tasks.celery_worker import MAX_RETRIES, create_worker_app
+from pinfolk.tasks.definitions import RegisterPushToken
 
 
 @pytest.fixture
@@ -44,3 +48,19 @@ def test_database_error_is_logged_without_the_values_that_caused_it(app, client,
 
     assert "psycopg.errors.InvalidTextRepresentation" in log.text
     assert "private note" not in log.text
+
+
+def test_failed_task_is_logged_without_its_exception_message(settings, log, monkeypatch):
+    def refuse_token(_sender, token):
+        raise ValueError(f"Unknown token {token}")
+
+    monkeypatch.setattr(DisabledPushSender, "register", refuse_token)
+    # `configure_logging` would otherwise remove pytest's handlers.
+    monkeypatch.setattr(logging, "basicConfig", lambda **_: None)
+    configure_logging("INFO")
+    task = create_worker_app(settings).tasks[TASK_NAME]
+
+    task.apply([RegisterPushToken(token="device-token").model_dump_json()], retries=MAX_RETRIES)
+
+    assert "builtins.ValueError" in log.text
+    assert "device-token" not in log.text
