@@ -12,6 +12,8 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { getPin, waitForMapIdle } from '../support/map';
 
+/** Opening it does not start the app, so the cache stays empty. */
+const STATIC_FILE_PATH = '/maplibre/maplibre-gl.css';
 const MARKET_HALL = { lat: 60.1662, lng: 24.9425 };
 const LISBON = { lat: 38.7139, lng: -9.1394 };
 
@@ -122,4 +124,20 @@ test('map first opened offline', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Map' }).click();
   await expect(page.getByText('The map appears when you’re back online.')).toBeVisible();
   await captureScreen(page, 'map-not-loaded');
+});
+
+test('map during the first load', async ({ openApp }) => {
+  const page = await openApp({ account, path: STATIC_FILE_PATH });
+  await page.route('**/places/versions', () => {});
+  await page.goto('/map');
+  await expect(page.getByRole('progressbar', { name: 'Loading your places' })).toBeVisible();
+  await captureScreen(page, 'map-loading');
+});
+
+test('map after a failed first load', async ({ openApp }) => {
+  const page = await openApp({ account, path: STATIC_FILE_PATH });
+  await page.route('**/places/versions', (route) => route.fulfill({ status: 500 }));
+  await page.goto('/map');
+  await expect(page.getByText('Couldn’t load your places')).toBeVisible();
+  await captureMap(page, 'map-error');
 });

@@ -60,9 +60,9 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
 
   if (loadStatus === 'loading') {
     return (
-      <Card style={styles.card}>
+      <View style={styles.card}>
         <SkeletonRows label="Loading your places" rowCount={1} />
-      </Card>
+      </View>
     );
   }
 
