@@ -153,3 +153,29 @@ test('feedback', async ({ openApp }) => {
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'feedback-unreachable');
 });
+
+test('profile actions while offline', async ({ openApp }) => {
+  const account = await createAccount('Aino Laine');
+  await createPlace(account, { name: 'Trattoria Nova' });
+  const page = await openApp({ account });
+  const likeInButton = page.getByRole('checkbox', { name: 'Like Trattoria Nova' });
+  await expect(likeInButton).toBeVisible();
+  await page.route(`${getApiUrl()}/**`, (route) => route.abort());
+  await likeInButton.click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Sign out').click();
+  await expect(getButton(page, 'Sign out anyway')).toBeVisible();
+  await captureScreen(page, 'profile-sign-out-unsynced');
+  await getButton(page, 'Stay signed in').click();
+
+  await getButton(page, 'Edit profile').click();
+  await getButton(page, 'Add a photo').click();
+  await captureScreen(page, 'edit-profile-photo-source');
+
+  const photo = await drawPhoto(page);
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from gallery').click();
+  await (await fileChooser).setFiles(photo);
+  await expect(page.getByText('Your photo wasn’t changed')).toBeVisible();
+  await captureScreen(page, 'edit-profile-photo-failed');
+});

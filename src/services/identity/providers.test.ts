@@ -9,7 +9,6 @@ import { createAppleWebProvider } from './appleWeb';
 import { createGoogleProvider } from './google';
 import { createGoogleWebProvider } from './googleWeb';
 import { createIdentityProviders } from './providers';
-import { createIdentityProviders as createWebProviders } from './providers.web';
 
 jest.mock('./loadScript', () => ({ loadScript: async () => {} }));
 jest.mock('expo-crypto', () => {
@@ -29,6 +28,9 @@ jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => ({ configure() {}, async checkPlayServices() {} }) },
   getHostComponent: () => 'HostComponent',
 }));
+
+const createWebProviders: typeof createIdentityProviders =
+  jest.requireActual('./providers.web').createIdentityProviders;
 
 function computeDigest(nonce = '') {
   return createHash('sha256').update(nonce).digest('hex');
