@@ -7,6 +7,7 @@ import {
 } from '@test/server/accounts';
 
 import { expect, test } from './support/fixtures';
+import { getTopOffset } from './support/getTopOffset';
 import { uploadPhotos } from './support/uploadPhotos';
 
 async function createSharedPlace() {
@@ -66,22 +67,34 @@ test("a friend's place, shared offline, arrives as the sender's copy", async ({ 
   await expect(recipientPage.getByRole('button', { name: /^Photo 1/ })).toHaveCount(0);
 });
 
-test('the carousel follows the photo chosen in the viewer', async ({ openApp }) => {
+test('the viewer opens on the pressed photo and steps through the rest', async ({ openApp }) => {
   const { aino, marco, place, path } = await createSharedPlace();
-  await uploadPhotos(marco, place, ['pasta', 'wine', 'pizza']);
+  await uploadPhotos(marco, place, ['pasta', 'wine', 'pizza', 'salad']);
   const page = await openApp({ account: aino, path });
-  await page.getByRole('button', { name: 'Photo 1 of 3' }).click();
   const viewer = page.getByRole('dialog', { name: 'Photos of Trattoria Nova' });
 
-  await viewer.getByRole('button', { name: 'Previous photo' }).click();
-  await expect(viewer.getByRole('img', { name: 'Photo 3 of 3' })).toBeInViewport({ ratio: 0.99 });
-  await expect(viewer.getByText('3 of 3')).toBeVisible();
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Photo 4 of 4' }).click();
+  await expect(viewer.getByRole('img', { name: 'Photo 4 of 4' })).toBeInViewport({ ratio: 0.99 });
 
-  const lastPhoto = page.getByRole('button', { name: 'Photo 3 of 3' });
-  await expect(lastPhoto).toBeInViewport({ ratio: 0.99 });
-  await lastPhoto.click();
-  await expect(viewer.getByRole('img', { name: 'Photo 3 of 3' })).toBeInViewport({ ratio: 0.99 });
+  await viewer.getByRole('button', { name: 'Next photo' }).click();
+  await expect(viewer.getByRole('img', { name: 'Photo 1 of 4' })).toBeInViewport({ ratio: 0.99 });
+  await expect(viewer.getByText('1 of 4')).toBeVisible();
+});
+
+test('the top bar takes the taps on the controls that it covers', async ({ openApp }) => {
+  const { aino, path } = await createSharedPlace();
+  const page = await openApp({ account: aino, path });
+  await page.setViewportSize({ width: 390, height: 400 });
+  const shareButton = page.getByRole('button', { name: 'Share', exact: true });
+
+  await shareButton.evaluate((button) => button.scrollIntoView({ block: 'start' }));
+  await expect.poll(() => getTopOffset(shareButton)).toBeLessThan(2);
+
+  await expect
+    .poll(() =>
+      shareButton.evaluate((button) => button.contains(document.elementFromPoint(195, 30))),
+    )
+    .toBe(false);
 });
 
 test('a double tap zooms a photo in the viewer', async ({ openApp }) => {

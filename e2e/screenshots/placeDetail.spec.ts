@@ -85,6 +85,7 @@ test('A recommended venue with photos and several saves', async ({ openApp }) =>
 
   await getButton(page, 'Photo 1 of 3').click();
   await getButton(page, 'Previous photo').click();
+  await expect(page.getByRole('img', { name: 'Photo 3 of 3' }).locator('img')).toHaveCount(2);
   await captureScreen(page, 'detail-photo-viewer');
 
   await getButton(page, 'Close').click();

@@ -62,7 +62,8 @@ describe('people', () => {
     const { user } = await renderDetail([place]);
     await user.press(await findButton(/see who$/));
     await user.press(await findButton('Leila Haddad, @leila'));
-    expect(await screen.findByRole('heading', { name: 'Leila Haddad' })).toBeOnTheScreen();
+    await findButton(/^Share places/);
+    expect(screen.getByText('Leila Haddad')).toBeOnTheScreen();
   });
 
   it('shows notes newest first, with relative dates', async () => {
@@ -72,13 +73,15 @@ describe('people', () => {
     expect(second).toHaveAccessibleName('Marco, 3 weeks ago: Sit at the counter');
   });
 
-  it('shows the message of a recommendation', async () => {
+  it('shows the message of each recommendation', async () => {
     const recommendations = [
       buildRecommendation({ sender: marco, placeId: place.id, message: 'Friday?' }),
+      buildRecommendation({ sender: leila, placeId: place.id, message: 'So good' }),
     ];
     await renderDetail([place], { signedIn: { recommendations } });
     expect(screen.getByText('Marco recommended it to you')).toBeOnTheScreen();
     expect(screen.getByText('“Friday?”')).toBeOnTheScreen();
+    expect(screen.getByText('“So good”')).toBeOnTheScreen();
   });
 
   it('offers a note after a like-in, offline too', async () => {

@@ -69,12 +69,14 @@ export function DetailLayout({
   const heroEndOffset = frame.height - frame.overlap - insets.top - BAR_HEIGHT;
   const barStyle = useAnimatedStyle(() => {
     const fadeRange = [heroEndOffset - BAR_FADE_DISTANCE, heroEndOffset];
-    return { opacity: isWide ? 1 : interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp') };
+    const opacity = isWide ? 1 : interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp');
+    // An opaque bar must not pass taps to the controls that it hides.
+    return { opacity, pointerEvents: opacity === 1 ? 'auto' : 'none' };
   });
 
   const topBar = (
     <View style={styles.topBar}>
-      <Animated.View aria-hidden style={[styles.barBackground, barStyle]}>
+      <Animated.View aria-hidden style={barStyle}>
         <WaveBackground style={[contentColumnStyle, styles.barRow]}>
           <AppText
             variant="headline"
@@ -130,7 +132,6 @@ export function DetailLayout({
 
 const styles = StyleSheet.create({
   topBar: { position: 'absolute', width: '100%', zIndex: 1, pointerEvents: 'box-none' },
-  barBackground: { pointerEvents: 'none' },
   barRow: { height: BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   barTitle: { flex: 1, marginLeft: layout.minTouchTarget + spacing.md },
   backRow: { position: 'absolute', pointerEvents: 'box-none' },

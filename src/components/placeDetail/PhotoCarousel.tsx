@@ -1,9 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PlacePhoto } from '@/components/places/PlacePhoto';
 import { AppText, Touchable } from '@/components/ui';
 import { usePhotoPager } from '@/hooks/placeDetail/usePhotoPager';
 import type { VenuePhoto } from '@/hooks/placeDetail/useVenuePhotos';
@@ -12,6 +11,7 @@ import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 import { getPhotoLabel, PhotoCaption } from './PhotoCaption';
 import { PhotoStepButtons } from './PhotoStepButtons';
 import { PhotoViewer } from './PhotoViewer';
+import { ProgressivePhoto } from './ProgressivePhoto';
 
 interface PhotoCarouselProps {
   placeName: string;
@@ -33,33 +33,27 @@ export function PhotoCarousel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const { index, scrollToIndex, listProps } = usePhotoPager(photos, width);
+  const { index, isPageActive, scrollToIndex, scrollViewProps } = usePhotoPager(
+    photos.length,
+    width,
+  );
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const visiblePhoto = photos[index];
 
-  function closeViewer(lastIndex: number): void {
-    setViewerIndex(null);
-    scrollToIndex(lastIndex);
-  }
-
   return (
     <View style={StyleSheet.absoluteFill}>
-      <FlatList
-        {...listProps}
-        role="group"
-        aria-label="Photos"
-        renderItem={({ item, index: itemIndex }) => (
+      <ScrollView {...scrollViewProps} role="group" aria-label="Photos">
+        {photos.map((photo, pageIndex) => (
           <Touchable
-            aria-label={getPhotoLabel(item, itemIndex, photos.length)}
-            onPress={() => setViewerIndex(itemIndex)}
+            key={photo.id}
+            aria-label={getPhotoLabel(photo, pageIndex, photos.length)}
+            onPress={() => setViewerIndex(pageIndex)}
             style={[styles.page, { width, height }]}
           >
-            {/* The thumbnail that the list cached shows until the full size loads, and offline. */}
-            <PlacePhoto photoId={item.id} style={StyleSheet.absoluteFill} />
-            <PlacePhoto photoId={item.id} size="full" style={StyleSheet.absoluteFill} />
+            {isPageActive(pageIndex) && <ProgressivePhoto photoId={photo.id} contentFit="cover" />}
           </Touchable>
-        )}
-      />
+        ))}
+      </ScrollView>
       {isWide ? (
         <View style={styles.stepButtons}>
           <PhotoStepButtons
@@ -90,7 +84,7 @@ export function PhotoCarousel({
           placeName={placeName}
           photos={photos}
           initialIndex={viewerIndex}
-          onClose={closeViewer}
+          onClose={() => setViewerIndex(null)}
         />
       )}
     </View>

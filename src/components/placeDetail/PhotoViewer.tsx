@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, IconButton, ModalLayer } from '@/components/ui';
@@ -18,8 +18,7 @@ interface PhotoViewerProps {
   placeName: string;
   photos: readonly VenuePhoto[];
   initialIndex: number;
-  /** Receives the index of the photo that was visible last. */
-  onClose: (index: number) => void;
+  onClose: () => void;
 }
 
 export function PhotoViewer({
@@ -30,16 +29,20 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { index, scrollToIndex, listProps } = usePhotoPager(photos, width, initialIndex);
+  const { index, isPageActive, scrollToIndex, scrollViewProps } = usePhotoPager(
+    photos.length,
+    width,
+    initialIndex,
+  );
   const photoHeight = height - insets.top - insets.bottom - 2 * BAR_HEIGHT;
   const visiblePhoto = photos[index];
 
   return (
-    <ModalLayer label={`Photos of ${placeName}`} onRequestClose={() => onClose(index)}>
+    <ModalLayer label={`Photos of ${placeName}`} onRequestClose={onClose}>
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <StatusBar style="light" />
         <View style={styles.bar}>
-          <IconButton variant="header" icon="close" label="Close" onPress={() => onClose(index)} />
+          <IconButton variant="header" icon="close" label="Close" onPress={onClose} />
           <AppText
             variant="cardTitle"
             color="onArtwork"
@@ -53,19 +56,21 @@ export function PhotoViewer({
             {visiblePhoto && <PhotoCaption photo={visiblePhoto} />}
           </View>
         </View>
-        <FlatList
-          {...listProps}
-          // A browser scrolls the focused list with the arrow keys.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          renderItem={({ item, index: itemIndex }) => (
-            <ZoomablePhoto
-              photoId={item.id}
-              label={getPhotoLabel(item, itemIndex, photos.length)}
-              width={width}
-              height={photoHeight}
-            />
-          )}
-        />
+        {/* A browser scrolls the focused view with the arrow keys. */}
+        <ScrollView {...scrollViewProps} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+          {photos.map((photo, pageIndex) => (
+            <View key={photo.id} style={{ width }}>
+              {isPageActive(pageIndex) && (
+                <ZoomablePhoto
+                  photoId={photo.id}
+                  label={getPhotoLabel(photo, pageIndex, photos.length)}
+                  width={width}
+                  height={photoHeight}
+                />
+              )}
+            </View>
+          ))}
+        </ScrollView>
         <View style={[styles.bar, styles.controls]}>
           <PhotoStepButtons
             variant="header"

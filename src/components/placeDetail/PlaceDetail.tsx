@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Place } from '@/api/types';
 import { LikeInButton } from '@/components/likeIns/LikeInButton';
@@ -22,11 +22,15 @@ import { PhotoCarousel } from './PhotoCarousel';
 import { PlaceActions } from './PlaceActions';
 import { PlaceHeading } from './PlaceHeading';
 import { PrivateNotesSection } from './PrivateNotesSection';
-import { RecommendationNote } from './RecommendationNote';
+import { RecommendationNotes } from './RecommendationNotes';
 import { SharedWithSection } from './SharedWithSection';
+
+/** On a narrower screen the icon would wrap the footer onto two rows. */
+const NOTE_ICON_MIN_WIDTH = 360;
 
 /** The fields of `place`, with the people, notes and photos of its whole `venue`. */
 export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): ReactNode {
+  const { width } = useWindowDimensions();
   const category = useCategory(place.categoryId);
   const photos = useVenuePhotos(venue, place);
   const openNoteSheet = useOpenNoteSheet();
@@ -52,7 +56,7 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
       {viewerLikeIn && (
         <Button
           variant="secondary"
-          icon="pencil-outline"
+          icon={width >= NOTE_ICON_MIN_WIDTH ? 'pencil-outline' : undefined}
           label={viewerLikeIn.note ? 'Edit note' : 'Add note'}
           onPress={editNote}
           style={styles.noteButton}
@@ -70,7 +74,7 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
         footer={footer}
       >
         <PlaceHeading venue={venue} place={place} />
-        <RecommendationNote venue={venue} />
+        <RecommendationNotes venue={venue} />
         <PlaceActions venue={venue} place={place} onShare={openShareSheet} />
         <OfflineBanner />
         {ownPlace && <FailedUploads place={ownPlace} />}

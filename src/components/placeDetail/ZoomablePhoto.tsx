@@ -9,9 +9,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PlacePhoto } from '@/components/places/PlacePhoto';
 import { AppText, Icon } from '@/components/ui';
 import { useIsOnline } from '@/store';
+
+import { ProgressivePhoto } from './ProgressivePhoto';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -82,15 +83,7 @@ export function ZoomablePhoto({ photoId, label, width, height }: ZoomablePhotoPr
       <View accessible role="img" aria-label={label} style={[styles.frame, { width, height }]}>
         <PhotoPlaceholder />
         <Animated.View style={[styles.photo, zoomStyle]}>
-          {/* The thumbnail is already cached, so it shows at once and offline. */}
-          <PlacePhoto photoId={photoId} contentFit="contain" style={StyleSheet.absoluteFill} />
-          <PlacePhoto
-            photoId={photoId}
-            size="full"
-            contentFit="contain"
-            allowDownscaling={false}
-            style={StyleSheet.absoluteFill}
-          />
+          <ProgressivePhoto photoId={photoId} contentFit="contain" allowDownscaling={false} />
         </Animated.View>
       </View>
     </GestureDetector>

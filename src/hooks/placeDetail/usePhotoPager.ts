@@ -1,57 +1,46 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import type { FlatList, FlatListProps } from 'react-native';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-
-import type { VenuePhoto } from './useVenuePhotos';
 
 interface PhotoPager {
   /** The index of the visible photo. */
   index: number;
+  /** Whether the page at `pageIndex` is visible or adjacent. The others load no image. */
+  isPageActive: (pageIndex: number) => boolean;
   scrollToIndex: (index: number) => void;
-  listProps: Omit<FlatListProps<VenuePhoto>, 'renderItem'> & {
-    ref: RefObject<FlatList<VenuePhoto> | null>;
-  };
+  scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
 }
 
-/** Drives a horizontal `FlatList` that snaps to one photo of `pageWidth` at a time. */
-export function usePhotoPager(
-  photos: readonly VenuePhoto[],
-  pageWidth: number,
-  initialIndex = 0,
-): PhotoPager {
-  const listRef = useRef<FlatList<VenuePhoto>>(null);
+/**
+ * Drives a horizontal `ScrollView` that snaps to pages of `pageWidth`. It is not a virtualized list,
+ * because a browser cannot snap to a page that is not rendered.
+ */
+export function usePhotoPager(pageCount: number, pageWidth: number, initialIndex = 0): PhotoPager {
+  const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+  const [initialOffset] = useState({ x: initialIndex * pageWidth, y: 0 });
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
-  const index = Math.max(0, Math.min(scrolledIndex, photos.length - 1));
+  const index = Math.max(0, Math.min(scrolledIndex, pageCount - 1));
 
-  // A rotation or a window resize changes the offset of every page.
+  // The web ignores `contentOffset`, and a rotation or a window resize moves every page.
   const restoreOffset = useEffectEvent(() => {
-    listRef.current?.scrollToOffset({ offset: index * pageWidth, animated: false });
+    scrollViewRef.current?.scrollTo({ x: index * pageWidth, animated: false });
   });
   useEffect(() => restoreOffset(), [pageWidth]);
 
   return {
     index,
+    isPageActive: (pageIndex) => Math.abs(pageIndex - index) <= 1,
     scrollToIndex(targetIndex) {
-      const offset = targetIndex * pageWidth;
-      listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+      scrollViewRef.current?.scrollTo({ x: targetIndex * pageWidth, animated: !isMotionReduced });
     },
-    listProps: {
-      ref: listRef,
-      data: photos,
+    scrollViewProps: {
+      ref: scrollViewRef,
       horizontal: true,
       pagingEnabled: true,
       showsHorizontalScrollIndicator: false,
-      initialScrollIndex: initialIndex,
-      initialNumToRender: 2,
-      windowSize: 3,
+      contentOffset: initialOffset,
       scrollEventThrottle: 16,
-      keyExtractor: ({ id }) => id,
-      getItemLayout: (_photos, itemIndex) => ({
-        index: itemIndex,
-        length: pageWidth,
-        offset: itemIndex * pageWidth,
-      }),
       onScroll: ({ nativeEvent }) =>
         setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageWidth)),
     },

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Recommendation } from '@/api/types';
+import { PagedRows } from '@/components/lists/PagedRows';
 import { AppText, Avatar } from '@/components/ui';
 import { formatRelativeDate } from '@/domain/formatting';
 import { getFirstName } from '@/domain/likeInSummary';
 import type { Venue } from '@/domain/venues';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useVenueRecommendation } from '@/hooks/venues/useVenueRecommendation';
+import { useVenueRecommendations } from '@/hooks/venues/useVenueRecommendation';
 import { radii, spacing, useTheme } from '@/theme';
 
-/** Who recommended the venue to the viewer, with their message. */
-export function RecommendationNote({ venue }: { venue: Venue }): ReactNode {
+const PAGE_SIZE = 2;
+
+function RecommendationNote({ recommendation }: { recommendation: Recommendation }) {
   const { colors } = useTheme();
   const nowMs = useCurrentTime();
-  const recommendation = useVenueRecommendation(venue);
-  if (!recommendation) return null;
-
   const { sender, message, createdAt } = recommendation;
   return (
     <View accessible style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
@@ -30,6 +30,20 @@ export function RecommendationNote({ venue }: { venue: Venue }): ReactNode {
         </AppText>
       </View>
     </View>
+  );
+}
+
+/** Who recommended the venue to the viewer, with their messages. */
+export function RecommendationNotes({ venue }: { venue: Venue }): ReactNode {
+  return (
+    <PagedRows
+      items={useVenueRecommendations(venue)}
+      pageSize={PAGE_SIZE}
+      moreLabel="Show earlier recommendations"
+      renderItem={(recommendation) => (
+        <RecommendationNote key={recommendation.id} recommendation={recommendation} />
+      )}
+    />
   );
 }
 
