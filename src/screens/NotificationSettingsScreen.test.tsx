@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { buildFriend, buildFriendship, buildId, buildMe, buildPlace } from '@test/factories';
 import { createFakeNotifications } from '@test/fakes/notifications';
@@ -35,6 +35,26 @@ function expectRegisteredTokens(services, expectedTokens) {
   });
 }
 
+/** Testing Library's `switch` role and `checked` filter know only the iOS host component. */
+function expectSwitchValue(name, expectedValue) {
+  const propName = Platform.OS === 'ios' ? 'value' : 'on';
+  return waitFor(() => expect(screen.getByLabelText(name)).toHaveProp(propName, expectedValue));
+}
+
+async function signIn({ services, user }) {
+  services.network.stub('POST /auth/session', () => ({
+    body: { token: 'second-session', user: buildMe(), isNewAccount: false },
+  }));
+  await user.paste(await screen.findByLabelText('Email'), 'aino@example.com');
+  await user.paste(screen.getByLabelText('Password'), 'correct horse battery');
+  await user.press(await findButton('Sign in'));
+}
+
+async function expireSession(services) {
+  await act(async () => services.network.sockets.at(-1).disconnect(4401));
+  await findButton('Sign in');
+}
+
 describe('the settings', () => {
   const name = 'Like-ins on my places';
 
@@ -43,9 +63,9 @@ describe('the settings', () => {
     let sendResponse;
     const handler = jest.fn(() => new Promise((resolve) => (sendResponse = resolve)));
     services.network.stub('PATCH /me', handler);
-    await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText(name), 'valueChange', false);
 
-    expect(await screen.findByRole('switch', { name, checked: false })).toBeOnTheScreen();
+    await expectSwitchValue(name, false);
     const body = { notificationSettings: { likeIns: false } };
     await waitFor(() => expect(handler).toHaveBeenCalledWith(expect.objectContaining({ body })));
     await act(async () => sendResponse({ body: buildMe() }));
@@ -53,9 +73,9 @@ describe('the settings', () => {
 
   it('reverts a change that fails', async () => {
     await renderWithPush(SETTINGS_PATH);
-    await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+    await fireEvent(await screen.findByLabelText(name), 'valueChange', false);
     expect(await screen.findByText('Couldn’t save your choice')).toBeOnTheScreen();
-    expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+    await expectSwitchValue(name, true);
   });
 
   it('leads to Settings when permission is denied', async () => {
@@ -110,6 +130,14 @@ describe('the device token', () => {
     await expectRegisteredTokens(services, ['first-token', 'second-token']);
   });
 
+  it('is registered again for a new session', async () => {
+    const app = await renderWithPush('/places', { permission: 'granted' });
+    await expectRegisteredTokens(app.services, ['first-token']);
+    await expireSession(app.services);
+    await signIn(app);
+    await expectRegisteredTokens(app.services, ['first-token', 'first-token']);
+  });
+
   it('is registered when the connection returns', async () => {
     const notifications = createFakeNotifications({ permission: 'granted' });
     const services = createFakeServices({
@@ -133,6 +161,14 @@ describe('a tap', () => {
     await waitFor(() =>
       expect(services.network.requests).toContainEqual(expect.objectContaining({ body })),
     );
+  });
+
+  it('while signed out opens the place after sign-in', async () => {
+    const app = await renderWithPush('/places');
+    await expireSession(app.services);
+    app.notifications.tapNotification({ type: 'like_in', placeId: place.id });
+    await signIn(app);
+    expect(await findButton('Directions')).toBeOnTheScreen();
   });
 
   it('on a friend request opens Friends from another screen', async () => {

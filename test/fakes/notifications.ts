@@ -19,7 +19,7 @@ export function createFakeNotifications({
 }: FakeNotificationsOptions = {}) {
   const tokenListeners = new Set<(token: PushToken) => void>();
   const tapListeners = new Set<(data: unknown) => void>();
-  const undeliveredTaps = launchData === undefined ? [] : [launchData];
+  const undeliveredTaps: unknown[] = launchData === undefined ? [] : [launchData];
   const device = { permission, token: 'first-token', promptCount: 0 };
 
   const service: NotificationService = {
@@ -49,6 +49,7 @@ export function createFakeNotifications({
       for (const listener of tokenListeners) listener({ token, platform: 'ios' });
     },
     tapNotification(data: unknown) {
+      if (tapListeners.size === 0) undeliveredTaps.push(data);
       for (const listener of tapListeners) listener(data);
     },
   };

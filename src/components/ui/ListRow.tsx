@@ -91,6 +91,7 @@ export function SwitchRow({
           hitSlop={spacing.md}
           trackColor={{ false: colors.textSecondary, true: colors.primary }}
           thumbColor={colors.onArtwork}
+          style={styles.switch}
           // react-native-web colours the thumb of a checked switch through its own prop.
           {...{ activeThumbColor: colors.onArtwork }}
         />
@@ -151,5 +152,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   text: { flex: 1 },
+  // On iOS a switch aligns itself to the top of its row.
+  switch: { alignSelf: 'center' },
   divider: { height: 1 },
 });
