@@ -1,5 +1,5 @@
 import { Map as MapLibreMap, type MapRef } from '@vis.gl/react-maplibre';
-import * as maplibre from 'maplibre-gl';
+import type * as MapLibre from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,22 +18,20 @@ import { toBoundingBox, toMapRegion } from './regionBounds';
 import { RouteLine } from './RouteLine';
 import { ClusteredMarkers, MAX_ZOOM, ViewerMarker, type Viewport } from './WebMarkers';
 
-// scripts/copy-maplibre-worker.mjs writes these files. The version invalidates cached copies.
-const STYLESHEET_URL = `/maplibre/maplibre-gl.css?v=${maplibre.getVersion()}`;
-maplibre.setWorkerUrl(`/maplibre/worker.js?v=${maplibre.getVersion()}`);
-
 const TILE_RETRY_DELAY_MS = 2000;
 
-function getPadding(bottom: number): Required<maplibre.PaddingOptions> {
+function getPadding(bottom: number): Required<MapLibre.PaddingOptions> {
   return { top: 0, right: 0, bottom, left: 0 };
 }
 
 interface MapLibreCanvasProps extends MapCanvasProps {
+  maplibre: typeof MapLibre;
   /** Called when the map cannot be created, as in a browser without WebGL. */
   onUnsupported: () => void;
 }
 
 export function MapLibreCanvas({
+  maplibre,
   accessibilityLabel,
   camera,
   interaction,
@@ -67,7 +65,7 @@ export function MapLibreCanvas({
     [apiUrl, mapColors],
   );
 
-  const reportViewport = useEffectEvent((source: maplibre.Map) => {
+  const reportViewport = useEffectEvent((source: MapLibre.Map) => {
     // A screen that is hidden has no size, and MapLibre then reports an arbitrary viewport.
     if (source.getContainer().clientWidth === 0) return;
     const region = toMapRegion(source.getBounds());
@@ -109,12 +107,17 @@ export function MapLibreCanvas({
     return () => clearTimeout(timer);
   }, [hasFailedTiles, isOnline, map]);
 
+  // scripts/copy-maplibre-worker.mjs writes these files. The version invalidates cached copies.
+  const stylesheetUrl = `/maplibre/maplibre-gl.css?v=${maplibre.getVersion()}`;
+  const workerUrl = `/maplibre/worker.js?v=${maplibre.getVersion()}`;
+
   return (
     <View aria-busy={!isIdle} style={[StyleSheet.absoluteFill, getGridStyle(mapColors)]}>
-      <link rel="stylesheet" href={STYLESHEET_URL} precedence="default" />
+      <link rel="stylesheet" href={stylesheetUrl} precedence="default" />
       <MapLibreMap
         ref={setMapRef}
         mapLib={maplibre}
+        workerUrl={workerUrl}
         mapStyle={mapStyle}
         initialViewState={{
           bounds: toBoundingBox(initialCamera.region),
