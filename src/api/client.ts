@@ -11,6 +11,8 @@ export interface ApiClientOptions {
   fetch: FetchRequest;
   token?: string;
   timeoutMs?: number;
+  /** Aborts the requests in flight, and fails every later one. */
+  signal?: AbortSignal;
   /** Called when the server rejects `token`. */
   onUnauthorized?: () => void;
 }
@@ -22,20 +24,23 @@ async function fetchWithTimeout(
   fetch: FetchRequest,
   request: Request,
   timeoutMs: number,
+  signal = request.signal,
 ): Promise<Response> {
+  if (signal.aborted) throw new Error(`${request.method} was not sent: signal is aborted`);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
-  request.signal.addEventListener('abort', abortRequest);
+  signal.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(request, { signal: controller.signal });
     const body = await response.text();
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (error) {
-    if (!controller.signal.aborted || request.signal.aborted) throw error;
+    if (!controller.signal.aborted || signal.aborted) throw error;
     throw new ApiError(0, 'timeout', `No response within ${timeoutMs} ms`);
   } finally {
     clearTimeout(timer);
+    signal.removeEventListener('abort', abortRequest);
   }
 }
 
@@ -48,13 +53,14 @@ export function createApiClient({
   fetch,
   token,
   timeoutMs = DEFAULT_TIMEOUT_MS,
+  signal,
   onUnauthorized,
 }: ApiClientOptions): ApiClient {
   return createClient<paths>({
     baseUrl,
     headers: token ? createAuthorizationHeader(token) : undefined,
     async fetch(request) {
-      const response = await fetchWithTimeout(fetch, request, timeoutMs);
+      const response = await fetchWithTimeout(fetch, request, timeoutMs, signal);
       if (response.status === 401) onUnauthorized?.();
       return response;
     },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { parsePhoneNumber } from './phoneNumbers';
 import { countCodePoints } from './text';
+import { MAX_NOTE_LENGTH } from './typedInput';
 
 export function isBlank(text: string): boolean {
   return text.trim() === '';
@@ -15,6 +16,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
       (text) => countCodePoints(text.trim()) <= maxLength,
       `Keep it to ${maxLength} characters.`,
     );
+}
+
+/** The message for the user when `text` cannot be a like-in's note or a recommendation's message. */
+export function getNoteError(text: string): string | undefined {
+  return createTextSchema(MAX_NOTE_LENGTH).safeParse(text).error?.issues[0]?.message;
 }
 
 export function createNameSchema(maxLength: number): z.ZodString {

@@ -7,6 +7,7 @@ import { useInviteLinkCapture } from '@/hooks/invites/useInviteLinkCapture';
 import { VenuesProvider } from '@/hooks/venues/useVenues';
 import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { useSession } from '@/store';
 import { useTheme } from '@/theme';
 
 function useNavigationTheme(): Theme {
@@ -29,6 +30,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigation(): ReactElement {
+  const session = useSession();
   useInviteLinkCapture();
   return (
     <NavigationContainer
@@ -38,7 +40,7 @@ export function AppNavigation(): ReactElement {
         formatter: (options, route) => `${options?.title ?? route?.name} · Pinfolk`,
       }}
     >
-      <UiProvider>
+      <UiProvider resetKey={session.status}>
         <VenuesProvider>
           <NoteSheetProvider>
             <RootNavigator />

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
+import { parseJson } from '@/domain/json';
 import type { RootStackParamList } from '@/navigation/types';
 
 const PLACE_PATH = 'places/:placeId';
@@ -26,7 +27,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       AddPlace: {
         path: 'places/new',
-        parse: { providerPlace: JSON.parse },
+        parse: { providerPlace: parseJson },
         stringify: { providerPlace: (providerPlace) => JSON.stringify(providerPlace) },
       },
       PlaceDetail: PLACE_PATH,

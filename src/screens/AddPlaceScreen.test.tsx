@@ -130,8 +130,8 @@ describe('prefilling', () => {
     expect(await saveForm(services)).toMatchObject([{ fields: providerFields }]);
   });
 
-  test('an incomplete providerPlace parameter opens an empty form', async () => {
-    await renderAddPlace({ path: '/places/new?providerPlace=%7B%7D' });
+  test.each(['{}', '{"name":"Cor'])('the providerPlace %s opens an empty form', async (json) => {
+    await renderAddPlace({ path: `/places/new?providerPlace=${encodeURIComponent(json)}` });
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });

@@ -74,15 +74,34 @@ describe('saving', () => {
 
     await waitForFieldValue('City', 'Helsinki');
   });
+});
 
-  test('a changed note does not spread to a friend’s place of the same venue', async () => {
-    const { services } = await renderEditPlace([buildPlace({ ownerId: leila.id })]);
+describe('a venue that a friend also saved', () => {
+  const friendPlace = buildPlace({ ownerId: leila.id });
+
+  test('the note field names that friend as a reader', async () => {
+    await renderEditPlace([friendPlace]);
+
+    expect(screen.getByText(/That includes Leila, who also saved it/)).toBeOnTheScreen();
+  });
+
+  test('a changed note is saved on every place', async () => {
+    const { services } = await renderEditPlace([friendPlace]);
 
     await fillField('What should friends know?', 'Book ahead.');
 
     expect(await saveForm(services)).toMatchObject([
       { type: 'likeIn', placeId: place.id, note: 'Book ahead.' },
+      { type: 'likeIn', placeId: friendPlace.id, note: 'Book ahead.' },
     ]);
+  });
+
+  test('an edit of another field adds no like-in to the friend’s place', async () => {
+    const { services } = await renderEditPlace([friendPlace]);
+
+    await fillField('Private notes', 'Door code 5678');
+
+    expect(await saveForm(services)).toMatchObject([{ type: 'editPlace' }]);
   });
 });
 

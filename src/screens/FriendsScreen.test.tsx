@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { writeMe } from '@/store/userData';
 import { buildFriend, buildFriendship, buildPlace, buildUser, VIEWER_ID } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { buildRefusal, listWrites } from '@test/startStore';
+import { createFakeServices } from '@test/fakes/services';
+import { renderApp, startApp } from '@test/renderApp';
+import { buildRefusal, listWrites, startStore } from '@test/startStore';
 
 const marco = buildFriend({ displayName: 'Marco Rossi', username: 'marco' });
 const friendship = buildFriendship({ user: marco });
@@ -75,6 +77,24 @@ describe('requests', () => {
     await sendResponse({ body: friendship });
     expect(await screen.findByText('Marco is now your friend')).toBeOnTheScreen();
     expect(await findButton('Share places')).toBeOnTheScreen();
+  });
+
+  it('does not announce an old friendship that the first pull brings', async () => {
+    const services = createFakeServices({
+      signedIn: { friendships: [friendship] },
+      isOnline: false,
+    });
+    services.keyValueStorage.values.clear();
+    await writeMe(services.keyValueStorage, services.serverData.me);
+    const offlineApp = await startStore(services);
+    await offlineApp.createPlace({ name: 'Löyly', categoryId: 'sight', lat: 60.15, lng: 24.93 });
+    offlineApp.stop();
+    await startApp(services, '/friends');
+
+    await act(async () => services.network.setOnline(true));
+
+    await findButton('Marco Rossi, @marco');
+    expect(screen.queryByText('Marco is now your friend')).toBeNull();
   });
 
   it('restores a request and says why when the answer fails', async () => {

@@ -252,6 +252,15 @@ describe('like-ins', () => {
     );
   });
 
+  test('"Not now" asks before it discards a typed note', async () => {
+    const { user } = await renderNearby({ isOnline: false });
+    await user.paste(await openNoteSheet(user), 'Book ahead');
+
+    await user.press(await findButton('Not now'));
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('a note holds 280 code points and no more', async () => {
     const { user } = await renderNearby({ isOnline: false });
     const input = await openNoteSheet(user);

@@ -134,6 +134,11 @@ export class SessionManager {
         pullProfile: (api) => this.pullMe(api),
       },
     );
+    const { session } = store.getState();
+    // Another tab can switch accounts, and the previous user's screens must unmount first.
+    if (session.status === 'signedIn' && session.me.id !== me.id) {
+      this.closeSession({ isExpired: false });
+    }
     this.stopEngine();
     await Promise.all([engine.load(), this.loadPreferences(me.id)]);
     if (!this.isRunning) return;

@@ -46,10 +46,6 @@ export function usePlaces(): readonly Place[] {
   return useAppState((state) => state.places);
 }
 
-export function usePlacesById(): ReadonlyMap<string, Place> {
-  return useAppState((state) => state.placesById);
-}
-
 export function usePlace(placeId: string | null | undefined): Place | undefined {
   return useAppState((state) => (placeId ? state.placesById.get(placeId) : undefined));
 }
@@ -67,6 +63,11 @@ export function useLoadStatus(): LoadStatus {
     if (hasCompletedPull || places.length > 0) return 'ready';
     return hasPullFailed ? 'error' : 'loading';
   });
+}
+
+/** Whether the cache has held the server's whole state at least once. */
+export function useHasCompletedPull(): boolean {
+  return useAppState((state) => state.hasCompletedPull);
 }
 
 /** Pending and accepted friendships. */

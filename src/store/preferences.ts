@@ -1,5 +1,6 @@
+import { parseJson } from '@/domain/json';
 import type { KeyValueStorage } from '@/services/syncServices.types';
-import { getUserPrefix, NamespacedStorage, parseJson } from '@/sync/NamespacedStorage';
+import { getUserPrefix, NamespacedStorage } from '@/sync/NamespacedStorage';
 
 /** Shared by everyone who uses the device, and kept at sign-out. */
 interface DevicePreferences {

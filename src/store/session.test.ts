@@ -148,6 +148,18 @@ describe('signing out', () => {
     expect(app.services.keyValueStorage.values.size).toBe(0);
   });
 
+  test('aborts a request in flight and leaves no timer', async () => {
+    const app = await startSignedIn();
+    app.services.network.stub('GET /places/versions', () => new Promise(() => {}));
+    void app.refresh();
+    await advanceTime();
+
+    await app.signOut();
+    await advanceTime();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   test('offline revokes the token when the connection returns, even after a restart', async () => {
     const app = await startSignedIn({}, OFFLINE);
     await app.signOut();

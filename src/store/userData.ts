@@ -1,6 +1,7 @@
 import type { Me } from '@/api/types';
+import { parseJson } from '@/domain/json';
 import type { KeyValueStorage, SyncServices } from '@/services/syncServices.types';
-import { getUserPrefix, NamespacedStorage, parseJson } from '@/sync/NamespacedStorage';
+import { getUserPrefix, NamespacedStorage } from '@/sync/NamespacedStorage';
 
 function openProfile(storage: KeyValueStorage, userId: string): NamespacedStorage {
   return new NamespacedStorage(storage, `${getUserPrefix(userId)}profile.v1:`);

@@ -1,8 +1,8 @@
 import type { ServerEvent } from '@/api/types';
+import { parseJson } from '@/domain/json';
 import type { Socket, SyncServices } from '@/services/syncServices.types';
 
 import { getBackoffDelay } from './backoff';
-import { parseJson } from './NamespacedStorage';
 
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;

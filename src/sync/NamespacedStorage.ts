@@ -12,15 +12,6 @@ export function getUserPrefix(userId: string): string {
   return `pinfolk:user:${userId}:`;
 }
 
-/** Returns undefined for malformed `json`, so that one damaged value cannot stop the app. */
-export function parseJson<Value>(json: string | null | undefined): Value | undefined {
-  try {
-    return json ? (JSON.parse(json) as Value) : undefined;
-  } catch {
-    return undefined;
-  }
-}
-
 /** The keys of a `KeyValueStorage` that start with `prefix`. Failures are `StorageError`s. */
 export class NamespacedStorage {
   private isClosed = false;

@@ -1,6 +1,7 @@
+import { parseJson } from '@/domain/json';
 import type { SyncServices } from '@/services/syncServices.types';
 
-import { getUserPrefix, NamespacedStorage, parseJson } from './NamespacedStorage';
+import { getUserPrefix, NamespacedStorage } from './NamespacedStorage';
 import type { Operation, OutboxEntry } from './operations';
 
 type Entries = readonly OutboxEntry[];

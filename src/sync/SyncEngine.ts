@@ -53,6 +53,7 @@ export class SyncEngine {
   private readonly queues: Record<QueueName, OutboxQueue>;
   private readonly project: ReturnType<typeof createProjector>;
   private readonly scheduler = new PullScheduler();
+  private readonly requestController = new AbortController();
   private status = INITIAL_SYNC_STATUS;
   private isRunning = false;
   private hasPulledSinceStart = false;
@@ -81,6 +82,7 @@ export class SyncEngine {
       fetch: services.fetch,
       token,
       timeoutMs: REQUEST_TIMEOUT_MS,
+      signal: this.requestController.signal,
       onUnauthorized: listener.onUnauthorized,
     });
     this.project = createProjector(userId);
@@ -138,6 +140,7 @@ export class SyncEngine {
     this.socket.close();
     this.queues.main.stop();
     this.queues.photos.stop();
+    this.requestController.abort();
     this.sender.cancelUpload();
     this.outbox.close();
     this.cache.close();

@@ -203,9 +203,12 @@ describe('refusals', () => {
     });
   });
 
-  test("keeps an edit as a draft after a proxy's 403", async () => {
+  test.each([
+    ["a proxy's 403", { status: 403, body: 'Blocked' }],
+    ['a 404 for the route', buildRefusal(404, 'not_found')],
+  ])('keeps an edit as a draft after %s', async (_, response) => {
     const app = await startSignedIn({ places: [place] });
-    app.services.network.stub('PATCH /places/{id}', () => ({ status: 403, body: 'Blocked' }));
+    app.services.network.stub('PATCH /places/{id}', () => response);
 
     await app.editPlace(place.id, { notes: 'Book ahead' });
     await advanceTime();

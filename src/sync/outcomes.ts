@@ -12,7 +12,7 @@ const MAX_SERVER_ERROR_COUNT = 5;
 const RETRYABLE_STATUSES = [0, 408, 429, 502, 503, 504];
 
 /** Refusals which mean that the operation has nothing left to do. */
-const HARMLESS_CODES: Partial<Record<Operation['type'], ApiErrorCode[]>> = {
+const NO_OP_ERROR_CODES: Partial<Record<Operation['type'], ApiErrorCode[]>> = {
   deletePlace: ['place_not_found'],
   unsharePlace: ['place_not_found'],
   makePlacePrivate: ['place_not_found'],
@@ -22,7 +22,7 @@ const HARMLESS_CODES: Partial<Record<Operation['type'], ApiErrorCode[]>> = {
 
 export function classifyFailure(entry: OutboxEntry, { status, code }: ApiError): Outcome {
   const { operation, serverErrorCount } = entry;
-  if (code === 'already_applied' || HARMLESS_CODES[operation.type]?.includes(code)) {
+  if (code === 'already_applied' || NO_OP_ERROR_CODES[operation.type]?.includes(code)) {
     return 'accepted';
   }
   if (RETRYABLE_STATUSES.includes(status)) return 'retry';
@@ -31,8 +31,8 @@ export function classifyFailure(entry: OutboxEntry, { status, code }: ApiError):
     return serverErrorCount + 1 < MAX_SERVER_ERROR_COUNT ? 'serverError' : 'refused';
   }
   if (code === 'stale_edit') return 'staleEdit';
-  // A 403 or 404 from a proxy says nothing about the place, and must not discard an edit.
-  const isAccessLost = (status === 403 || status === 404) && code !== 'unknown_error';
+  // Any other 403 or 404, as from a proxy, says nothing about the place and must not discard edits.
+  const isAccessLost = code === 'place_not_found' || code === 'not_place_owner';
   const isExistingPlace = getPlaceId(operation) !== null && operation.type !== 'createPlace';
   return isAccessLost && isExistingPlace ? 'placeLost' : 'refused';
 }

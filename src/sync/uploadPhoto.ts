@@ -1,7 +1,6 @@
 import { ApiError, convertToApiError, createResponseError } from '@/api/errors';
+import { parseJson } from '@/domain/json';
 import type { SyncServices } from '@/services/syncServices.types';
-
-import { parseJson } from './NamespacedStorage';
 
 /** A slow upload may take any time, provided that it makes progress at this interval. */
 const STALL_TIMEOUT_MS = 60_000;

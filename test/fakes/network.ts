@@ -55,9 +55,11 @@ function createResponse({ status = 200, body, headers }: StubResponse) {
 }
 
 function rejectOnAbort(signal: AbortSignal) {
-  return new Promise<never>((_, reject) =>
-    signal.addEventListener('abort', () => reject(new Error('The request was aborted'))),
-  );
+  return new Promise<never>((_, reject) => {
+    const rejectRequest = () => reject(new Error('The request was aborted'));
+    if (signal.aborted) rejectRequest();
+    signal.addEventListener('abort', rejectRequest);
+  });
 }
 
 function createFakeSocket(): FakeSocket {

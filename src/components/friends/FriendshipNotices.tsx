@@ -5,13 +5,13 @@ import type { Friendship } from '@/api/types';
 import { showToast } from '@/components/ui';
 import { getFirstName } from '@/domain/likeInSummary';
 import { findNewRelationship, type Relationship } from '@/domain/relationships';
-import { useFriendships, useLoadStatus } from '@/store';
+import { useFriendships, useHasCompletedPull } from '@/store';
 
 /** Announces each new request, and offers "Share places" when a friendship starts. */
 export function FriendshipNotices(): null {
   const navigation = useNavigation();
   const friendships = useFriendships();
-  const isLoaded = useLoadStatus() === 'ready';
+  const hasCompletedPull = useHasCompletedPull();
   const previousRef = useRef<readonly Friendship[] | null>(null);
 
   const showNotice = useEffectEvent(({ status, user }: Relationship) => {
@@ -40,12 +40,12 @@ export function FriendshipNotices(): null {
 
   useEffect(() => {
     // The first pull on a device brings old friendships, which are not announced.
-    if (!isLoaded) return;
+    if (!hasCompletedPull) return;
     const relationship =
       previousRef.current && findNewRelationship(previousRef.current, friendships);
     previousRef.current = friendships;
     if (relationship) showNotice(relationship);
-  }, [friendships, isLoaded]);
+  }, [friendships, hasCompletedPull]);
 
   return null;
 }

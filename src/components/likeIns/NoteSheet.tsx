@@ -1,10 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Banner, Button, Icon, Sheet, TextField } from '@/components/ui';
-import { countCodePoints } from '@/domain/text';
+import {
+  AppText,
+  Banner,
+  Button,
+  DISCARD_CHANGES_OPTIONS,
+  Icon,
+  Sheet,
+  TextField,
+  useConfirm,
+} from '@/components/ui';
+import { getNoteError } from '@/domain/fieldSchemas';
 import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
 import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
+import { useNoteHint } from '@/hooks/likeIns/useNoteHint';
 import { useVenue } from '@/hooks/venues/useVenues';
 import { spacing } from '@/theme';
 
@@ -17,13 +27,16 @@ interface NoteSheetProps {
 /** Edits the viewer's note on the venue that holds `placeId`. Remount it for each use. */
 export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNode {
   const venue = useVenue(placeId);
+  const noteHint = useNoteHint(venue);
+  const confirm = useConfirm();
   const { saveNote } = useLikeInActions();
   const [initialNote] = useState(venue?.viewerLikeIn?.note ?? '');
   const [note, setNote] = useState(initialNote);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   const isEditing = initialNote !== '';
-  const isTooLong = countCodePoints(note.trim()) > MAX_NOTE_LENGTH;
+  const hasUnsavedInput = note.trim() !== initialNote;
+  const noteError = getNoteError(note);
 
   async function submitNote(text: string): Promise<void> {
     if (!venue) return;
@@ -32,23 +45,27 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
     if (isSaved) onClose();
   }
 
+  async function skipNote(): Promise<void> {
+    if (!hasUnsavedInput || (await confirm(DISCARD_CHANGES_OPTIONS))) onClose();
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title="What should friends know?"
-      hasUnsavedInput={note.trim() !== initialNote}
+      hasUnsavedInput={hasUnsavedInput}
       footer={
         <View style={styles.actions}>
           <Button
             variant="secondary"
             label={isEditing ? 'Remove note' : 'Not now'}
-            onPress={isEditing ? () => submitNote('') : onClose}
+            onPress={isEditing ? () => submitNote('') : skipNote}
             style={styles.action}
           />
           <Button
             label="Save note"
-            isDisabled={!venue || isTooLong}
+            isDisabled={!venue || noteError !== undefined}
             onPress={() => submitNote(note)}
             style={styles.action}
           />
@@ -80,8 +97,8 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
         value={note}
         onChangeText={setNote}
         placeholder="What to order, when to go, where to sit…"
-        hint="Friends who can see this place can read it."
-        error={isTooLong ? `Keep it to ${MAX_NOTE_LENGTH} characters.` : undefined}
+        hint={noteHint}
+        error={noteError}
         characterLimit={MAX_NOTE_LENGTH}
       />
     </Sheet>

@@ -7,10 +7,12 @@ import type { Place } from '@/api/types';
 import { Button, FormScreen, FormTextField, StackHeader } from '@/components/ui';
 import type { PlaceFormValues } from '@/domain/placeForm/values';
 import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
+import { useNoteHint } from '@/hooks/likeIns/useNoteHint';
 import { useFormPhotos } from '@/hooks/placeForm/useFormPhotos';
 import { usePinPosition } from '@/hooks/placeForm/usePinPosition';
 import type { PlaceFormMethods } from '@/hooks/placeForm/usePlaceForm';
 import { useSubmitPlaceForm } from '@/hooks/placeForm/useSubmitPlaceForm';
+import { useVenue } from '@/hooks/venues/useVenues';
 import { spacing } from '@/theme';
 
 import { CoverEditor } from './CoverEditor';
@@ -45,6 +47,7 @@ export function PlaceForm({
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const locationOffsetRef = useRef(0);
   const pin = usePinPosition(form);
+  const noteHint = useNoteHint(useVenue(place?.id));
   const formPhotos = useFormPhotos(form, place);
   const { submitForm, isSaving } = useSubmitPlaceForm({ form, onSave, onPinNeeded: scrollToPin });
 
@@ -94,7 +97,7 @@ export function PlaceForm({
             name="likeInNote"
             label="What should friends know?"
             placeholder="What to order, when to go…"
-            hint="Friends who can see this place can read it."
+            hint={noteHint}
             characterLimit={MAX_NOTE_LENGTH}
             multiline
             style={styles.note}

@@ -1,4 +1,12 @@
-import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/theme';
@@ -39,7 +47,13 @@ export function useConfirm(): Confirm {
   return confirm;
 }
 
-export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
+interface ConfirmProviderProps {
+  /** A change cancels the open dialog. */
+  resetKey?: string;
+  children: ReactNode;
+}
+
+export function ConfirmProvider({ resetKey, children }: ConfirmProviderProps): ReactNode {
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 
@@ -53,10 +67,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     });
   }, []);
 
-  function handleResult(isConfirmed: boolean): void {
+  const handleResult = useCallback((isConfirmed: boolean) => {
     setOptions(null);
     resolveRef.current?.(isConfirmed);
-  }
+  }, []);
+
+  useEffect(() => () => handleResult(false), [handleResult, resetKey]);
 
   return (
     <ConfirmContext value={confirm}>

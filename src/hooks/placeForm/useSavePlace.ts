@@ -2,7 +2,8 @@ import { listFormPhotos, type PhotoEdits } from '@/domain/placeForm/photos';
 import { getShareChanges } from '@/domain/placeForm/sharing';
 import { getChangedFields, type PlaceFormValues } from '@/domain/placeForm/values';
 import type { Venue } from '@/domain/venues';
-import { useActions, useFriendsById, useViewerId } from '@/store';
+import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
+import { useActions, useFriendsById } from '@/store';
 
 import type { PlaceFormState } from './usePlaceForm';
 
@@ -16,7 +17,7 @@ interface SavePlace {
 /** Turns valid form values into outbox operations. */
 export function useSavePlace({ initialValues, getFields }: PlaceFormState): SavePlace {
   const actions = useActions();
-  const viewerId = useViewerId();
+  const { saveNote } = useLikeInActions();
   const friendsById = useFriendsById();
 
   function omitFormerFriends(userIds: readonly string[]): string[] {
@@ -31,15 +32,8 @@ export function useSavePlace({ initialValues, getFields }: PlaceFormState): Save
     });
   }
 
-  // The note goes only where the viewer's like-in already is, never to a further friend's place.
-  async function saveLikeInNote(placeId: string, venue: Venue, note: string): Promise<boolean> {
-    if (note === initialValues.likeInNote) return true;
-    const placeIds = venue.places
-      .filter(
-        ({ id, likeIns }) => id === placeId || likeIns.some(({ userId }) => userId === viewerId),
-      )
-      .map(({ id }) => id);
-    return actions.likeIn(placeIds, note || null);
+  async function saveLikeInNote(venue: Venue, note: string): Promise<boolean> {
+    return note === initialValues.likeInNote || saveNote(venue, note);
   }
 
   async function removePhotos(placeId: string, edits: PhotoEdits): Promise<boolean> {
@@ -69,7 +63,7 @@ export function useSavePlace({ initialValues, getFields }: PlaceFormState): Save
         ? actions.makePlacePrivate(placeId)
         : actions.unsharePlace(placeId, removedIds))) &&
       (await actions.editPlace(placeId, changes)) &&
-      (await saveLikeInNote(placeId, venue, values.likeInNote.trim())) &&
+      (await saveLikeInNote(venue, values.likeInNote.trim())) &&
       (await removePhotos(placeId, values.photoEdits)) &&
       (await actions.sharePlace(placeId, omitFormerFriends(addedIds))) &&
       addPhotos(placeId, values.photoEdits)

@@ -1,6 +1,6 @@
 import { createApiClient, type ApiClient } from '@/api/client';
 import { useServices } from '@/services/ServicesProvider';
-import { useSession } from '@/store';
+import { useActions, useSession } from '@/store';
 
 const TRANSFER_TIMEOUT_MS = 60_000;
 
@@ -8,6 +8,14 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 export function useTransferApi(): ApiClient {
   const { apiUrl: baseUrl, fetch } = useServices();
   const session = useSession();
+  const { refresh } = useActions();
   const token = session.status === 'signedIn' ? session.token : undefined;
-  return createApiClient({ baseUrl, fetch, token, timeoutMs: TRANSFER_TIMEOUT_MS });
+  return createApiClient({
+    baseUrl,
+    fetch,
+    token,
+    timeoutMs: TRANSFER_TIMEOUT_MS,
+    // The pull gets the same 401, which expires the session.
+    onUnauthorized: () => void refresh(),
+  });
 }

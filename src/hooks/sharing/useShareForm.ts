@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import type { Place } from '@/api/types';
 import { showToast } from '@/components/ui';
-import { countCodePoints } from '@/domain/text';
-import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
+import { getNoteError } from '@/domain/fieldSchemas';
 import { formatFirstNames } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useActions, useFriendsById, useIsOnline } from '@/store';
@@ -34,7 +33,6 @@ export function useShareForm(venue: Venue, place: Place): ShareForm {
 
   const recipients = selectedIds.flatMap((id) => friendsById.get(id) ?? []);
   const recipientIds = recipients.map(({ id }) => id);
-  const isTooLong = countCodePoints(message.trim()) > MAX_NOTE_LENGTH;
 
   async function sendRecommendations(): Promise<boolean> {
     setStatus('sending');
@@ -57,7 +55,7 @@ export function useShareForm(venue: Venue, place: Place): ShareForm {
     setRecipientIds: setSelectedIds,
     message,
     setMessage,
-    messageError: isTooLong ? `Keep it to ${MAX_NOTE_LENGTH} characters.` : undefined,
+    messageError: getNoteError(message),
     status,
     sendRecommendations,
   };

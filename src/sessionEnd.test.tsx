@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { stubSession } from '@test/auth';
+import { buildFriendship, buildId, buildLikeIn, buildMe, buildPlace } from '@test/factories';
+import { createFakeServices } from '@test/fakes/services';
+import { fillField, pressButton } from '@test/placeForm';
+import { renderApp, startApp } from '@test/renderApp';
+import { buildRefusal, startStore } from '@test/startStore';
+
+const friendship = buildFriendship();
+const place = buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] });
+const signedIn = { places: [place], friendships: [friendship] };
+const otherUser = buildMe({ id: buildId(), displayName: 'Leila Haddad', username: 'leila' });
+
+async function expireSession(services) {
+  await act(async () => services.network.sockets.at(-1).disconnect(4401));
+  await screen.findByText('Your session has ended', { includeHiddenElements: true });
+}
+
+function switchServerAccount({ serverData }) {
+  Object.assign(serverData, { me: otherUser, token: 'other-token', places: [], friendships: [] });
+}
+
+describe('an expired session', () => {
+  test.each([
+    '/map',
+    '/nearby',
+    '/profile/edit',
+    '/profile/email',
+    '/profile/notifications',
+    `/places/${place.id}`,
+    `/places/${place.id}/directions`,
+    `/friends/${friendship.user.id}/share`,
+  ])('returns to Sign-in from %s', async (path) => {
+    const { services } = await renderApp({ path, signedIn });
+
+    await expireSession(services);
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('closes an edited form and its dialog', async () => {
+    const { services } = await renderApp({ path: `/places/${place.id}/edit`, signedIn });
+    await fillField('Name', 'Nova');
+    await pressButton('Delete place');
+    await screen.findByText('Delete this place?');
+
+    await expireSession(services);
+
+    expect(screen.queryByText(/Trattoria Nova/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('removes a toast with its action', async () => {
+    const { services, user } = await renderApp({ signedIn });
+    await user.press(await screen.findByRole('checkbox', { name: /^Like Trattoria Nova/ }));
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await expireSession(services);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('is detected by an export', async () => {
+    const { services } = await renderApp({ path: '/profile', signedIn });
+    services.network.stub('GET /me(/export)?', () => buildRefusal(401, 'unauthenticated'));
+
+    await pressButton(/^Export my places/);
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});
+
+describe('the next account', () => {
+  test('starts on Places without the previous search', async () => {
+    const { services } = await renderApp({ signedIn });
+    await fillField('Search names and tags', 'nova');
+    await pressButton(/^Trattoria Nova/);
+    await expireSession(services);
+    switchServerAccount(services);
+    stubSession(services, 'POST /auth/session');
+
+    await fillField('Email', 'leila@example.com');
+    await fillField('Password', 'correct horse');
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('No places yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search names and tags')).toHaveDisplayValue('');
+  });
+
+  test('does not inherit an open form when another tab signs in', async () => {
+    const services = createFakeServices({ signedIn });
+    await startApp(services, '/places/new');
+    await fillField('Name', 'Hideout');
+    const otherTab = await startStore(services.openTab());
+    switchServerAccount(services);
+
+    await otherTab.startSession({ token: 'other-token', user: otherUser });
+
+    expect(await screen.findByText('No places yet')).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('Hideout', { includeHiddenElements: true })).toBeNull();
+  });
+});
