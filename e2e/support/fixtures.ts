@@ -1,8 +1,10 @@
 import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
 
-import type { Position } from '@/services/location';
+import type { Coordinates } from '@/domain/distance';
 import { HELSINKI } from '@test/fakes/location';
 import type { Account } from '@test/server/accounts';
+
+import { storeCredentials } from './storeCredentials';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -10,23 +12,7 @@ interface OpenAppOptions {
   account?: Pick<Account, 'token' | 'user'>;
   path?: string;
   /** Null leaves location access refused. */
-  position?: Position | null;
-}
-
-/** Writes the record that `src/services/tokenStorage.web.ts` reads at start. */
-async function storeCredentials(page: Page, { token, user }: Pick<Account, 'token' | 'user'>) {
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
-  await page.goto('/blank');
-  await page.evaluate(
-    (credentials) =>
-      new Promise((resolve) => {
-        const request = indexedDB.open('pinfolk-session');
-        request.onupgradeneeded = () =>
-          request.result.createObjectStore('values').put(credentials, 'credentials.v1');
-        request.onsuccess = () => resolve(request.result.close());
-      }),
-    { token, userId: user.id },
-  );
+  position?: Coordinates | null;
 }
 
 export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Promise<Page> }>({
@@ -46,7 +32,7 @@ export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Pro
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
       const page = await context.newPage();
-      if (account) await storeCredentials(page, account);
+      if (account) await storeCredentials(page, { token: account.token, userId: account.user.id });
       await page.goto(path);
       return page;
     });

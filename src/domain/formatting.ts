@@ -1,19 +1,10 @@
+import dayjs from 'dayjs';
+
 export type MeasurementSystem = 'metric' | 'imperial';
 
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
-
-const RELATIVE_DATE_UNITS = [
-  { name: 'year', durationMs: 365 * DAY_MS },
-  { name: 'month', durationMs: 30.5 * DAY_MS },
-  { name: 'week', durationMs: 7 * DAY_MS },
-  { name: 'day', durationMs: DAY_MS },
-  { name: 'hour', durationMs: HOUR_MS },
-  { name: 'minute', durationMs: MINUTE_MS },
-];
+const RELATIVE_DATE_UNITS = ['year', 'month', 'week', 'day', 'hour', 'minute'] as const;
 
 function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -53,8 +44,7 @@ export function formatDuration(seconds: number): string {
 
 /** "Just now", "5 minutes ago", "3 weeks ago". A future `timestamp` (clock skew) is "Just now". */
 export function formatRelativeDate(timestamp: string, nowMs: number): string {
-  const elapsedMs = nowMs - Date.parse(timestamp);
-  const unit = RELATIVE_DATE_UNITS.find(({ durationMs }) => elapsedMs >= durationMs);
-  if (!unit) return 'Just now';
-  return `${formatCount(Math.floor(elapsedMs / unit.durationMs), unit.name)} ago`;
+  const now = dayjs(nowMs);
+  const unit = RELATIVE_DATE_UNITS.find((candidate) => now.diff(timestamp, candidate) >= 1);
+  return unit ? `${formatCount(now.diff(timestamp, unit), unit)} ago` : 'Just now';
 }

@@ -1,5 +1,3 @@
-import type { PublicUser } from '@/api/types';
-
 import { formatCount } from './formatting';
 
 export interface LikeInSummary {
@@ -11,10 +9,6 @@ export interface LikeInSummary {
 }
 
 const MAX_NAME_COUNT = 2;
-
-export function getFirstName(user: Pick<PublicUser, 'displayName' | 'username'>): string {
-  return user.displayName?.trim().split(/\s+/)[0] ?? user.username;
-}
 
 /** Friends are named before the viewer, who already knows about their own like-in. */
 function selectNames({ friendNames, isLikedByViewer, likeInCount }: LikeInSummary) {

@@ -73,10 +73,11 @@ export function getEnclosingRegion(
 
 /** `region` with its centre rounded to about a kilometre, enlarged to still hold the true centre. */
 export function coarsenRegion({ lat, lng, latDelta, lngDelta }: MapRegion): MapRegion {
-  const round = (degrees: number): number => Math.round(degrees / COARSE_DEGREES) * COARSE_DEGREES;
+  const roundDegrees = (degrees: number): number =>
+    Math.round(degrees / COARSE_DEGREES) * COARSE_DEGREES;
   return clampRegion({
-    lat: round(lat),
-    lng: round(lng),
+    lat: roundDegrees(lat),
+    lng: roundDegrees(lng),
     latDelta: Math.max(latDelta, 2 * COARSE_DEGREES),
     lngDelta: Math.max(lngDelta, 2 * COARSE_DEGREES),
   });

@@ -1,21 +1,9 @@
 import type { Category, Place } from '@/api/types';
+import type { PlaceFields } from '@/sync/operations';
 
-export type PlaceCopyFields = Pick<
-  Place,
-  | 'name'
-  | 'categoryId'
-  | 'address'
-  | 'city'
-  | 'countryCode'
-  | 'lat'
-  | 'lng'
-  | 'phone'
-  | 'website'
-  | 'tags'
-  | 'providerRef'
->;
+import { FALLBACK_CATEGORY_ID } from './categories';
 
-const FALLBACK_CATEGORY_ID = 'other';
+type PlaceCopyFields = Omit<PlaceFields, 'notes'>;
 
 /** The fields that "Save copy" takes from a friend's place: no notes, photos or shares. */
 export function getPlaceCopyFields(place: Place, categories: readonly Category[]): PlaceCopyFields {

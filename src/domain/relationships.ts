@@ -12,7 +12,7 @@ export type FriendshipChange =
   | { type: 'request'; user: PublicUser }
   | { type: 'accept' | 'decline' | 'cancel' | 'remove'; user: PublicUser; friendshipId: string };
 
-export function createRelationship({ id, status, requesterId, user }: Friendship): Relationship {
+function createRelationship({ id, status, requesterId, user }: Friendship): Relationship {
   const requestStatus = requesterId === user.id ? 'incoming' : 'sent';
   return { status: status === 'accepted' ? 'friend' : requestStatus, user, friendshipId: id };
 }

@@ -1,8 +1,10 @@
 import type { PublicUser } from '@/api/types';
 
-import { getFirstName } from './likeInSummary';
-
 const MAX_NAME_COUNT = 2;
+
+export function getFirstName({ displayName }: Pick<PublicUser, 'displayName'>): string {
+  return displayName.trim().split(/\s+/)[0] ?? displayName;
+}
 
 /** "Marco", "Marco and Leila", "Marco, Leila and 3 more". */
 export function formatFirstNames(users: readonly PublicUser[]): string {

@@ -1,12 +1,11 @@
 import {
   createContext,
-  type PropsWithChildren,
-  type ReactElement,
-  useContext,
+  use,
   useEffect,
   useState,
+  type PropsWithChildren,
+  type ReactElement,
 } from 'react';
-import { AppState } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
 import { useServices } from '@/services/ServicesProvider';
@@ -16,23 +15,20 @@ const LocationContext = createContext<StoreApi<LocationState> | null>(null);
 
 /** Shares one position between all screens, and refreshes it on each return to the foreground. */
 export function LocationProvider({ children }: PropsWithChildren): ReactElement {
-  const { location } = useServices();
+  const { location, subscribeToForeground } = useServices();
   const [store] = useState(() => createLocationStore(location));
 
   useEffect(() => {
     const { refreshPosition } = store.getState();
     void refreshPosition();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refreshPosition();
-    });
-    return () => subscription.remove();
-  }, [store]);
+    return subscribeToForeground(() => void refreshPosition());
+  }, [store, subscribeToForeground]);
 
   return <LocationContext value={store}>{children}</LocationContext>;
 }
 
 export function useLocation(): LocationState {
-  const store = useContext(LocationContext);
-  if (!store) throw new Error('useLocation was called outside LocationProvider');
+  const store = use(LocationContext);
+  if (!store) throw new Error('useLocation requires a LocationProvider ancestor');
   return useStore(store);
 }

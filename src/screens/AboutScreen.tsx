@@ -1,17 +1,10 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { openWebsite } from '@/components/links/externalLinks';
 import { RowGroup } from '@/components/profile/RowGroup';
-import {
-  AppText,
-  Icon,
-  ListRow,
-  PinfolkMark,
-  ScrollScreen,
-  showToast,
-  StackHeader,
-} from '@/components/ui';
+import { AppText, Icon, ListRow, PinfolkMark, ScrollScreen, StackHeader } from '@/components/ui';
 import { spacing } from '@/theme';
 
 const DATA_SOURCES = [
@@ -35,12 +28,6 @@ const DATA_SOURCES = [
   },
 ] as const;
 
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast({ variant: 'error', message: 'That link didn’t open', detail: url }),
-  );
-}
-
 export function AboutScreen(): ReactNode {
   return (
     <ScrollScreen header={<StackHeader title="About" />}>
@@ -61,7 +48,7 @@ export function AboutScreen(): ReactNode {
             {...source}
             role="link"
             trailing={<Icon name="open-in-new" size={18} />}
-            onPress={() => openLink(url)}
+            onPress={() => openWebsite(url)}
           />
         ))}
       </RowGroup>

@@ -5,7 +5,7 @@ import { FriendProfileHeader } from '@/components/friends/FriendProfileHeader';
 import { MissingFriendState } from '@/components/friends/MissingFriendState';
 import { IconButton, Screen, StackHeader, useConfirm } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import { useFriendship } from '@/hooks/friends/useFriendship';
 import { useChangeFriendship } from '@/hooks/friends/useRelationships';
 import { useSharingCounts } from '@/hooks/friends/useSharingCounts';

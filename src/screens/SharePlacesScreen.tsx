@@ -13,7 +13,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import { useFriendship } from '@/hooks/friends/useFriendship';
 import { usePlaceSelection } from '@/hooks/friends/usePlaceSelection';
 import { useSharingCounts } from '@/hooks/friends/useSharingCounts';

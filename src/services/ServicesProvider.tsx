@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 import type { Services } from '@/services/services';
 
@@ -7,7 +7,7 @@ const ServicesContext = createContext<Services | null>(null);
 export const ServicesProvider = ServicesContext.Provider;
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) throw new Error('useServices was called outside ServicesProvider');
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesProvider ancestor');
   return services;
 }

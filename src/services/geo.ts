@@ -1,7 +1,7 @@
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import type { paths } from '@/api/schema.generated';
 import type { City, Schemas } from '@/api/types';
-import type { Position } from '@/services/location';
+import type { Coordinates } from '@/domain/distance';
 
 export type PlaceSearchQuery = paths['/geo/search']['get']['parameters']['query'];
 export type PlaceSearchResult = Schemas['ProviderSearchResponse'];
@@ -11,7 +11,7 @@ export type ReverseGeocodingResult = Schemas['GeocodedLocation'];
 export interface Geo {
   searchPlaces(query: PlaceSearchQuery): Promise<PlaceSearchResult>;
   searchCities(query: string): Promise<City[]>;
-  reverseGeocode(position: Position): Promise<ReverseGeocodingResult>;
+  reverseGeocode(position: Coordinates): Promise<ReverseGeocodingResult>;
 }
 
 export function createServerGeo(api: ApiClient): Geo {

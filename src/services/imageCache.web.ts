@@ -1,6 +1,8 @@
 import { clear, createStore, get, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
 
+import { createAuthorizationHeader } from '@/api/client';
+
 import type * as Native from './imageCache';
 
 const blobStore = createStore('pinfolk-images', 'blobs');
@@ -15,7 +17,7 @@ async function loadImageBlob(url: string, token: string): Promise<Blob> {
 
   // `no-store` keeps private images out of the HTTP cache, which sign-out cannot clear.
   const response = await fetch(url, {
-    headers: { Authorization: `Bearer ${token}` },
+    headers: createAuthorizationHeader(token),
     cache: 'no-store',
     signal,
   });

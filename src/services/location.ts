@@ -1,7 +1,4 @@
-export interface Position {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from '@/domain/distance';
 
 /** `blocked` means that the system shows no further prompt, so only Settings can grant access. */
 export type LocationPermission = 'granted' | 'undetermined' | 'denied' | 'blocked';
@@ -10,5 +7,5 @@ export interface LocationService {
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
   /** Rejects when the device cannot determine its position. */
-  getPosition(): Promise<Position>;
+  getPosition(): Promise<Coordinates>;
 }

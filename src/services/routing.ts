@@ -1,13 +1,13 @@
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import type { paths } from '@/api/schema.generated';
 import type { Route } from '@/api/types';
-import type { Position } from '@/services/location';
+import type { Coordinates } from '@/domain/distance';
 
 export type TravelMode = paths['/geo/route']['get']['parameters']['query']['mode'];
 
 export interface Routing {
   /** Rejects with an `ApiError`, whose code is `outside_coverage` or `no_route` without a route. */
-  findRoute(from: Position, to: Position, mode: TravelMode): Promise<Route>;
+  findRoute(from: Coordinates, to: Coordinates, mode: TravelMode): Promise<Route>;
 }
 
 export function createServerRouting(api: ApiClient): Routing {

@@ -27,7 +27,7 @@ export function StoreProvider({ services, children }: StoreProviderProps): React
 
 export function useAppStore(): AppStore {
   const store = use(StoreContext);
-  if (!store) throw new Error('useAppStore must be called inside a StoreProvider');
+  if (!store) throw new Error('useAppStore requires a StoreProvider ancestor');
   return store;
 }
 

@@ -69,7 +69,7 @@ export function createOutboxActions(
   getEngine: () => SyncEngine | null,
   onStorageFailure: () => void,
 ): OutboxActions {
-  async function persist(write: (engine: SyncEngine) => Promise<void>): Promise<boolean> {
+  async function persistWrite(write: (engine: SyncEngine) => Promise<void>): Promise<boolean> {
     const engine = getEngine();
     if (!engine) return false;
     try {
@@ -81,8 +81,8 @@ export function createOutboxActions(
     }
   }
 
-  function enqueue(operations: Operation[]): Promise<boolean> {
-    return persist(({ outbox }) => outbox.enqueue(() => operations));
+  function enqueueOperations(operations: Operation[]): Promise<boolean> {
+    return persistWrite(({ outbox }) => outbox.enqueue(() => operations));
   }
 
   /** Copies the photos first, so an upload is never queued without its file. */
@@ -97,7 +97,7 @@ export function createOutboxActions(
       placeId,
       photoId,
     }));
-    const isSaved = await persist(async ({ outbox, credentials: { userId } }) => {
+    const isSaved = await persistWrite(async ({ outbox, credentials: { userId } }) => {
       try {
         for (const { uri, photoId } of photos) await photoStorage.save({ userId, photoId }, uri);
         await outbox.enqueue(() => [...before, ...uploads, ...after]);
@@ -124,7 +124,7 @@ export function createOutboxActions(
   }
 
   function resendDraftById(draftId: string): Promise<boolean> {
-    return persist((engine) =>
+    return persistWrite((engine) =>
       engine.outbox.update((entries) =>
         resendDraft(entries, draftId, (placeId) => getEditTime(engine, placeId)),
       ),
@@ -145,7 +145,7 @@ export function createOutboxActions(
     async editPlace(placeId, changes) {
       const fields = omitUndefined(changes);
       if (Object.keys(fields).length === 0) return true;
-      return persist((engine) =>
+      return persistWrite((engine) =>
         engine.outbox.enqueue(() => {
           const updatedAt = new Date(getEditTime(engine, placeId)).toISOString();
           return [{ type: 'editPlace', placeId, fields, updatedAt }];
@@ -153,19 +153,21 @@ export function createOutboxActions(
       );
     },
 
-    deletePlace: (placeId) => enqueue([{ type: 'deletePlace', placeId }]),
+    deletePlace: (placeId) => enqueueOperations([{ type: 'deletePlace', placeId }]),
 
     async createCategory({ name, icon }) {
       const categoryId = createId();
-      const isSaved = await enqueue([{ type: 'createCategory', categoryId, name, icon }]);
+      const isSaved = await enqueueOperations([{ type: 'createCategory', categoryId, name, icon }]);
       return isSaved ? categoryId : null;
     },
 
     addPhotos: (placeId, uris) => enqueueWithPhotos(placeId, uris),
 
-    removePhoto: (placeId, photoId) => enqueue([{ type: 'deletePhoto', placeId, photoId }]),
+    removePhoto: (placeId, photoId) =>
+      enqueueOperations([{ type: 'deletePhoto', placeId, photoId }]),
 
-    setCoverPhoto: (placeId, photoId) => enqueue([{ type: 'setCoverPhoto', placeId, photoId }]),
+    setCoverPhoto: (placeId, photoId) =>
+      enqueueOperations([{ type: 'setCoverPhoto', placeId, photoId }]),
 
     async retryPhoto(photoId) {
       const draft = getEngine()
@@ -176,28 +178,28 @@ export function createOutboxActions(
       return true;
     },
 
-    sharePlace: (placeId, friendIds) => enqueue(buildShares(placeId, friendIds)),
+    sharePlace: (placeId, friendIds) => enqueueOperations(buildShares(placeId, friendIds)),
 
     unsharePlace: (placeId, friendIds) =>
-      enqueue(friendIds.map((friendId) => ({ type: 'unsharePlace', placeId, friendId }))),
+      enqueueOperations(friendIds.map((friendId) => ({ type: 'unsharePlace', placeId, friendId }))),
 
-    makePlacePrivate: (placeId) => enqueue([{ type: 'makePlacePrivate', placeId }]),
+    makePlacePrivate: (placeId) => enqueueOperations([{ type: 'makePlacePrivate', placeId }]),
 
     sharePlaces: (friendId, placeIds) =>
-      enqueue(
+      enqueueOperations(
         splitIntoBatches(placeIds).map((ids) => ({ type: 'sharePlaces', friendId, placeIds: ids })),
       ),
 
     likeIn: (placeIds, note) =>
-      enqueue(
+      enqueueOperations(
         placeIds.map((placeId) => ({ type: 'likeIn', placeId, note, likedAt: getTimestamp() })),
       ),
 
     removeLikeIn: (placeIds) =>
-      enqueue(placeIds.map((placeId) => ({ type: 'removeLikeIn', placeId }))),
+      enqueueOperations(placeIds.map((placeId) => ({ type: 'removeLikeIn', placeId }))),
 
     recommendPlace: (placeId, friendIds, message = null) =>
-      enqueue(
+      enqueueOperations(
         friendIds.map((friendId) => ({
           type: 'recommendPlace',
           recommendationId: createId(),
@@ -208,7 +210,7 @@ export function createOutboxActions(
       ),
 
     markRecommendationsRead: (ids, read = true) =>
-      enqueue(
+      enqueueOperations(
         splitIntoBatches(ids).map((recommendationIds) => ({
           type: 'markRecommendations',
           recommendationIds,
@@ -219,6 +221,6 @@ export function createOutboxActions(
     resendDraft: resendDraftById,
 
     discardDraft: (draftId) =>
-      persist(({ outbox }) => outbox.update((entries) => discardDraft(entries, draftId))),
+      persistWrite(({ outbox }) => outbox.update((entries) => discardDraft(entries, draftId))),
   };
 }

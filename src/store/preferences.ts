@@ -13,7 +13,7 @@ interface DevicePreferences {
 interface UserPreferences {
   nearbyRadiusMeters: number;
   lastMapArea: { lat: number; lng: number; latDelta: number; lngDelta: number } | null;
-  onboardingStep: 'profile' | 'location' | 'done' | null;
+  onboardingStep: 'location' | 'done' | null;
   /** The name from Apple or Google, which onboarding offers. */
   suggestedDisplayName: string | null;
   shouldReviewFriends: boolean;

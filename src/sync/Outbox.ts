@@ -1,14 +1,12 @@
+import { haveSameItems } from '@/domain/collections';
 import { parseJson } from '@/domain/json';
+import { compareStrings } from '@/domain/text';
 import type { SyncServices } from '@/services/syncServices.types';
 
 import { getUserPrefix, NamespacedStorage } from './NamespacedStorage';
 import type { Operation, OutboxEntry } from './operations';
 
 type Entries = readonly OutboxEntry[];
-
-function haveSameEntries(left: Entries, right: Entries): boolean {
-  return left.length === right.length && left.every((entry, index) => entry === right[index]);
-}
 
 /**
  * The persisted queue of writes, one storage key an entry. Storage is the source of truth: each
@@ -56,7 +54,7 @@ export class Outbox {
       this.setEntries(await this.readEntries());
       const previous = this.entries;
       const next = transform(previous);
-      if (haveSameEntries(previous, next)) return;
+      if (haveSameItems(previous, next)) return;
 
       const unchangedEntries = new Set(previous);
       const nextIds = new Set(next.map(({ id }) => id));
@@ -122,9 +120,9 @@ export class Outbox {
 
   private setEntries(entries: Entries): void {
     const sorted = [...entries].sort(
-      (left, right) => left.sequence - right.sequence || (left.id < right.id ? -1 : 1),
+      (left, right) => left.sequence - right.sequence || compareStrings(left.id, right.id),
     );
-    if (haveSameEntries(sorted, this.entries)) return;
+    if (haveSameItems(sorted, this.entries)) return;
     this.entries = sorted;
     this.onChange();
   }

@@ -1,8 +1,8 @@
 import type { Category, Friendship, Place, Recommendation } from '@/api/types';
+import { BUILT_IN_CATEGORIES } from '@/domain/categories';
 import { parseJson } from '@/domain/json';
 import type { KeyValuePair, KeyValueStorage } from '@/services/syncServices.types';
 
-import { BUILT_IN_CATEGORIES } from './builtInCategories';
 import { getUserPrefix, NamespacedStorage } from './NamespacedStorage';
 
 /** The parts of the cache that are each persisted as one value. */

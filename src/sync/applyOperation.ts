@@ -55,7 +55,7 @@ function removeLikeIn(place: Place, viewerId: string): Place {
 }
 
 /**
- * Predicts the server's result of `operation`; undefined stands for an absent place. Idempotent,
+ * Predicts the server's result of `operation`; undefined is an absent place. Idempotent,
  * because `place` may already include an operation whose response was lost.
  */
 export function applyOperation(

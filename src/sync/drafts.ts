@@ -1,7 +1,7 @@
 import type { ApiErrorCode } from '@/api/errors';
 import type { Place } from '@/api/types';
+import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
 
-import { FALLBACK_CATEGORY_ID } from './builtInCategories';
 import { getPlaceId, isDraftOperation, type DraftOperation, type OutboxEntry } from './operations';
 import { isHeldBy } from './scheduling';
 

@@ -1,4 +1,5 @@
 import type { Category, Friend, Friendship, Place, Recommendation } from '@/api/types';
+import { appendToGroup, haveSameItems } from '@/domain/collections';
 
 import { applyOperation } from './applyOperation';
 import { listDrafts, type Draft } from './drafts';
@@ -21,10 +22,6 @@ export interface Projection {
   hasCompletedPull: boolean;
 }
 
-function haveSameItems(left: readonly unknown[], right: readonly unknown[]): boolean {
-  return left.length === right.length && left.every((item, index) => item === right[index]);
-}
-
 /** Caches the last result of `compute`, which is reused while the arguments are identical. */
 function memoizeLast<Args extends unknown[], Result>(
   compute: (...args: Args) => Result,
@@ -44,7 +41,7 @@ function groupByPlaceId(operations: readonly Operation[]): Map<string, Operation
   const operationsByPlaceId = new Map<string, Operation[]>();
   for (const operation of operations) {
     for (const placeId of getAffectedPlaceIds(operation)) {
-      operationsByPlaceId.set(placeId, [...(operationsByPlaceId.get(placeId) ?? []), operation]);
+      appendToGroup(operationsByPlaceId, placeId, operation);
     }
   }
   return operationsByPlaceId;
@@ -77,7 +74,7 @@ function projectFriends(friendships: readonly Friendship[]) {
   const friends = friendships
     .filter(({ status }) => status === 'accepted')
     .map(({ user }) => user)
-    .sort((left, right) => (left.displayName ?? '').localeCompare(right.displayName ?? ''));
+    .sort((left, right) => left.displayName.localeCompare(right.displayName));
   return { friendships, friends, friendsById: indexById(friends) };
 }
 

@@ -98,7 +98,7 @@ export function resolveHeldEntries(entries: Entries, createId: () => string): En
   return entries
     .flatMap((entry) => splitBulkShare(entry, drafts, createId))
     .filter((entry) => {
-      const isParked = entry.status === 'draft' || drafts.some((draft) => isHeldBy(entry, draft));
-      return !(isParked && isSuperseded(entry, entries));
+      const isBlocked = entry.status === 'draft' || drafts.some((draft) => isHeldBy(entry, draft));
+      return !(isBlocked && isSuperseded(entry, entries));
     });
 }

@@ -1,13 +1,14 @@
-import type { LocationPermission, LocationService, Position } from '@/services/location';
+import type { Coordinates } from '@/domain/distance';
+import type { LocationPermission, LocationService } from '@/services/location';
 
-export const HELSINKI: Position = { lat: 60.1699, lng: 24.9445 };
+export const HELSINKI: Coordinates = { lat: 60.1699, lng: 24.9445 };
 
 interface FakeLocationOptions {
   permission?: LocationPermission;
   /** The answer that the user gives to the permission prompt. */
   promptResult?: LocationPermission;
   /** Null makes `getPosition` reject. */
-  position?: Position | null;
+  position?: Coordinates | null;
 }
 
 export function createFakeLocation({

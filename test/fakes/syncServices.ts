@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Category, Friendship, Me, Place, Recommendation } from '@/api/types';
+import { BUILT_IN_CATEGORIES } from '@/domain/categories';
 import { createNamedLocks } from '@/services/namedLocks';
 import type { SyncServices, TabCoordinator, TabMessage } from '@/services/syncServices.types';
 import { writeMe } from '@/store/userData';
-import { BUILT_IN_CATEGORIES } from '@/sync/builtInCategories';
 import { ServerCache } from '@/sync/ServerCache';
 
 import { buildMe } from '../factories';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OPEN_SETTINGS_ACTION, LOCATION_SETTINGS_HINT } from '@/components/map/locationSettings';
+import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
 import { AppText, Banner, Icon, Skeleton, SkeletonGroup } from '@/components/ui';
 import type { Coordinates } from '@/domain/distance';
 import type { Directions, DirectionsProblem } from '@/hooks/directions/useDirections';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { PublicUser } from '@/api/types';
 import { Button, Card, Icon } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import { spacing } from '@/theme';
 
 import { UserSummary } from './UserSummary';

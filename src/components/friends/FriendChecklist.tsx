@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Friend } from '@/api/types';
-import { AppText, Avatar, Button, CheckboxRow, SearchField } from '@/components/ui';
+import { PagedRows } from '@/components/lists/PagedRows';
+import { AppText, Avatar, CheckboxRow, SearchField } from '@/components/ui';
 import { buildSearchText, matchesQuery, parseQuery } from '@/domain/search';
 import { useFriends } from '@/store';
 
-const PAGE_SIZE = 30;
 /** A shorter list needs no search field. */
 export const SEARCHABLE_FRIEND_COUNT = 8;
 
@@ -15,6 +15,8 @@ interface FriendChecklistProps {
   onChange: (selectedIds: string[]) => void;
   /** A row's subtitle, in place of the username. */
   getStatus?: (friend: Friend) => string | undefined;
+  /** Friends with a higher priority come first. */
+  getPriority?: (friend: Friend) => number;
   /** Defaults to true from `SEARCHABLE_FRIEND_COUNT` friends. */
   isSearchable?: boolean;
 }
@@ -24,11 +26,11 @@ export function FriendChecklist({
   selectedIds,
   onChange,
   getStatus,
+  getPriority = () => 0,
   isSearchable,
 }: FriendChecklistProps): ReactNode {
   const friends = useFriends();
   const [query, setQuery] = useState('');
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [leadingIds] = useState(() => new Set(selectedIds));
 
   const terms = parseQuery(query);
@@ -36,7 +38,15 @@ export function FriendChecklist({
     .filter(({ displayName, username }) =>
       matchesQuery(buildSearchText([displayName, username]), terms),
     )
-    .sort((a, b) => Number(leadingIds.has(b.id)) - Number(leadingIds.has(a.id)));
+    .sort(
+      (a, b) =>
+        Number(leadingIds.has(b.id)) - Number(leadingIds.has(a.id)) ||
+        getPriority(b) - getPriority(a),
+    );
+
+  function toggleFriend(friendId: string, isChecked: boolean): void {
+    onChange(isChecked ? [...selectedIds, friendId] : selectedIds.filter((id) => id !== friendId));
+  }
 
   return (
     <>
@@ -44,30 +54,21 @@ export function FriendChecklist({
         <SearchField label="Search friends" value={query} onChangeText={setQuery} isOutlined />
       )}
       <View>
-        {matches.slice(0, rowCount).map((friend) => (
-          <CheckboxRow
-            key={friend.id}
-            title={friend.displayName}
-            subtitle={getStatus?.(friend) ?? `@${friend.username}`}
-            leading={<Avatar user={friend} size={38} />}
-            isChecked={selectedIds.includes(friend.id)}
-            onChange={(isChecked) =>
-              onChange(
-                isChecked
-                  ? [...selectedIds, friend.id]
-                  : selectedIds.filter((id) => id !== friend.id),
-              )
-            }
-          />
-        ))}
-      </View>
-      {matches.length > rowCount && (
-        <Button
-          variant="text"
-          label="Show more friends"
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        <PagedRows
+          items={matches}
+          moreLabel="Show more friends"
+          renderItem={(friend) => (
+            <CheckboxRow
+              key={friend.id}
+              title={friend.displayName}
+              subtitle={getStatus?.(friend) ?? `@${friend.username}`}
+              leading={<Avatar user={friend} size={38} />}
+              isChecked={selectedIds.includes(friend.id)}
+              onChange={(isChecked) => toggleFriend(friend.id, isChecked)}
+            />
+          )}
         />
-      )}
+      </View>
       {matches.length === 0 && terms.length > 0 && (
         <AppText color="textSecondary" isCentered>
           No friend has that name.

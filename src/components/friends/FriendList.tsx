@@ -2,6 +2,7 @@ import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getRowKey } from '@/components/lists/listRows';
 import { LiveList } from '@/components/lists/LiveList';
 import { contentColumnStyle, SectionTitle } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
@@ -11,10 +12,6 @@ import { spacing } from '@/theme';
 import { FriendCard } from './FriendCard';
 import type { FriendRow } from './friendRows';
 import { RequestCard } from './RequestCard';
-
-function getRowKey(row: FriendRow): string {
-  return row.key;
-}
 
 function getRowType(row: FriendRow): string {
   return row.type === 'user' && row.relationship?.status === 'friend' ? 'friend' : row.type;

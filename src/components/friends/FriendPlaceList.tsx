@@ -5,23 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Friend } from '@/api/types';
 import { PickCard } from '@/components/likeIns/PickCard';
+import { getRowKey, getRowType } from '@/components/lists/listRows';
 import { OfflineBanner } from '@/components/lists/ListStates';
 import { LiveList } from '@/components/lists/LiveList';
 import { contentColumnStyle, EmptyState, SectionTitle } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import { useVenues } from '@/hooks/venues/useVenues';
 import { spacing } from '@/theme';
 
 import { buildFriendPlaceRows, type FriendPlaceRow } from './friendPlaceRows';
-
-function getRowKey(row: FriendPlaceRow): string {
-  return row.key;
-}
-
-function getRowType(row: FriendPlaceRow): string {
-  return row.type;
-}
 
 /** A friend's places, each quoting that friend's note when there is one. */
 export function FriendPlaceList({

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Friendship } from '@/api/types';
 import { showToast } from '@/components/ui';
-import { getFirstName } from '@/domain/likeInSummary';
 import { findNewRelationship, type Relationship } from '@/domain/relationships';
+import { getFirstName } from '@/domain/userNames';
 import { useFriendships, useHasCompletedPull } from '@/store';
 
 /** Announces each new request, and offers "Share places" when a friendship starts. */

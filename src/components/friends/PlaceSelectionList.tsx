@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/api/types';
+import { getRowKey, getRowType } from '@/components/lists/listRows';
 import { LiveList } from '@/components/lists/LiveList';
 import { PlaceThumbnail } from '@/components/places/PlaceCover';
 import {
@@ -17,14 +18,6 @@ import {
 import type { PlaceSelection, SelectionRow } from '@/hooks/friends/usePlaceSelection';
 import { useCategory } from '@/hooks/places/useCategory';
 import { layout, spacing } from '@/theme';
-
-function getRowKey(row: SelectionRow): string {
-  return row.key;
-}
-
-function getRowType(row: SelectionRow): string {
-  return row.type;
-}
 
 interface PlaceOptionProps {
   place: Place;
@@ -113,7 +106,6 @@ export function PlaceSelectionList({
       getItemType={getRowType}
       resetKey={resetKey}
       renderItem={renderRow}
-      keyboardDismissMode="on-drag"
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={<View>{emptyState}</View>}
       contentContainerStyle={styles.content}

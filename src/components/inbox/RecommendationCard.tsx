@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Recommendation } from '@/api/types';
 import { PlaceThumbnail } from '@/components/places/PlaceCover';
 import { AppText, Avatar, Badge, Card, CategoryTile, Icon, IconButton } from '@/components/ui';
+import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
 import { formatRelativeDate } from '@/domain/formatting';
 import { useCategory } from '@/hooks/places/useCategory';
 import { useActions, usePlace } from '@/store';
@@ -26,8 +27,8 @@ export const RecommendationCard = memo(function RecommendationCard({
   const navigation = useNavigation();
   const { markRecommendationsRead } = useActions();
   const place = usePlace(placeId);
-  const category = useCategory(place?.categoryId ?? 'other');
-  const senderName = sender.displayName ?? sender.username;
+  const category = useCategory(place?.categoryId ?? FALLBACK_CATEGORY_ID);
+  const senderName = sender.displayName;
   const relativeDate = formatRelativeDate(createdAt, currentTimeMs);
 
   // A readable place can be missing from the cache until the next pull. Place Detail fetches it.

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import { AppText, Avatar, Banner, Button, type ButtonProps } from '@/components/ui';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import { useChangeFriendship } from '@/hooks/friends/useRelationships';
 import { useSharingCounts } from '@/hooks/friends/useSharingCounts';
 import { useInviteRedemption, type InvitePreview } from '@/hooks/invites/useReceivedInvite';

@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { AppText, ErrorState, Sheet } from '@/components/ui';
 import type { NewInvite } from '@/hooks/invites/useNewInvite';
 
-import { InviteTicket } from './InviteTicket';
+import { InviteCodeCard } from './InviteCodeCard';
 import { SendInviteButton } from './SendInviteButton';
 
 export function NewInviteSheet({
@@ -29,7 +29,7 @@ export function NewInviteSheet({
             An invite works for one person and lasts 14 days. They’ll see only the places you choose
             to share.
           </AppText>
-          <InviteTicket invite={invite} />
+          <InviteCodeCard invite={invite} />
           <SendInviteButton invite={invite} onClose={onClose} />
         </>
       )}

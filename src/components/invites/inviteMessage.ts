@@ -9,7 +9,7 @@ export interface SendInviteButtonProps {
   onClose: () => void;
 }
 
-/** The code stands beside the link because a link does not survive installing the app. */
+/** Includes `code` as text, because a link's path is lost when the app is installed first. */
 export function formatInviteMessage({ url, code }: Invite): string {
   return `Join me on Pinfolk and let’s swap our favourite places: ${url}\nInvite code: ${code}`;
 }

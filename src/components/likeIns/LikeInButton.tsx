@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import type { Place } from '@/api/types';
 import { AppText, Icon, showToast, Touchable } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import type { Venue } from '@/domain/venues';
@@ -34,8 +35,8 @@ const COLORS = {
 
 interface LikeInButtonProps {
   venue: Venue;
-  /** The name that the screen shows for the venue. */
-  placeName: string;
+  /** The place of `venue` that the screen shows. */
+  place: Place;
   /** After a like-in, `compact` offers a note in a toast and `large` opens the note sheet. */
   size?: keyof typeof COLORS;
   style?: StyleProp<ViewStyle>;
@@ -43,7 +44,7 @@ interface LikeInButtonProps {
 
 export function LikeInButton({
   venue,
-  placeName,
+  place: { id: placeId, name: placeName },
   size = 'compact',
   style,
 }: LikeInButtonProps): ReactNode {
@@ -59,7 +60,6 @@ export function LikeInButton({
   const largeLabel = `${isLikedByViewer ? 'You like it' : 'Like it'} · ${likeInCount}`;
 
   function offerNote(): void {
-    const placeId = venue.places.find(({ name }) => name === placeName)?.id ?? venue.id;
     if (isLarge) return openNoteSheet(placeId);
     showToast({
       message: `You like ${placeName}`,

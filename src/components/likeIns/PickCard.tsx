@@ -5,8 +5,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Place } from '@/api/types';
 import { PlaceThumbnail } from '@/components/places/PlaceCover';
 import { AppText, Badge, Card, PendingSyncBadge } from '@/components/ui';
-import { formatLikeInSentence, getFirstName } from '@/domain/likeInSummary';
+import { formatLikeInSentence } from '@/domain/likeInSummary';
 import { findMatchingTags, type QueryTerms } from '@/domain/search';
+import { getFirstName } from '@/domain/userNames';
 import { getCoverPhotoId, type Venue } from '@/domain/venues';
 import { useFeaturedNote } from '@/hooks/likeIns/useFeaturedNote';
 import { useLikeInAuthors } from '@/hooks/likeIns/useLikeInAuthors';
@@ -50,7 +51,7 @@ function RankBadge({ rank }: { rank: number }) {
   );
 }
 
-/** A venue with the friends who vouch for it and one of their notes. Opens Place Detail. */
+/** A venue with the friends who like it and one of their notes. Opens Place Detail. */
 export const PickCard = memo(function PickCard({
   venue,
   place,
@@ -87,7 +88,7 @@ export const PickCard = memo(function PickCard({
     <Card
       label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-      accessory={<LikeInButton venue={venue} placeName={place.name} style={styles.likeInButton} />}
+      accessory={<LikeInButton venue={venue} place={place} style={styles.likeInButton} />}
       style={style}
       contentStyle={styles.content}
     >

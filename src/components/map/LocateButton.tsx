@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
 import { IconButton, showToast } from '@/components/ui';
 import { type Coordinates, isWithinDistance } from '@/domain/distance';
 import { useLocation } from '@/hooks/useLocation';
 import { useServices } from '@/services/ServicesProvider';
-
-import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from './locationSettings';
 
 /** A smaller correction is not worth interrupting a pan that the user has started. */
 const MIN_MOVE_METERS = 100;

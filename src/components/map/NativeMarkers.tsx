@@ -1,4 +1,5 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, use, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { type LatLng, Marker } from 'react-native-maps';
 
 import { type Coordinates, wrapLongitude } from '@/domain/distance';
@@ -33,7 +34,7 @@ interface PinMarkerProps {
 }
 
 export function PinMarker({ pinId, coordinate }: PinMarkerProps): ReactElement | null {
-  const { pinsById, selectedPinId, onPinPress, onPinDragEnd } = useContext(PinStateContext);
+  const { pinsById, selectedPinId, onPinPress, onPinDragEnd } = use(PinStateContext);
   const pin = pinsById.get(pinId);
   if (!pin) return null;
 
@@ -42,10 +43,8 @@ export function PinMarker({ pinId, coordinate }: PinMarkerProps): ReactElement |
 
   return (
     <Marker
-      accessible
-      accessibilityRole={onPinPress ? 'button' : 'image'}
-      accessibilityLabel={pin.accessibilityLabel}
-      accessibilityState={{ selected: isSelected }}
+      // A mounted marker keeps its z-index and bitmap on Android, and never shrinks on iOS.
+      key={`${icon} ${owner} ${likeInCount} ${isSelected}`}
       coordinate={coordinate}
       // Google Maps anchors the bottom centre by default; Apple Maps anchors the middle.
       centerOffset={{ x: 0, y: -measurePin(likeInCount, isSelected).height / 2 }}
@@ -56,11 +55,16 @@ export function PinMarker({ pinId, coordinate }: PinMarkerProps): ReactElement |
       onPress={() => onPinPress?.(pinId)}
       onDragEnd={({ nativeEvent }) => onPinDragEnd?.(toCoordinates(nativeEvent.coordinate))}
     >
-      {/* Android draws the glyph into a bitmap, which it redraws only for a new child or layout. */}
-      <PinGlyph
-        key={`${icon} ${owner} ${likeInCount} ${isSelected}`}
-        {...{ icon, owner, likeInCount, isSelected }}
-      />
+      {/* Neither map passes a marker's own accessibility props to the view that it displays. */}
+      <View
+        accessible
+        role={onPinPress ? 'button' : 'img'}
+        aria-label={pin.accessibilityLabel}
+        aria-selected={isSelected}
+        collapsable={false}
+      >
+        <PinGlyph {...{ icon, owner, likeInCount, isSelected }} />
+      </View>
     </Marker>
   );
 }
@@ -74,15 +78,15 @@ interface ClusterMarkerProps {
 export function ClusterMarker({ coordinate, pinCount, onPress }: ClusterMarkerProps): ReactElement {
   return (
     <Marker
-      accessible
-      accessibilityRole="button"
-      accessibilityLabel={getClusterLabel(pinCount)}
+      key={pinCount}
       coordinate={coordinate}
       anchor={{ x: 0.5, y: 0.5 }}
       stopPropagation
       onPress={onPress}
     >
-      <ClusterGlyph key={pinCount} pinCount={pinCount} />
+      <View accessible role="button" aria-label={getClusterLabel(pinCount)} collapsable={false}>
+        <ClusterGlyph pinCount={pinCount} />
+      </View>
     </Marker>
   );
 }

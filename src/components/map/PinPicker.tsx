@@ -114,7 +114,7 @@ export function PinPicker({
             icon="map-marker"
             label="Put pin here"
             onPress={pickCenter}
-            style={[styles.placeButton, { boxShadow: shadows.card }]}
+            style={[styles.setPinButton, { boxShadow: shadows.card }]}
           />
         </>
       )}
@@ -126,6 +126,6 @@ export function PinPicker({
 const styles = StyleSheet.create({
   frame: { height: 232, outlineWidth: 0, outlineStyle: 'solid' },
   crosshair: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  placeButton: { position: 'absolute', top: spacing.md, left: spacing.md, maxWidth: '70%' },
+  setPinButton: { position: 'absolute', top: spacing.md, left: spacing.md, maxWidth: '70%' },
   zoomButtons: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Category, Friend } from '@/api/types';
 import { Chip, ChipRow, parseIconName, SegmentedControl } from '@/components/ui';
 import { formatDistance } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
 import { NEARBY_RADII_METERS, type NearbyVenue } from '@/domain/nearby';
+import { getFirstName } from '@/domain/userNames';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useFriends } from '@/store';
 import { spacing, useIsWideLayout } from '@/theme';
 
-import { TasteSheet } from './TasteSheet';
+import { FriendFilterSheet } from './FriendFilterSheet';
 
 // The radius choices are metric on every device.
 const RADIUS_OPTIONS = NEARBY_RADII_METERS.map((value) => ({
@@ -24,7 +24,7 @@ interface NearbyControlsProps {
   locatedVenues: readonly NearbyVenue[];
 }
 
-function formatTaste([firstFriend, ...otherFriends]: readonly Friend[]): string {
+function formatFriendFilter([firstFriend, ...otherFriends]: readonly Friend[]): string {
   if (!firstFriend) return 'All friends';
   const name = getFirstName(firstFriend);
   return otherFriends.length > 0 ? `${name} + ${otherFriends.length}` : name;
@@ -45,10 +45,12 @@ export function NearbyControls({
   locatedVenues,
 }: NearbyControlsProps): ReactNode {
   const friends = useFriends();
-  const [isTasteSheetOpen, setIsTasteSheetOpen] = useState(false);
+  const [isFriendSheetOpen, setIsFriendSheetOpen] = useState(false);
   const isClosestFirst = filters.order === 'closest';
   const orderLabel = isClosestFirst ? 'Closest' : 'Most liked';
-  const tasteLabel = formatTaste(friends.filter(({ id }) => filters.friendIds.includes(id)));
+  const friendFilterLabel = formatFriendFilter(
+    friends.filter(({ id }) => filters.friendIds.includes(id)),
+  );
 
   return (
     <View style={styles.controls}>
@@ -69,10 +71,10 @@ export function NearbyControls({
           <Chip
             role="button"
             icon="account-multiple-outline"
-            label={tasteLabel}
-            aria-label={`Whose taste: ${tasteLabel}`}
+            label={friendFilterLabel}
+            aria-label={`Whose taste: ${friendFilterLabel}`}
             isSelected={filters.friendIds.length > 0}
-            onPress={() => setIsTasteSheetOpen(true)}
+            onPress={() => setIsFriendSheetOpen(true)}
           />
         )}
         {categories.map(({ id, name, icon }) => (
@@ -86,9 +88,9 @@ export function NearbyControls({
           />
         ))}
       </Chips>
-      <TasteSheet
-        isOpen={isTasteSheetOpen}
-        onClose={() => setIsTasteSheetOpen(false)}
+      <FriendFilterSheet
+        isOpen={isFriendSheetOpen}
+        onClose={() => setIsFriendSheetOpen(false)}
         filters={filters}
         locatedVenues={locatedVenues}
       />

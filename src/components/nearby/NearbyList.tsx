@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import type { ProviderPlace } from '@/api/types';
 import { PickCard } from '@/components/likeIns/PickCard';
+import { getRowKey, getRowType } from '@/components/lists/listRows';
 import { LiveList } from '@/components/lists/LiveList';
 import { AppText, Banner, contentColumnStyle, Divider, SectionTitle } from '@/components/ui';
 import type { NearbyOrigin } from '@/domain/nearby';
@@ -18,9 +19,6 @@ import { NearbyControls } from './NearbyControls';
 import { buildNearbyRows, type NearbyRow } from './nearbyRows';
 import { NoPicksNotice } from './NoPicksNotice';
 import { ProviderResultRow } from './ProviderResultRow';
-
-const getRowKey = (row: NearbyRow) => row.key;
-const getRowType = (row: NearbyRow) => row.type;
 
 interface NearbyListProps {
   origin: NearbyOrigin;
@@ -121,7 +119,6 @@ export function NearbyList({
       getItemType={getRowType}
       resetKey={resetKey}
       renderItem={renderRow}
-      keyboardDismissMode="on-drag"
       onRefresh={refreshSearch}
       onScroll={onScroll}
       ListFooterComponent={

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/map/locationSettings';
+import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
 import {
   Card,
   contentColumnStyle,
@@ -25,7 +25,7 @@ interface OriginPromptProps {
   onSearchCities: () => void;
 }
 
-function useLocationAdvice(): { title: string; message: string; action: Action } {
+function useLocationPrompt(): { title: string; message: string; action: Action } {
   const { permission, hasFailed, locate } = useLocation();
   const retryAction = { label: 'Try again', onPress: () => void locate() };
 
@@ -47,13 +47,13 @@ function useLocationAdvice(): { title: string; message: string; action: Action }
   };
 }
 
-/** Stands in for the list until there is a position or a chosen city. */
+/** Replaces the list until there is a position or a chosen city. */
 export function OriginPrompt({
   isLocating,
   onSelectCity,
   onSearchCities,
 }: OriginPromptProps): ReactNode {
-  const { title, message, action } = useLocationAdvice();
+  const { title, message, action } = useLocationPrompt();
   const cities = listCityOptions('', useCitiesWithPicks().slice(0, MAX_CITY_COUNT), []);
 
   return (

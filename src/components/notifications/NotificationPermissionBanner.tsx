@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
+import { OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
 import { Banner } from '@/components/ui';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 
@@ -31,7 +31,7 @@ export function NotificationPermissionBanner(): ReactNode {
           icon="bell-off-outline"
           title="Notifications are blocked"
           message="Allow notifications for Pinfolk in Settings."
-          action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
+          action={OPEN_SETTINGS_ACTION}
         />
       );
     default:

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { OPEN_SETTINGS_ACTION } from '@/components/map/locationSettings';
+import { OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
 import { Banner } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import type { PhotoProblem } from '@/hooks/usePhotoChooser';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PagedRows } from '@/components/lists/PagedRows';
 import { AppText, Icon } from '@/components/ui';
 import { formatCount, formatRelativeDate } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFriendsById, useMe } from '@/store';

@@ -52,7 +52,7 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
 
   const footer = (
     <View style={styles.footer}>
-      <LikeInButton venue={venue} placeName={place.name} size="large" style={styles.likeInButton} />
+      <LikeInButton venue={venue} place={place} size="large" style={styles.likeInButton} />
       {viewerLikeIn && (
         <Button
           variant="secondary"

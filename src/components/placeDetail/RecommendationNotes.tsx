@@ -5,7 +5,7 @@ import type { Recommendation } from '@/api/types';
 import { PagedRows } from '@/components/lists/PagedRows';
 import { AppText, Avatar } from '@/components/ui';
 import { formatRelativeDate } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useVenueRecommendations } from '@/hooks/venues/useVenueRecommendation';

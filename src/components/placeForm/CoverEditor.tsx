@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoProblemBanner } from '@/components/photos/PhotoProblemBanner';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { CategoryCover, Chip, parseIconName } from '@/components/ui';
+import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
 import { MAX_PHOTO_COUNT } from '@/domain/placeForm/photos';
-import { DEFAULT_CATEGORY_ID, type PlaceFormValues } from '@/domain/placeForm/values';
+import type { PlaceFormValues } from '@/domain/placeForm/values';
 import type { FormPhotos } from '@/hooks/placeForm/useFormPhotos';
 import { useCategory } from '@/hooks/places/useCategory';
 import { radii, spacing } from '@/theme';
@@ -19,15 +20,10 @@ import { FormPhotoImage } from './PhotoTile';
 export function CoverEditor(formPhotos: FormPhotos): ReactNode {
   const { photos, isPreparing, problem, addPhotos } = formPhotos;
   const { field } = useController<PlaceFormValues, 'categoryId'>({ name: 'categoryId' });
-  const category = useCategory(field.value ?? DEFAULT_CATEGORY_ID);
+  const category = useCategory(field.value ?? FALLBACK_CATEGORY_ID);
   const [visibleSheet, setVisibleSheet] = useState<'category' | 'photoSource' | null>(null);
   const coverPhoto = photos.find(({ upload }) => upload?.status !== 'failed');
   const closeSheet = () => setVisibleSheet(null);
-
-  function openSheet(sheet: typeof visibleSheet): void {
-    Keyboard.dismiss();
-    setVisibleSheet(sheet);
-  }
 
   return (
     <View style={styles.editor}>
@@ -41,14 +37,14 @@ export function CoverEditor(formPhotos: FormPhotos): ReactNode {
             aria-label={`Category: ${field.value ? category.name : 'not chosen'}`}
             icon={field.value ? parseIconName(category.icon) : 'shape-outline'}
             trailingIcon="chevron-down"
-            onPress={() => openSheet('category')}
+            onPress={() => setVisibleSheet('category')}
           />
           {photos.length < MAX_PHOTO_COUNT && !isPreparing && (
             <Chip
               label="Photos"
               aria-label="Add photos"
               icon="camera-plus-outline"
-              onPress={() => openSheet('photoSource')}
+              onPress={() => setVisibleSheet('photoSource')}
             />
           )}
         </View>

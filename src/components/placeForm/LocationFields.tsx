@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/map/locationSettings';
+import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
 import { PinPicker } from '@/components/map/PinPicker';
 import { CitySearchSheet } from '@/components/nearby/CitySearchSheet';
 import { AppText, Banner, Chip, FieldError, FormTextField, SectionTitle } from '@/components/ui';
-import { DEFAULT_CATEGORY_ID, type PlaceFormValues } from '@/domain/placeForm/values';
+import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
+import type { PlaceFormValues } from '@/domain/placeForm/values';
 import type { PinPosition } from '@/hooks/placeForm/usePinPosition';
 import { useCategory } from '@/hooks/places/useCategory';
 import { useLocation } from '@/hooks/useLocation';
@@ -49,7 +50,7 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
   const { control, setValue, setFocus } = useFormContext<PlaceFormValues>();
   const { field, fieldState } = useController({ control, name: 'position' });
   const [categoryId, isPinAtDevice] = useWatch({ control, name: ['categoryId', 'isPinAtDevice'] });
-  const category = useCategory(categoryId ?? DEFAULT_CATEGORY_ID);
+  const category = useCategory(categoryId ?? FALLBACK_CATEGORY_ID);
   const [isCitySearchOpen, setIsCitySearchOpen] = useState(false);
 
   return (
@@ -73,10 +74,7 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
           <Chip
             icon="magnify"
             label="Search for a city"
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsCitySearchOpen(true);
-            }}
+            onPress={() => setIsCitySearchOpen(true)}
           />
         </View>
         {pin.hasRequestedLocation && <LocationProblem />}

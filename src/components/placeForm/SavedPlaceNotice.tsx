@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/ui';
+import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
 import { findSavedPlace } from '@/domain/placeForm/suggestions';
-import {
-  DEFAULT_CATEGORY_ID,
-  getProviderRef,
-  type PlaceFormValues,
-} from '@/domain/placeForm/values';
+import { getProviderRef, type PlaceFormValues } from '@/domain/placeForm/values';
 import { usePlaces, useViewerId } from '@/store';
 
 /** Offers the viewer's existing place when the form describes a venue that they already saved. */
@@ -25,7 +22,7 @@ export function SavedPlaceNotice({ onOpen }: { onOpen: (placeId: string) => void
     findSavedPlace(places, viewerId, {
       ...position,
       name,
-      categoryId: categoryId ?? DEFAULT_CATEGORY_ID,
+      categoryId: categoryId ?? FALLBACK_CATEGORY_ID,
       providerRef: getProviderRef({ name, providerName, providerRef }),
     });
   if (!savedPlace) return null;

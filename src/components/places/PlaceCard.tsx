@@ -49,7 +49,7 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
     <Card
       label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-      accessory={<LikeInButton venue={venue} placeName={place.name} style={styles.likeInButton} />}
+      accessory={<LikeInButton venue={venue} place={place} style={styles.likeInButton} />}
       style={styles.card}
       contentStyle={styles.content}
     >

@@ -2,6 +2,7 @@ import type { FlashListProps, ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getRowKey, getRowType } from '@/components/lists/listRows';
 import { LiveList } from '@/components/lists/LiveList';
 import { SectionTitle } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
@@ -19,14 +20,6 @@ export function usePlaceColumnCount(): number {
   const { width } = useWindowDimensions();
   if (width >= THREE_COLUMN_WIDTH) return 3;
   return width >= TWO_COLUMN_WIDTH ? 2 : 1;
-}
-
-function getRowKey(row: PlaceRow): string {
-  return row.key;
-}
-
-function getRowType(row: PlaceRow): string {
-  return row.type;
 }
 
 function setRowSpan(cell: { span?: number }, row: PlaceRow, _index: number, columnCount: number) {

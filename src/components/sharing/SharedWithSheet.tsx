@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Friend, Place } from '@/api/types';
 import { PagedRows } from '@/components/lists/PagedRows';
 import { AppText, Avatar, Button, ListRow, Sheet, useConfirm } from '@/components/ui';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import { useActions } from '@/store';
 
 interface SharedWithSheetProps {

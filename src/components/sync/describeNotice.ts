@@ -1,7 +1,7 @@
 import { getErrorCodeMessage } from '@/api/errorMessages';
 import type { Recommendation } from '@/api/types';
 import type { ToastOptions } from '@/components/ui';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import type { SyncNotice } from '@/store';
 
 type Refusal = Extract<SyncNotice, { type: 'refusal' }>;

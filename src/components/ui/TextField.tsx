@@ -8,11 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { countCodePoints } from '@/domain/text';
 import { radii, spacing, typography, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'secureTextEntry' | 'maxLength'> {
   label: string;
@@ -45,7 +47,7 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const characterCount = Array.from(inputProps.value ?? '').length;
+  const characterCount = countCodePoints(inputProps.value ?? '');
   const validBorderColor = isFocused ? colors.primary : colors.border;
   const borderColor = error ? colors.error : validBorderColor;
 
@@ -63,6 +65,10 @@ export function TextField({
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          // The keyboard stays up while the focus moves to the next field.
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           maxFontSizeMultiplier={2}
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
@@ -116,6 +122,7 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
     <View style={styles.error}>
       <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />

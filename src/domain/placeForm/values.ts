@@ -1,4 +1,5 @@
 import type { Place, ProviderPlace } from '@/api/types';
+import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
 import { type Coordinates, wrapLongitude } from '@/domain/distance';
 import { formatPhoneNumber, parsePhoneNumber } from '@/domain/phoneNumbers';
 import { collapseWhitespace, foldText } from '@/domain/text';
@@ -8,8 +9,6 @@ import type { PlaceFields } from '@/sync/operations';
 import type { AddressAnchor } from './address';
 import { NO_PHOTO_EDITS, type PhotoEdits } from './photos';
 import type { ShareSelection } from './sharing';
-
-export const DEFAULT_CATEGORY_ID = 'other';
 
 /** What the place form holds. Text is as typed; `getPlaceFields` normalizes it. */
 export interface PlaceFormValues {
@@ -121,7 +120,7 @@ export function getPlaceFields(values: PlaceFormValues, regionCode: string | nul
   if (!values.position) throw new Error('values.position is null: validate the form first');
   return {
     name: collapseWhitespace(values.name),
-    categoryId: values.categoryId ?? DEFAULT_CATEGORY_ID,
+    categoryId: values.categoryId ?? FALLBACK_CATEGORY_ID,
     lat: values.position.lat,
     lng: wrapLongitude(values.position.lng),
     address: collapseWhitespace(values.address) || null,

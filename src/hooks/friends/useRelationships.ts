@@ -5,12 +5,12 @@ import { unwrapResponse, type ApiClient } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import { showToast } from '@/components/ui';
-import { getFirstName } from '@/domain/likeInSummary';
 import {
   buildRelationships,
   type FriendshipChange,
   type Relationship,
 } from '@/domain/relationships';
+import { getFirstName } from '@/domain/userNames';
 import { useActions, useApi, useFriendships } from '@/store';
 
 const MUTATION_KEY = ['friendshipChange'];

@@ -1,6 +1,6 @@
-import { getFirstName } from '@/domain/likeInSummary';
 import { selectFeaturedLikeIn } from '@/domain/nearby';
 import type { QueryTerms } from '@/domain/search';
+import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useFriendsById } from '@/store';
 

@@ -1,5 +1,6 @@
 import type { Friend, LikeIn } from '@/api/types';
-import { getFirstName, type LikeInSummary } from '@/domain/likeInSummary';
+import type { LikeInSummary } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useFriendsById } from '@/store';
 

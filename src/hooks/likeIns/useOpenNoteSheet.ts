@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 type OpenNoteSheet = (placeId: string) => void;
 
@@ -6,7 +6,7 @@ export const OpenNoteSheetContext = createContext<OpenNoteSheet | null>(null);
 
 /** Opens the editor for the viewer's note on the venue that holds `placeId`. */
 export function useOpenNoteSheet(): OpenNoteSheet {
-  const openNoteSheet = useContext(OpenNoteSheetContext);
-  if (!openNoteSheet) throw new Error('useOpenNoteSheet was called outside NoteSheetProvider');
+  const openNoteSheet = use(OpenNoteSheetContext);
+  if (!openNoteSheet) throw new Error('useOpenNoteSheet requires a NoteSheetProvider ancestor');
   return openNoteSheet;
 }

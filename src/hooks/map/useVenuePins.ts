@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import type { MapPin } from '@/components/map/mapTypes';
+import { getCategory } from '@/domain/categories';
 import { formatCount } from '@/domain/formatting';
 import { getDisplayedPlace, type PlaceScope, type Venue } from '@/domain/venues';
-import { getCategory } from '@/hooks/places/useCategory';
 import { useCategoriesById } from '@/store';
 
 /** One pin for each venue, in the same order and with the venue's id. */

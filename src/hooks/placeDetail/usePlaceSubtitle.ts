@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import type { Place } from '@/api/types';
 import { getDistanceMeters } from '@/domain/distance';
 import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import { useCategory } from '@/hooks/places/useCategory';
 import { useDistanceFormatter } from '@/hooks/useDistanceFormatter';
 import { useLocation } from '@/hooks/useLocation';

@@ -1,5 +1,5 @@
 import type { Place } from '@/api/types';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useFriendsById, usePhotoUploads } from '@/store';
 import type { PhotoUpload } from '@/store/photoHooks';

@@ -46,7 +46,7 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
     });
   }
 
-  async function placePin(position: Coordinates, isPinAtDevice: boolean): Promise<void> {
+  async function setPin(position: Coordinates, isPinAtDevice: boolean): Promise<void> {
     const moveCount = ++moveCountRef.current;
     const anchored = getAnchoredDetails(form.getValues('anchor'), position);
     setCityCenter(null);
@@ -64,16 +64,16 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
     });
   }
 
-  async function placePinAtDevice(readPosition: () => Promise<Coordinates | null>): Promise<void> {
+  async function setPinToDevice(readPosition: () => Promise<Coordinates | null>): Promise<void> {
     const moveCount = moveCountRef.current;
     const position = await readPosition();
-    if (position && moveCount === moveCountRef.current) await placePin(position, true);
+    if (position && moveCount === moveCountRef.current) await setPin(position, true);
   }
 
-  const placeInitialPin = useEffectEvent(() => {
-    if (!form.getValues('position')) void placePinAtDevice(refreshPosition);
+  const setInitialPin = useEffectEvent(() => {
+    if (!form.getValues('position')) void setPinToDevice(refreshPosition);
   });
-  useEffect(() => placeInitialPin(), []);
+  useEffect(() => setInitialPin(), []);
 
   function showCity({ name, countryCode, lat, lng }: CityOption): void {
     setCityCenter({ lat, lng });
@@ -106,10 +106,10 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
   return {
     cityCenter,
     hasRequestedLocation,
-    movePin: (position) => void placePin(position, false),
+    movePin: (position) => void setPin(position, false),
     movePinToDevice() {
       setHasRequestedLocation(true);
-      return placePinAtDevice(locate);
+      return setPinToDevice(locate);
     },
     showCity,
     applyProviderPlace,

@@ -6,7 +6,7 @@ import type { PlaceFormValues } from '@/domain/placeForm/values';
 
 import type { PlaceFormMethods } from './usePlaceForm';
 
-const PRESENCE_QUESTION: ConfirmOptions = {
+const CONFIRM_PIN_OPTIONS: ConfirmOptions = {
   title: 'Are you there now?',
   message: 'You typed an address or city, but the pin is still at your current position.',
   confirmLabel: 'Yes, save here',
@@ -26,7 +26,7 @@ interface PlaceFormSubmission {
   isSaving: boolean;
 }
 
-function isPinInDoubt(values: PlaceFormValues): boolean {
+function needsPinConfirmation(values: PlaceFormValues): boolean {
   const hasTypedAddress = values.isAddressTyped && values.address.trim() !== '';
   const hasTypedCity = values.isCityTyped && values.city.trim() !== '';
   return values.isPinAtDevice && (hasTypedAddress || hasTypedCity);
@@ -41,7 +41,7 @@ export function useSubmitPlaceForm({
   const [isSaving, setIsSaving] = useState(false);
 
   async function handleValid(values: PlaceFormValues): Promise<void> {
-    if (isPinInDoubt(values) && !(await confirm(PRESENCE_QUESTION))) {
+    if (needsPinConfirmation(values) && !(await confirm(CONFIRM_PIN_OPTIONS))) {
       setIsSaving(false);
       onPinNeeded();
     } else if (!(await onSave(values))) {

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
+import { getCategory } from '@/domain/categories';
 import { groupVenues, type GroupingMode, type VenueEntry } from '@/domain/venueGroups';
 import { getDisplayedPlace, type PlaceScope, type Venue } from '@/domain/venues';
 import { useCategoriesById, useFriendsById } from '@/store';
-
-import { getCategory } from './useCategory';
 
 export type PlaceRow =
   | { type: 'heading'; key: string; title: string; placeCount: number }

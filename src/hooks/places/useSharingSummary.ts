@@ -1,7 +1,7 @@
 import type { Friend, Place } from '@/api/types';
 import type { IconName } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/likeInSummary';
+import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useFriendsById } from '@/store';
 

@@ -1,4 +1,4 @@
-import { createContext, useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { buildVenueIndex, type VenueIndex } from '@/domain/venueIndex';
 import type { Venue } from '@/domain/venues';
@@ -20,8 +20,8 @@ export function VenuesProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 function useVenueIndex(): VenueIndex {
-  const index = useContext(VenueIndexContext);
-  if (!index) throw new Error('useVenues or useVenue was called outside VenuesProvider');
+  const index = use(VenueIndexContext);
+  if (!index) throw new Error('useVenueIndex requires a VenuesProvider ancestor');
   return index;
 }
 

@@ -8,8 +8,8 @@ import { useApiUrl, useIsOnline } from '@/store';
 import { fonts, useTheme } from '@/theme';
 import { getMapColors } from '@/theme/mapColors';
 
-import { CAMERA_ANIMATION_MS } from '../mapMetrics';
-import type { MapCanvasProps } from '../mapTypes';
+import { CAMERA_ANIMATION_MS } from '@/components/map/mapMetrics';
+import type { MapCanvasProps } from '@/components/map/mapTypes';
 import { buildBaseMapStyle, TILE_SOURCE_ID } from './baseMapStyle';
 import { getCoverageCaption } from './coverageCaption';
 import { drawGridImage, getGridStyle } from './grid';

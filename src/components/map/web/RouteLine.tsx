@@ -5,7 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import type { Coordinates } from '@/domain/distance';
 import { useTheme } from '@/theme';
 
-import { ROUTE_CASING_WIDTH, ROUTE_WIDTH } from '../mapMetrics';
+import { ROUTE_CASING_WIDTH, ROUTE_WIDTH } from '@/components/map/mapMetrics';
 
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 

@@ -10,10 +10,10 @@ import { type PinLocation, usePinIndex } from '@/hooks/map/usePinIndex';
 import { radii, useTheme } from '@/theme';
 import { VIEWER_DOT_COLOR } from '@/theme/mapColors';
 
-import { ClusterGlyph, getClusterLabel } from '../ClusterGlyph';
-import { CLUSTER_RADIUS, getPinZIndex } from '../mapMetrics';
-import type { MapCanvasProps, MapPin } from '../mapTypes';
-import { PinGlyph } from '../PinGlyph';
+import { ClusterGlyph, getClusterLabel } from '@/components/map/ClusterGlyph';
+import { CLUSTER_RADIUS, getPinZIndex } from '@/components/map/mapMetrics';
+import type { MapCanvasProps, MapPin } from '@/components/map/mapTypes';
+import { PinGlyph } from '@/components/map/PinGlyph';
 import { toBoundingBox } from './regionBounds';
 
 export const MAX_ZOOM = 19;

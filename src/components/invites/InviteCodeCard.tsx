@@ -6,12 +6,12 @@ import { AppText, Skeleton, SkeletonGroup } from '@/components/ui';
 import { radii, spacing, useTheme } from '@/theme';
 
 /** An invite's code above its link, or their skeleton while `invite` is undefined. */
-export function InviteTicket({ invite }: { invite?: Schemas['InviteResponse'] }): ReactNode {
+export function InviteCodeCard({ invite }: { invite?: Schemas['InviteResponse'] }): ReactNode {
   const { colors } = useTheme();
   return (
     <View
       style={[
-        styles.ticket,
+        styles.card,
         { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
       ]}
     >
@@ -43,7 +43,7 @@ export function InviteTicket({ invite }: { invite?: Schemas['InviteResponse'] })
 }
 
 const styles = StyleSheet.create({
-  ticket: {
+  card: {
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.lg,
