@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFriendship, VIEWER_ID } from '@test/factories';
-import { openTab, renderApp } from '@test/renderApp';
+import { openTab } from '@test/interactions';
+import { renderApp } from '@test/renderApp';
 
 test('a signed-in user starts on Places', async () => {
   await renderApp({ signedIn: {} });

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { stubSession } from '@test/auth';
 import { buildFriendship, buildId, buildLikeIn, buildMe, buildPlace } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
-import { fillField, pressButton } from '@test/placeForm';
+import { fillField, pressButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal, startStore } from '@test/startStore';
+import { buildRefusal, stubSession } from '@test/requests';
+import { startStore } from '@test/startStore';
 
 const friendship = buildFriendship();
 const place = buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] });

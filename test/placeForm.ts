@@ -1,24 +1,8 @@
 /** Drives the Add and Edit Place screens as a user does. */
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { Outbox } from '@/sync/Outbox';
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export async function waitForFieldValue(label: string, expected: string) {
-  await waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(expected));
-}
-
-export async function waitForSheetToClose() {
-  const options = { includeHiddenElements: true };
-  await waitFor(() => expect(screen.queryByLabelText('Close', options)).toBeNull());
-}
+import { pressButton, waitForSheetToClose } from './interactions';
+import { listQueuedOperations } from './requests';
 
 export async function waitForFormToClose() {
   const options = { includeHiddenElements: true };
@@ -46,13 +30,6 @@ export async function chooseVisibility(...names: string[]) {
   }
   await pressButton('Done');
   await waitForSheetToClose();
-}
-
-/** The persisted outbox. Without a server, every write stays in it. */
-export async function listQueuedOperations(services) {
-  const outbox = new Outbox(services, services.serverData.me.id, () => {});
-  await outbox.reload();
-  return outbox.entries.map(({ operation }) => operation);
 }
 
 /** Presses Save, waits until the form has closed, and returns the queued operations. */

@@ -1,5 +1,5 @@
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { App } from '@/App';
 
@@ -15,9 +15,4 @@ export async function startApp(services: ReturnType<typeof createFakeServices>, 
 
 export function renderApp({ path, ...options }: FakeServicesOptions & { path?: string } = {}) {
   return startApp(createFakeServices(options), path);
-}
-
-export async function openTab(name: string) {
-  const role = Platform.OS === 'ios' ? 'button' : 'tab';
-  await userEvent.press(await screen.findByRole(role, { name: new RegExp(`^${name}(,|$)`) }));
 }

@@ -1,6 +1,6 @@
 import { getInviteLinkCode } from './inviteLinks';
 
-it.each([
+test.each([
   ['https://pinfolk.example/invite/ABCD2345', 'ABCD2345'],
   ['https://pinfolk.example/invite/abcd2345/?fbclid=1#top', 'ABCD2345'],
   ['https://pinfolk.example/invite/ABCD2345.', 'ABCD2345'],

@@ -2,16 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeGeo, LISBON, PROVIDER_PLACE } from '@test/fakes/geo';
 import { createFakeLocation, HELSINKI } from '@test/fakes/location';
+import { fillField, pressButton, waitForFieldValue, waitForSheetToClose } from '@test/interactions';
 import { dragPin, pressMap } from '@test/mapEvents';
-import {
-  fillField,
-  listQueuedOperations,
-  pressButton,
-  saveForm,
-  waitForFieldValue,
-  waitForSheetToClose,
-} from '@test/placeForm';
+import { saveForm } from '@test/placeForm';
 import { renderApp } from '@test/renderApp';
+import { listQueuedOperations } from '@test/requests';
 
 const NEXT_DOOR = { lat: 60.1701, lng: 24.9447 };
 const CURRENT_POSITION_NOTICE = /^At your current position/;

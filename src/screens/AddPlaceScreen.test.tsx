@@ -5,19 +5,16 @@ import { buildFriendship, buildPlace } from '@test/factories';
 import { PROVIDER_PLACE } from '@test/fakes/geo';
 import { HELSINKI } from '@test/fakes/location';
 import { createFakePhotoPicker, UNREADABLE_IMAGE_URI } from '@test/fakes/photoPicker';
+import { fillField, pressButton, waitForFieldValue, waitForSheetToClose } from '@test/interactions';
 import {
   addPhotos,
   choosePhotoAction,
   chooseVisibility,
-  fillField,
-  listQueuedOperations,
-  pressButton,
   saveForm,
-  waitForFieldValue,
   waitForFormToClose,
-  waitForSheetToClose,
 } from '@test/placeForm';
 import { renderApp } from '@test/renderApp';
+import { listQueuedOperations } from '@test/requests';
 
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-FI', regionCode: 'FI', measurementSystem: 'metric' }];

@@ -1,19 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFriend, buildFriendship, buildId, buildLikeIn, buildPlace } from '@test/factories';
+import { fillField, pressButton, waitForFieldValue } from '@test/interactions';
 import { dragPin } from '@test/mapEvents';
-import {
-  addPhotos,
-  choosePhotoAction,
-  chooseVisibility,
-  fillField,
-  listQueuedOperations,
-  pressButton,
-  saveForm,
-  waitForFieldValue,
-} from '@test/placeForm';
+import { addPhotos, choosePhotoAction, chooseVisibility, saveForm } from '@test/placeForm';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal } from '@test/startStore';
+import { buildRefusal, listQueuedOperations } from '@test/requests';
 
 const mikko = buildFriend({ displayName: 'Mikko Laine' });
 const leila = buildFriend({ displayName: 'Leila Haddad' });

@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { buildFriend, buildFriendship, buildLikeIn, buildPlace } from '@test/factories';
+import { findButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-import { listWrites } from '@test/startStore';
+import { listWrites } from '@test/requests';
 
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `pinfolk:/${path}`,
@@ -32,31 +33,27 @@ function renderProfile({ friend = marco, places = allPlaces, pathSuffix = '' } =
   });
 }
 
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
-
 describe('the profile', () => {
-  it('quotes the friend’s notes on their places and on the viewer’s', async () => {
+  test('quotes the friend’s notes on their places and on the viewer’s', async () => {
     await renderProfile();
     expect(await findButton(/^Trattoria Nova, .*Marco: Sit at the counter/)).toBeOnTheScreen();
     expect(await findButton(/^Little Crane, .*Marco: Warm buns at ten/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Harbour Books/ })).toBeNull();
   });
 
-  it('calls the friend', async () => {
+  test('calls the friend', async () => {
     const { user } = await renderProfile();
     await user.press(await findButton('Call'));
     expect(openURL).toHaveBeenCalledWith('tel:+358401234567');
   });
 
-  it('hides Call without a phone number', async () => {
+  test('hides Call without a phone number', async () => {
     await renderProfile({ friend: buildFriend() });
     await screen.findByText('Nothing shared yet');
     expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
   });
 
-  it('says what both lose before removing the friend', async () => {
+  test('says what both lose before removing the friend', async () => {
     const { services, user } = await renderProfile();
     await user.press(await findButton('Remove friend'));
     const message = /lose the 1 place Marco shares with you. Marco will lose the 1 place you share/;
@@ -64,7 +61,7 @@ describe('the profile', () => {
     expect(listWrites(services)).toEqual([]);
   });
 
-  it('removes the friend once confirmed', async () => {
+  test('removes the friend once confirmed', async () => {
     const { services, user } = await renderProfile();
     const path = `/friendships/${services.serverData.friendships[0].id}`;
     const handler = jest.fn(() => ({ status: 204 }));
@@ -74,7 +71,7 @@ describe('the profile', () => {
     await waitFor(() => expect(handler).toHaveBeenCalledTimes(1));
   });
 
-  it('says so when the other user ends the friendship', async () => {
+  test('says so when the other user ends the friendship', async () => {
     const { services } = await renderProfile();
     Object.assign(services.serverData, { friendships: [], places: [] });
     await act(async () => services.enterForeground());
@@ -83,7 +80,7 @@ describe('the profile', () => {
 });
 
 describe('Share places', () => {
-  it('shares the unshared places of one city, with no recommendation', async () => {
+  test('shares the unshared places of one city, with no recommendation', async () => {
     const { services, user } = await renderProfile();
     const handler = jest.fn(() => ({ body: [] }));
     services.network.stub(`POST /friends/${marco.id}/shares`, handler);
@@ -98,13 +95,13 @@ describe('Share places', () => {
     );
   });
 
-  it('lists the viewer’s unshared places, none of them selected', async () => {
+  test('lists the viewer’s unshared places, none of them selected', async () => {
     await renderProfile({ pathSuffix: '/share' });
     expect(await findButton('Choose places to share')).toBeDisabled();
     expect(await screen.findAllByRole('checkbox', { checked: false })).toHaveLength(2);
   });
 
-  it('deselects a city and keeps the other', async () => {
+  test('deselects a city and keeps the other', async () => {
     const { user } = await renderProfile({ pathSuffix: '/share' });
     await user.press(await findButton('Select all in Helsinki'));
     await user.press(screen.getByRole('checkbox', { name: /^Tasca do Rio/ }));
@@ -112,14 +109,14 @@ describe('Share places', () => {
     expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Tasca do Rio/);
   });
 
-  it('asks before discarding a selection', async () => {
+  test('asks before discarding a selection', async () => {
     const { user } = await renderProfile({ pathSuffix: '/share' });
     await user.press(await findButton('Select all in Lisbon'));
     await user.press(await findButton('Back'));
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('offers to add a place when the viewer has none', async () => {
+  test('offers to add a place when the viewer has none', async () => {
     await renderProfile({ places: [], pathSuffix: '/share' });
     expect(await findButton('Add a place')).toBeOnTheScreen();
   });

@@ -3,8 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { writeMe } from '@/store/userData';
 import { buildFriend, buildFriendship, buildPlace, buildUser, VIEWER_ID } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
+import { findButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal, listWrites, startStore } from '@test/startStore';
+import { buildRefusal, listWrites } from '@test/requests';
+import { startStore } from '@test/startStore';
 
 const marco = buildFriend({ displayName: 'Marco Rossi', username: 'marco' });
 const friendship = buildFriendship({ user: marco });
@@ -13,10 +15,6 @@ const sentRequest = { ...incomingRequest, requesterId: VIEWER_ID, addresseeId: m
 
 function renderFriends(friendships, places = [], isOnline = true) {
   return renderApp({ path: '/friends', signedIn: { friendships, places }, isOnline });
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 function stubDeferredResponse(services, route) {
@@ -33,24 +31,24 @@ async function searchUsers({ services, user }, text, response) {
 }
 
 describe('the list', () => {
-  it('says how many places a friend shares', async () => {
+  test('says how many places a friend shares', async () => {
     await renderFriends([friendship], [buildPlace({ ownerId: marco.id })]);
     expect(await findButton('Marco Rossi, @marco, Shares 1 place')).toBeOnTheScreen();
   });
 
-  it('offers an invite when there are no friends', async () => {
+  test('offers an invite when there are no friends', async () => {
     await renderFriends([]);
     expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
     expect(await findButton('Invite a friend')).toBeOnTheScreen();
   });
 
-  it('offers to share with a friend who can read none of the viewer’s places', async () => {
+  test('offers to share with a friend who can read none of the viewer’s places', async () => {
     const { user } = await renderFriends([friendship], [buildPlace()]);
     await user.press(await findButton('Share places with Marco'));
     expect(await findButton('Select all in Helsinki')).toBeOnTheScreen();
   });
 
-  it('drops that offer once a place is shared', async () => {
+  test('drops that offer once a place is shared', async () => {
     await renderFriends([friendship], [buildPlace({ sharedWith: [marco.id] })]);
     await findButton('Marco Rossi, @marco');
     expect(screen.queryByRole('button', { name: 'Share places with Marco' })).toBeNull();
@@ -58,7 +56,7 @@ describe('the list', () => {
 });
 
 describe('requests', () => {
-  it('shows and announces a request that arrives', async () => {
+  test('shows and announces a request that arrives', async () => {
     const { services } = await renderFriends([]);
     services.serverData.friendships = [incomingRequest];
     await act(async () => services.enterForeground());
@@ -66,7 +64,7 @@ describe('requests', () => {
     expect(await screen.findByText('Marco Rossi wants to be your friend')).toBeOnTheScreen();
   });
 
-  it('shows the friend before the server answers an accept, then offers to share', async () => {
+  test('shows the friend before the server answers an accept, then offers to share', async () => {
     const { services, user } = await renderFriends([incomingRequest]);
     const { handler, sendResponse } = stubDeferredResponse(services, 'PATCH /friendships/{id}');
     await user.press(await findButton('Accept Marco Rossi'));
@@ -79,7 +77,7 @@ describe('requests', () => {
     expect(await findButton('Share places')).toBeOnTheScreen();
   });
 
-  it('does not announce an old friendship that the first pull brings', async () => {
+  test('does not announce an old friendship that the first pull brings', async () => {
     const services = createFakeServices({
       signedIn: { friendships: [friendship] },
       isOnline: false,
@@ -97,14 +95,14 @@ describe('requests', () => {
     expect(screen.queryByText('Marco is now your friend')).toBeNull();
   });
 
-  it('restores a request and says why when the answer fails', async () => {
+  test('restores a request and says why when the answer fails', async () => {
     const { user } = await renderFriends([incomingRequest], [], false);
     await user.press(await findButton('Accept Marco Rossi'));
     expect(await screen.findByText('Couldn’t accept Marco’s request')).toBeOnTheScreen();
     expect(await findButton('Accept Marco Rossi')).toBeOnTheScreen();
   });
 
-  it('declines a request', async () => {
+  test('declines a request', async () => {
     const { services, user } = await renderFriends([incomingRequest]);
     services.network.stub('PATCH /friendships/{id}', ({ body }) => {
       if (body.status === 'declined') services.serverData.friendships = [];
@@ -115,7 +113,7 @@ describe('requests', () => {
     await waitFor(() => expect(services.serverData.friendships).toEqual([]));
   });
 
-  it('cancels a sent request without an error when it is already gone', async () => {
+  test('cancels a sent request without an error when it is already gone', async () => {
     const { services, user } = await renderFriends([sentRequest]);
     services.network.stub('DELETE /friendships/{id}', () => {
       services.serverData.friendships = [];
@@ -131,7 +129,7 @@ describe('requests', () => {
 describe('search', () => {
   const leila = buildUser({ displayName: 'Leila Haddad', username: 'leila' });
 
-  it('shows a request as sent before the server answers', async () => {
+  test('shows a request as sent before the server answers', async () => {
     const app = await renderFriends([]);
     const { handler, sendResponse } = stubDeferredResponse(app.services, 'POST /friendships');
     await searchUsers(app, 'lei', { body: [leila] });
@@ -143,7 +141,7 @@ describe('search', () => {
     await sendResponse({ body: {} });
   });
 
-  it('gives the reason when a request is refused', async () => {
+  test('gives the reason when a request is refused', async () => {
     const app = await renderFriends([]);
     app.services.network.stub('POST /friendships', () =>
       buildRefusal(409, 'friend_request_cooldown'),
@@ -154,19 +152,19 @@ describe('search', () => {
     expect(await findButton('Add Leila Haddad')).toBeOnTheScreen();
   });
 
-  it('explains what it matches and offers an invite when nobody is found', async () => {
+  test('explains what it matches and offers an invite when nobody is found', async () => {
     await searchUsers(await renderFriends([friendship]), 'leila@example', { body: [] });
     expect(await screen.findByText(/their whole email address/)).toBeOnTheScreen();
     expect(await findButton('Invite a friend')).toBeOnTheScreen();
   });
 
-  it('finds a friend by surname while offline', async () => {
+  test('finds a friend by surname while offline', async () => {
     await searchUsers(await renderFriends([friendship], [], false), 'ROSSI ', { body: [] });
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
     expect(await findButton('Marco Rossi, @marco')).toBeOnTheScreen();
   });
 
-  it('retries a failed search', async () => {
+  test('retries a failed search', async () => {
     const app = await renderFriends([]);
     await searchUsers(app, 'lei', buildRefusal(500, 'internal_error'));
     const retryButton = await findButton('Try again');

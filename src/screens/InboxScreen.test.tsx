@@ -33,45 +33,45 @@ function expectReadRequest(services, body) {
 }
 
 describe('the list', () => {
-  it('shows the place, sender, message and time', async () => {
+  test('shows the place, sender, message and time', async () => {
     await renderWithInbox([buildInboxItem({ message: 'Get the tiramisu' })]);
     const name = 'Unread, Trattoria Nova, from Marco Rossi, Get the tiramisu, 2 hours ago';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('keeps the message of a place that is no longer shared', async () => {
+  test('keeps the message of a place that is no longer shared', async () => {
     await renderWithInbox([buildInboxItem({ placeId: null, message: 'Get the tiramisu' })]);
     expect(await screen.findByText('No longer shared')).toBeOnTheScreen();
     expect(screen.getByText('Get the tiramisu')).toBeOnTheScreen();
   });
 
-  it('explains an empty Inbox', async () => {
+  test('explains an empty Inbox', async () => {
     await renderWithInbox([]);
     expect(await screen.findByText('No recommendations yet')).toBeOnTheScreen();
   });
 });
 
 describe('read state', () => {
-  it('marks an item as read when it is opened', async () => {
+  test('marks an item as read when it is opened', async () => {
     const recommendation = buildInboxItem();
     const { services, user } = await renderWithInbox([recommendation]);
     await user.press(await screen.findByRole('button', { name: /^Unread, Trattoria Nova/ }));
     await expectReadRequest(services, { ids: [recommendation.id], read: true });
   });
 
-  it('marks one item as read', async () => {
+  test('marks one item as read', async () => {
     const { user } = await renderWithInbox([buildInboxItem(), buildInboxItem({ placeId: null })]);
     await user.press(await screen.findByRole('button', { name: /^Mark as read: No longer/ }));
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
   });
 
-  it('marks a read item as unread', async () => {
+  test('marks a read item as unread', async () => {
     const { user } = await renderWithInbox([buildInboxItem({ read: true })]);
     await user.press(await screen.findByRole('button', { name: /^Mark as unread/ }));
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
   });
 
-  it('marks all items as read', async () => {
+  test('marks all items as read', async () => {
     const { user } = await renderWithInbox([buildInboxItem(), buildInboxItem()]);
     await user.press(await screen.findByRole('button', { name: 'Mark all as read' }));
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
@@ -79,13 +79,13 @@ describe('read state', () => {
 });
 
 describe('the bell', () => {
-  it('opens the Inbox', async () => {
+  test('opens the Inbox', async () => {
     const { user } = await renderWithInbox([], '/places');
     await user.press(await screen.findByRole('button', { name: 'Inbox' }));
     expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
   });
 
-  it('counts a recommendation as it arrives', async () => {
+  test('counts a recommendation as it arrives', async () => {
     const { services } = await renderWithInbox([], '/places');
     await deliverRecommendation(services);
     expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
@@ -95,13 +95,13 @@ describe('the bell', () => {
 describe('the toast', () => {
   const TOAST_MESSAGE = 'Marco recommends Trattoria Nova';
 
-  it('announces a recommendation sent while the app is open', async () => {
+  test('announces a recommendation sent while the app is open', async () => {
     const { services } = await renderWithInbox([], '/places');
     await deliverRecommendation(services);
     expect(await screen.findByText(TOAST_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('is not shown over the Inbox', async () => {
+  test('is not shown over the Inbox', async () => {
     const { services } = await renderWithInbox([]);
     await deliverRecommendation(services);
     await screen.findByText('1 unread');

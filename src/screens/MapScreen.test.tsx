@@ -5,8 +5,9 @@ import { getDistanceMeters } from '@/domain/distance';
 import { getRegionAround, isInRegion } from '@/domain/mapRegions';
 import { buildFriendship, buildLikeIn, buildPlace } from '@test/factories';
 import { createFakeLocation, HELSINKI } from '@test/fakes/location';
+import { openTab } from '@test/interactions';
 import { getVisibleRegion, moveMap, pressMap } from '@test/mapEvents';
-import { openTab, renderApp, startApp } from '@test/renderApp';
+import { renderApp, startApp } from '@test/renderApp';
 
 const MAP_LABEL = 'Map of places';
 const BERLIN = { lat: 52.52, lng: 13.405 };

@@ -13,6 +13,7 @@ import {
 } from '@test/factories';
 import { createFakeGeo, LISBON, PROVIDER_PLACE } from '@test/fakes/geo';
 import { createFakeLocation, HELSINKI } from '@test/fakes/location';
+import { findButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
 
 jest.mock('expo-haptics', () => ({
@@ -45,7 +46,6 @@ function renderNearby({ places = [nova, crane], signedIn, ...options } = {}) {
   return renderApp({ path: '/nearby', signedIn: { places, friendships, ...signedIn }, ...options });
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const findLikeInButton = (name) =>
   screen.findByRole('checkbox', { name: new RegExp(`^Like ${name}`) });
 const listPickNames = () =>

@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { buildFriend, buildFriendship, buildId, buildMe, buildPlace } from '@test/factories';
 import { createFakeNotifications } from '@test/fakes/notifications';
 import { createFakeServices } from '@test/fakes/services';
+import { findButton } from '@test/interactions';
 import { startApp } from '@test/renderApp';
 
 const SETTINGS_PATH = '/profile/notifications';
@@ -22,10 +23,6 @@ async function renderWithPush(
   });
   services.network.stub('PUT /me/push-token', () => ({ status: 204 }));
   return { ...(await startApp(services, path)), notifications };
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 function expectRegisteredTokens(services, expectedTokens) {
@@ -58,7 +55,7 @@ async function expireSession(services) {
 describe('the settings', () => {
   const name = 'Like-ins on my places';
 
-  it('shows a change before the server answers, and sends only that setting', async () => {
+  test('shows a change before the server answers, and sends only that setting', async () => {
     const { services } = await renderWithPush(SETTINGS_PATH);
     let sendResponse;
     const handler = jest.fn(() => new Promise((resolve) => (sendResponse = resolve)));
@@ -71,14 +68,14 @@ describe('the settings', () => {
     await act(async () => sendResponse({ body: buildMe() }));
   });
 
-  it('reverts a change that fails', async () => {
+  test('reverts a change that fails', async () => {
     await renderWithPush(SETTINGS_PATH);
     await fireEvent(await screen.findByLabelText(name), 'valueChange', false);
     expect(await screen.findByText('Couldn’t save your choice')).toBeOnTheScreen();
     await expectSwitchValue(name, true);
   });
 
-  it('leads to Settings when permission is denied', async () => {
+  test('leads to Settings when permission is denied', async () => {
     const { user } = await renderWithPush(SETTINGS_PATH, {
       permission: 'undetermined',
       promptResult: 'blocked',
@@ -88,7 +85,7 @@ describe('the settings', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  it('notices a permission that was granted in Settings', async () => {
+  test('notices a permission that was granted in Settings', async () => {
     const { services, notifications } = await renderWithPush(SETTINGS_PATH);
     await screen.findByText('Notifications are blocked');
     notifications.device.permission = 'granted';
@@ -99,20 +96,20 @@ describe('the settings', () => {
 });
 
 describe('the permission prompt', () => {
-  it('does not appear before the user has a friend or a request', async () => {
+  test('does not appear before the user has a friend or a request', async () => {
     const { notifications } = await renderWithPush('/friends', { permission: 'undetermined' }, []);
     await screen.findByText('No friends yet');
     expect(screen.queryByText('Hear from your friends')).toBeNull();
     expect(notifications.device.promptCount).toBe(0);
   });
 
-  it('registers the device once the user agrees', async () => {
+  test('registers the device once the user agrees', async () => {
     const { services, user } = await renderWithPush('/friends', { permission: 'undetermined' });
     await user.press(await findButton('Turn on notifications'));
     await expectRegisteredTokens(services, ['first-token']);
   });
 
-  it('leaves the system prompt unused after "Not now"', async () => {
+  test('leaves the system prompt unused after "Not now"', async () => {
     const { notifications, user } = await renderWithPush('/friends', {
       permission: 'undetermined',
     });
@@ -123,14 +120,14 @@ describe('the permission prompt', () => {
 });
 
 describe('the device token', () => {
-  it('is registered again when it rotates', async () => {
+  test('is registered again when it rotates', async () => {
     const { services, notifications } = await renderWithPush('/places', { permission: 'granted' });
     await expectRegisteredTokens(services, ['first-token']);
     notifications.rotateToken('second-token');
     await expectRegisteredTokens(services, ['first-token', 'second-token']);
   });
 
-  it('is registered again for a new session', async () => {
+  test('is registered again for a new session', async () => {
     const app = await renderWithPush('/places', { permission: 'granted' });
     await expectRegisteredTokens(app.services, ['first-token']);
     await expireSession(app.services);
@@ -138,7 +135,7 @@ describe('the device token', () => {
     await expectRegisteredTokens(app.services, ['first-token', 'first-token']);
   });
 
-  it('is registered when the connection returns', async () => {
+  test('is registered when the connection returns', async () => {
     const notifications = createFakeNotifications({ permission: 'granted' });
     const services = createFakeServices({
       signedIn: {},
@@ -152,7 +149,7 @@ describe('the device token', () => {
 });
 
 describe('a tap', () => {
-  it('that launches the app opens the place and marks its recommendation read', async () => {
+  test('that launches the app opens the place and marks its recommendation read', async () => {
     const recommendationId = buildId();
     const launchData = { type: 'recommendation', placeId: place.id, recommendationId };
     const { services } = await renderWithPush(undefined, { launchData });
@@ -163,7 +160,7 @@ describe('a tap', () => {
     );
   });
 
-  it('while signed out opens the place after sign-in', async () => {
+  test('while signed out opens the place after sign-in', async () => {
     const app = await renderWithPush('/places');
     await expireSession(app.services);
     app.notifications.tapNotification({ type: 'like_in', placeId: place.id });
@@ -171,13 +168,13 @@ describe('a tap', () => {
     expect(await findButton('Directions')).toBeOnTheScreen();
   });
 
-  it('on a friend request opens Friends from another screen', async () => {
+  test('on a friend request opens Friends from another screen', async () => {
     const { notifications } = await renderWithPush(SETTINGS_PATH);
     await act(async () => notifications.tapNotification({ type: 'friend_request' }));
     expect(await findButton('Invite a friend')).toBeOnTheScreen();
   });
 
-  it('with unknown data stays on the screen', async () => {
+  test('with unknown data stays on the screen', async () => {
     const { notifications } = await renderWithPush(SETTINGS_PATH);
     await act(async () => notifications.tapNotification({ type: 'like_in' }));
     expect(screen.getByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { listRequestBodies, stubMeUpdate } from '@test/auth';
 import { buildMe } from '@test/factories';
 import { createFakeLocation } from '@test/fakes/location';
-import { fillField, pressButton } from '@test/placeForm';
+import { fillField, pressButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
+import { listRequestBodies, stubMeUpdate } from '@test/requests';
 
 async function renderOnboarding() {
   const app = await renderApp({

@@ -12,8 +12,10 @@ import {
 } from '@test/factories';
 import { createFakeLocation } from '@test/fakes/location';
 import { createFakeServices } from '@test/fakes/services';
+import { findButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal, listWrites, startStore } from '@test/startStore';
+import { buildRefusal, listWrites } from '@test/requests';
+import { startStore } from '@test/startStore';
 
 const DAY_MS = 86_400_000;
 
@@ -38,7 +40,6 @@ async function renderDetail(places, { signedIn = {}, ...options } = {}) {
   return app;
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const queryButton = (name) => screen.queryByRole('button', { name });
 
 function expectRequest(services, request) {
@@ -51,14 +52,14 @@ describe('people', () => {
   const likeIns = [buildNote(marco, 'Sit at the counter', 21), buildNote(leila, 'Book ahead', 2)];
   const place = buildFriendPlace({ likeIns, likeInCount: 5 });
 
-  it('lists the friends who like it, and the rest as a count', async () => {
+  test('lists the friends who like it, and the rest as a count', async () => {
     const { user } = await renderDetail([place]);
     await user.press(await findButton('Leila, Marco and 3 more like it, see who'));
     expect(await findButton('Marco Rossi, @marco')).toBeOnTheScreen();
     expect(screen.getByText('3 other people')).toBeOnTheScreen();
   });
 
-  it('opens the profile of a listed friend', async () => {
+  test('opens the profile of a listed friend', async () => {
     const { user } = await renderDetail([place]);
     await user.press(await findButton(/see who$/));
     await user.press(await findButton('Leila Haddad, @leila'));
@@ -66,14 +67,14 @@ describe('people', () => {
     expect(screen.getByText('Leila Haddad')).toBeOnTheScreen();
   });
 
-  it('shows notes newest first, with relative dates', async () => {
+  test('shows notes newest first, with relative dates', async () => {
     await renderDetail([place]);
     const [first, second] = screen.getAllByRole('button', { name: / ago: / });
     expect(first).toHaveAccessibleName('Leila, 2 days ago: Book ahead');
     expect(second).toHaveAccessibleName('Marco, 3 weeks ago: Sit at the counter');
   });
 
-  it('shows the message of each recommendation', async () => {
+  test('shows the message of each recommendation', async () => {
     const recommendations = [
       buildRecommendation({ sender: marco, placeId: place.id, message: 'Friday?' }),
       buildRecommendation({ sender: leila, placeId: place.id, message: 'So good' }),
@@ -84,7 +85,7 @@ describe('people', () => {
     expect(screen.getByText('“So good”')).toBeOnTheScreen();
   });
 
-  it('offers a note after a like-in, offline too', async () => {
+  test('offers a note after a like-in, offline too', async () => {
     const { user } = await renderDetail([place], { isOnline: false });
     await user.press(screen.getByRole('checkbox', { name: /^Like Trattoria Nova/ }));
     await user.paste(await screen.findByLabelText('Your note'), 'Tiramisu');
@@ -93,7 +94,7 @@ describe('people', () => {
     expect(screen.getByText('Pending sync')).toBeOnTheScreen();
   });
 
-  it("edits the viewer's note from its bubble", async () => {
+  test("edits the viewer's note from its bubble", async () => {
     const ownPlace = buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] });
     const { user } = await renderDetail([ownPlace]);
     await user.press(await findButton(/^You, .*: Tiramisu/));
@@ -109,19 +110,19 @@ describe('a venue with several saves', () => {
     photoIds: [buildId()],
   });
 
-  it('shows the notes and photos of the other saves', async () => {
+  test('shows the notes and photos of the other saves', async () => {
     await renderDetail([ownPlace, friendPlace]);
     expect(queryButton(/^Marco, .*: Sit at the counter/)).toBeOnTheScreen();
     expect(queryButton('Photo 1 of 1, Marco’s photo')).toBeOnTheScreen();
   });
 
-  it('opens another save', async () => {
+  test('opens another save', async () => {
     const { user } = await renderDetail([ownPlace, friendPlace]);
     await user.press(await findButton('Marco Rossi, Saved as Nova Trattoria'));
     expect(await screen.findByRole('heading', { name: 'Nova Trattoria' })).toBeOnTheScreen();
   });
 
-  it('adds a missing like-in only when asked', async () => {
+  test('adds a missing like-in only when asked', async () => {
     const { services, user } = await renderDetail([ownPlace, friendPlace]);
     expect(listWrites(services)).toEqual([]);
     await user.press(await findButton('Add your like-in for Marco'));
@@ -132,31 +133,31 @@ describe('a venue with several saves', () => {
 });
 
 describe('actions and details', () => {
-  it('opens the dialer with the number', async () => {
+  test('opens the dialer with the number', async () => {
     const { user } = await renderDetail([buildPlace({ phone: '+358401234567' })]);
     await user.press(await findButton('Call'));
     expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+358401234567');
   });
 
-  it('says so when the device has no dialer', async () => {
+  test('says so when the device has no dialer', async () => {
     const { user } = await renderDetail([buildPlace({ phone: '+358401234567' })]);
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler for tel:'));
     await user.press(await findButton('Call'));
     expect(await screen.findByText('This device can’t make calls')).toBeOnTheScreen();
   });
 
-  it('hides Call without a number', async () => {
+  test('hides Call without a number', async () => {
     await renderDetail([buildPlace()]);
     expect(queryButton('Call')).not.toBeOnTheScreen();
   });
 
-  it('opens the website', async () => {
+  test('opens the website', async () => {
     const { user } = await renderDetail([buildPlace({ website: 'https://example.com/menu' })]);
     await user.press(screen.getByRole('link', { name: 'example.com/menu' }));
     expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com/menu');
   });
 
-  it.each([
+  test.each([
     ['Directions', 'Open in device maps'],
     ['Edit', 'Save changes'],
   ])('navigates from %s', async (actionName, expectedButtonName) => {
@@ -165,25 +166,25 @@ describe('actions and details', () => {
     expect(await findButton(expectedButtonName)).toBeOnTheScreen();
   });
 
-  it("shows the owner's private notes", async () => {
+  test("shows the owner's private notes", async () => {
     await renderDetail([buildPlace({ notes: 'Door code 1234' })]);
     expect(screen.getByText('Door code 1234')).toBeOnTheScreen();
   });
 
-  it("offers no owner's controls on a friend's place", async () => {
+  test("offers no owner's controls on a friend's place", async () => {
     await renderDetail([buildFriendPlace()]);
     expect(queryButton('Edit')).not.toBeOnTheScreen();
     expect(screen.queryByText('Who can see it')).not.toBeOnTheScreen();
   });
 
-  it('shows the distance when the position is known', async () => {
+  test('shows the distance when the position is known', async () => {
     const location = createFakeLocation({ position: { lat: 60.1, lng: 24.9384 } });
     await renderDetail([buildFriendPlace()], { location });
     const subtitle = /^Restaurant · Helsinki · (7\.8 km|4\.8 mi) · Shared by Marco$/;
     expect(await screen.findByText(subtitle)).toBeOnTheScreen();
   });
 
-  it("saves a private copy without the owner's note or custom category", async () => {
+  test("saves a private copy without the owner's note or custom category", async () => {
     const category = buildCategory({ ownerId: marco.id });
     const likeIns = [buildNote(marco, 'Sit at the counter', 1)];
     const place = buildFriendPlace({ categoryId: category.id, tags: ['pasta'], likeIns });
@@ -209,14 +210,14 @@ describe('photos', () => {
     return startApp(services, `/places/${place.id}`);
   }
 
-  it('opens the viewer on the pressed photo', async () => {
+  test('opens the viewer on the pressed photo', async () => {
     const { user } = await renderDetail([buildPlace({ photoIds: [buildId(), buildId()] })]);
     await user.press(await findButton('Photo 2 of 2'));
     expect(await screen.findByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
-  it('counts the photo that a swipe reveals', async () => {
+  test('counts the photo that a swipe reveals', async () => {
     await renderDetail([buildPlace({ photoIds: [buildId(), buildId()] })]);
     const { width } = Dimensions.get('window');
     await fireEvent.scroll(screen.getByLabelText('Photos'), {
@@ -229,12 +230,12 @@ describe('photos', () => {
     expect(screen.getByText('2 / 2', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  it('shows a queued photo', async () => {
+  test('shows a queued photo', async () => {
     await renderWithUpload(buildRefusal(503, 'service_unavailable'));
     expect(await findButton('Photo 1 of 1, Waiting to upload')).toBeOnTheScreen();
   });
 
-  it('retries a failed upload', async () => {
+  test('retries a failed upload', async () => {
     const { services, user } = await renderWithUpload(buildRefusal(422, 'invalid_image'));
     await findButton('Photo 1 of 1, Upload failed');
     services.network.stub('PUT /places/{id}/photos/{photoId}', () => new Promise(() => {}));
@@ -242,7 +243,7 @@ describe('photos', () => {
     expect(await findButton('Photo 1 of 1, Uploading 50%')).toBeOnTheScreen();
   });
 
-  it('removes a failed upload', async () => {
+  test('removes a failed upload', async () => {
     const { user } = await renderWithUpload(buildRefusal(422, 'invalid_image'));
     await user.press(await findButton('Remove'));
     await user.press(await findButton('Remove photo'));
@@ -251,21 +252,21 @@ describe('photos', () => {
 });
 
 describe('a place that is not in the cache', () => {
-  it('replaces an open place with "No longer shared"', async () => {
+  test('replaces an open place with "No longer shared"', async () => {
     const { services } = await renderDetail([buildFriendPlace()]);
     services.serverData.places = [];
     await act(async () => services.enterForeground());
     expect(await screen.findByRole('heading', { name: 'No longer shared' })).toBeOnTheScreen();
   });
 
-  it('shows a skeleton while a linked place loads', async () => {
+  test('shows a skeleton while a linked place loads', async () => {
     const services = createFakeServices({ signedIn: {} });
     services.network.stub('GET /places/versions', () => new Promise(() => {}));
     await startApp(services, `/places/${buildId()}`);
     expect(await screen.findByRole('progressbar', { name: 'Loading the place' })).toBeOnTheScreen();
   });
 
-  it('loads a linked place after a failed attempt', async () => {
+  test('loads a linked place after a failed attempt', async () => {
     const place = buildPlace();
     const services = createFakeServices({ signedIn: {}, isOnline: false });
     const { user } = await startApp(services, `/places/${place.id}`);

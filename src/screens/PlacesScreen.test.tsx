@@ -59,12 +59,12 @@ function createDeviceWithoutCache(isOnline) {
 }
 
 describe('cards', () => {
-  it('ranks places by like-in count, then by last edit', async () => {
+  test('ranks places by like-in count, then by last edit', async () => {
     await renderPlaces();
     await expectCards(['Trattoria Nova', 'Bäckerei Süß', 'Lamp Room']);
   });
 
-  it.each([
+  test.each([
     ['a private place', [bakery], 'Bäckerei Süß, Café, Berlin, Private'],
     [
       'a shared place',
@@ -82,13 +82,13 @@ describe('cards', () => {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('marks an offline like-in as pending', async () => {
+  test('marks an offline like-in as pending', async () => {
     const { user } = await renderPlaces([bar], false);
     await user.press(await screen.findByRole('checkbox', { name: 'Like Lamp Room, 1 like-in' }));
     expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
   });
 
-  it('re-renders only the card that was liked', async () => {
+  test('re-renders only the card that was liked', async () => {
     const { user } = await renderPlaces();
     const likeInButton = await screen.findByRole('checkbox', { name: /^Like Trattoria Nova/ });
     const renderSpy = jest.spyOn(sharingSummary, 'useSharingSummary');
@@ -101,7 +101,7 @@ describe('cards', () => {
     expect([...renderedNames]).toEqual(['Trattoria Nova']);
   });
 
-  it('mounts only the visible part of a long list', async () => {
+  test('mounts only the visible part of a long list', async () => {
     const places = Array.from({ length: 300 }, (_, index) =>
       buildPlace({ name: `Place ${index}` }),
     );
@@ -110,7 +110,7 @@ describe('cards', () => {
     expect(getCardNames().length).toBeLessThan(30);
   });
 
-  it('shows a newly shared place after a pull', async () => {
+  test('shows a newly shared place after a pull', async () => {
     const { services } = await renderPlaces([bakery]);
     services.serverData.places = [bakery, trattoria];
     await act(async () => services.enterForeground());
@@ -119,7 +119,7 @@ describe('cards', () => {
 });
 
 describe('filters', () => {
-  it.each([
+  test.each([
     ['Mine', ['Bäckerei Süß']],
     ['Friends’', ['Trattoria Nova', 'Lamp Room']],
   ])('limits the list to %s', async (name, expectedNames) => {
@@ -128,7 +128,7 @@ describe('filters', () => {
     await expectCards(expectedNames);
   });
 
-  it.each([
+  test.each([
     ['backerei', 'Bäckerei Süß'],
     ['jazz', 'Lamp Room'],
   ])('finds a place by "%s"', async (query, expectedName) => {
@@ -137,7 +137,7 @@ describe('filters', () => {
     await expectCards([expectedName]);
   });
 
-  it('widens a search that has no match in the current scope', async () => {
+  test('widens a search that has no match in the current scope', async () => {
     const { user } = await renderPlaces();
     await user.press(screen.getByRole('radio', { name: 'Mine' }));
     await user.paste(screen.getByLabelText('Search names and tags'), 'jazz');
@@ -145,7 +145,7 @@ describe('filters', () => {
     await expectCards(['Lamp Room']);
   });
 
-  it.each([
+  test.each([
     ['Category', ['Bar', 'Café', 'Restaurant']],
     ['City', ['Berlin', 'Helsinki']],
     ['Friend', ['Leila Haddad', 'Marco Rossi', 'Saved by you']],
@@ -157,7 +157,7 @@ describe('filters', () => {
     }
   });
 
-  it('turns grouping off when the selected chip is pressed', async () => {
+  test('turns grouping off when the selected chip is pressed', async () => {
     const { user } = await renderPlaces();
     await user.press(screen.getByRole('checkbox', { name: 'Group by City' }));
     await user.press(screen.getByRole('checkbox', { name: 'Group by City', checked: true }));
@@ -166,30 +166,30 @@ describe('filters', () => {
 });
 
 describe('states', () => {
-  it('offers Add when there are no places', async () => {
+  test('offers Add when there are no places', async () => {
     await renderPlaces([]);
     expect(await screen.findByRole('heading', { name: 'No places yet' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add' })).toBeOnTheScreen();
   });
 
-  it('explains an empty Friends’ list', async () => {
+  test('explains an empty Friends’ list', async () => {
     const { user } = await renderPlaces([bakery]);
     await user.press(screen.getByRole('radio', { name: 'Friends’' }));
     expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
   });
 
-  it('keeps cached places under a banner while offline', async () => {
+  test('keeps cached places under a banner while offline', async () => {
     await renderPlaces([bakery], false);
     expect(await screen.findByText(/^You’re offline/)).toBeOnTheScreen();
     await expectCards(['Bäckerei Süß']);
   });
 
-  it('shows skeletons during the first load', async () => {
+  test('shows skeletons during the first load', async () => {
     await startApp(createDeviceWithoutCache(true));
     expect(screen.getByRole('progressbar', { name: 'Loading places' })).toBeOnTheScreen();
   });
 
-  it('offers a retry when the first load fails', async () => {
+  test('offers a retry when the first load fails', async () => {
     await startApp(createDeviceWithoutCache(false));
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });

@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listRequestBodies, stubMeUpdate } from '@test/auth';
 import { buildFriendship, buildLikeIn, buildMe, buildPlace, VIEWER_ID } from '@test/factories';
 import { createFakeFiles } from '@test/fakes/files';
 import { createFakeServices, type FakeServicesOptions } from '@test/fakes/services';
-import { fillField, pressButton } from '@test/placeForm';
+import { fillField, pressButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal, listWrites } from '@test/startStore';
+import { buildRefusal, listRequestBodies, listWrites, stubMeUpdate } from '@test/requests';
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

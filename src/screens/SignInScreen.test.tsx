@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { PromptIdentityProvider } from '@/services/identity/types';
-import { listRequestBodies, stubMeUpdate, stubSession } from '@test/auth';
 import { buildMe } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
-import { fillField, pressButton, waitForFieldValue } from '@test/placeForm';
+import { fillField, pressButton, waitForFieldValue } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal } from '@test/startStore';
+import { buildRefusal, listRequestBodies, stubMeUpdate, stubSession } from '@test/requests';
 
 const CREDENTIAL = { identityToken: 'identity-token', nonce: 'nonce', fullName: 'Aino Laine' };
 const NEW_USER = buildMe({ displayName: null });

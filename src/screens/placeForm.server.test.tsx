@@ -3,15 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { unwrapResponse } from '@/api/client';
 import { createServerGeo } from '@/services/geo';
 import type { PlaceOperation } from '@/sync/operations';
-import {
-  addPhotos,
-  fillField,
-  listQueuedOperations,
-  pressButton,
-  saveForm,
-  waitForFieldValue,
-} from '@test/placeForm';
+import { fillField, pressButton, waitForFieldValue } from '@test/interactions';
+import { addPhotos, saveForm } from '@test/placeForm';
 import { renderApp } from '@test/renderApp';
+import { listQueuedOperations } from '@test/requests';
 import { createAccount, createPlace, getApiUrl } from '@test/server/accounts';
 
 function renderPhoneApp({ user, token }, path, isOnline = true) {

@@ -22,7 +22,7 @@ function buildNotification(data) {
   return { request: { content: { data } } };
 }
 
-it.each([
+test.each([
   [{ type: 'recommendation', placeId: 'place', recommendationId: 'recommendation' }, false],
   [{ type: 'friend_request', friendshipId: 'friendship' }, false],
   [{ type: 'like_in', placeId: 'place' }, true],
@@ -33,7 +33,7 @@ it.each([
   });
 });
 
-it.each([
+test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'blocked'],
@@ -42,7 +42,7 @@ it.each([
   expect(await service.getPermission()).toBe(expectedPermission);
 });
 
-it('creates the Android channel before asking for permission', async () => {
+test('creates the Android channel before asking for permission', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   await service.requestPermission();
   platform.restore();
@@ -51,7 +51,7 @@ it('creates the Android channel before asking for permission', async () => {
   );
 });
 
-it('delivers the tap that launched the app once', () => {
+test('delivers the tap that launched the app once', () => {
   library.getLastNotificationResponse.mockReturnValue({ notification: buildNotification('data') });
   library.clearLastNotificationResponse.mockImplementation(() => {
     library.getLastNotificationResponse.mockReturnValue(null);

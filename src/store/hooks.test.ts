@@ -1,6 +1,6 @@
 import { buildPlace } from '@test/factories';
 import { createFakeSyncServices } from '@test/fakes/syncServices';
-import { buildRefusal } from '@test/startStore';
+import { buildRefusal } from '@test/requests';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { createElement } from 'react';
 

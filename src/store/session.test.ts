@@ -1,13 +1,8 @@
 import { buildId, buildMe, buildPlace } from '@test/factories';
 import { createFakeSyncServices } from '@test/fakes/syncServices';
-import {
-  advanceTime,
-  buildRefusal,
-  installFakeTimers,
-  listWrites,
-  startSignedIn,
-  startStore,
-} from '@test/startStore';
+import { buildRefusal, listWrites } from '@test/requests';
+import { startSignedIn, startStore } from '@test/startStore';
+import { advanceTime, installFakeTimers } from '@test/timers';
 
 installFakeTimers();
 

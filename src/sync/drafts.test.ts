@@ -1,17 +1,12 @@
 import { buildPlace } from '@test/factories';
-import {
-  advanceTime,
-  buildRefusal,
-  installFakeTimers,
-  listWrites,
-  startSignedIn,
-} from '@test/startStore';
+import { acceptRequest, buildRefusal, listWrites } from '@test/requests';
+import { startSignedIn } from '@test/startStore';
+import { advanceTime, installFakeTimers } from '@test/timers';
 
 installFakeTimers();
 
 const place = buildPlace();
 const otherPlace = buildPlace();
-const acceptRequest = () => ({ body: {} });
 
 /** Starts with a refused edit of `place`, against a server that accepts every later write. */
 async function startWithRefusedEdit() {

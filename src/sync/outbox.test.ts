@@ -1,12 +1,7 @@
 import { buildPlace, buildRecommendation, VIEWER_ID } from '@test/factories';
-import {
-  advanceTime,
-  buildRefusal,
-  installFakeTimers,
-  listWrites,
-  startSignedIn,
-  startStore,
-} from '@test/startStore';
+import { acceptRequest, buildRefusal, listWrites } from '@test/requests';
+import { startSignedIn, startStore } from '@test/startStore';
+import { advanceTime, installFakeTimers } from '@test/timers';
 
 installFakeTimers();
 
@@ -14,7 +9,6 @@ const NEW_PLACE = { name: 'Löyly', categoryId: 'sight', lat: 60.15, lng: 24.93 
 const OFFLINE = { isOnline: false };
 const place = buildPlace();
 const friendsPlace = buildPlace({ name: 'Kahvila', ownerId: 'friend' });
-const acceptRequest = () => ({ body: {} });
 
 describe('offline', () => {
   test('shows a write at once, as pending', async () => {

@@ -1,18 +1,13 @@
 import { buildPlace } from '@test/factories';
-import {
-  advanceTime,
-  installFakeTimers,
-  listWrites,
-  startSignedIn,
-  startStore,
-} from '@test/startStore';
+import { acceptRequest, listWrites } from '@test/requests';
+import { startSignedIn, startStore } from '@test/startStore';
+import { advanceTime, installFakeTimers } from '@test/timers';
 
 installFakeTimers();
 
 const NEW_PLACE = { name: 'Löyly', categoryId: 'sight', lat: 60.15, lng: 24.93 };
 const OFFLINE = { isOnline: false };
 const place = buildPlace();
-const acceptRequest = () => ({ body: {} });
 
 describe('full storage', () => {
   test('tells the caller and the user, and keeps the earlier writes', async () => {

@@ -1,18 +1,13 @@
 import { buildPlace } from '@test/factories';
-import {
-  advanceTime,
-  buildRefusal,
-  installFakeTimers,
-  listWrites,
-  startSignedIn,
-} from '@test/startStore';
+import { acceptRequest, buildRefusal, listWrites } from '@test/requests';
+import { startSignedIn } from '@test/startStore';
+import { advanceTime, installFakeTimers } from '@test/timers';
 
 installFakeTimers();
 
 const UPLOAD_ROUTE = 'PUT /places/{id}/photos/{photoId}';
 const PHOTO_URIS = ['file:///photo.jpg'];
 const place = buildPlace();
-const acceptRequest = () => ({ body: {} });
 const stallRequest = () => new Promise(() => {});
 
 test('a slow upload reports progress and delays no other write', async () => {

@@ -1,5 +1,6 @@
 import { buildCategory, buildPlace, buildRecommendation } from '@test/factories';
-import { advanceTime, installFakeTimers, startSignedIn, startStore } from '@test/startStore';
+import { startSignedIn, startStore } from '@test/startStore';
+import { advanceTime, installFakeTimers } from '@test/timers';
 
 installFakeTimers();
 

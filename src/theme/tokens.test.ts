@@ -37,11 +37,14 @@ describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
 ])('the %s theme', (_name, { colors, headerGradient }) => {
-  it.each(COLOR_PAIRS)('keeps %s readable on %s', (text, background) => {
+  test.each(COLOR_PAIRS)('keeps %s readable on %s', (text, background) => {
     expect(getContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  it.each([...headerGradient, ...avatarColors])('keeps onArtwork readable on %s', (background) => {
-    expect(getContrast(colors.onArtwork, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+  test.each([...headerGradient, ...avatarColors])(
+    'keeps onArtwork readable on %s',
+    (background) => {
+      expect(getContrast(colors.onArtwork, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
 });

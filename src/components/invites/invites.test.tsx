@@ -3,8 +3,9 @@ import { Linking, Share } from 'react-native';
 
 import { buildFriend, buildFriendship } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
+import { findButton } from '@test/interactions';
 import { startApp } from '@test/renderApp';
-import { buildRefusal, listWrites } from '@test/startStore';
+import { buildRefusal, listWrites } from '@test/requests';
 
 const CODE = 'ABCD2345';
 const INVITE_URL = `https://pinfolk.example/invite/${CODE}`;
@@ -23,10 +24,6 @@ function openInviteLink(status?) {
   return startApp(createServices(status), `/invite/${CODE}`);
 }
 
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
-
 async function submitTypedCode(text) {
   const { user } = await startApp(createServices(), '/friends');
   await user.press(await findButton('Enter a code'));
@@ -43,26 +40,26 @@ async function shareNewInvite() {
 }
 
 describe('sending', () => {
-  it('shares the code beside the link', async () => {
+  test('shares the code beside the link', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await shareNewInvite();
     const message = expect.stringContaining(`${INVITE_URL}\nInvite code: ${CODE}`);
     await waitFor(() => expect(share).toHaveBeenCalledWith({ message }));
   });
 
-  it('closes its own sheet, which would cover the system’s on iOS', async () => {
+  test('closes its own sheet, which would cover the system’s on iOS', async () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await shareNewInvite();
     await waitFor(() => expect(screen.queryByText(CODE)).toBeNull());
   });
 
-  it('gives the code when the share sheet fails', async () => {
+  test('gives the code when the share sheet fails', async () => {
     jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
     await shareNewInvite();
     expect(await screen.findByText(`Give your friend the code ${CODE} instead.`)).toBeOnTheScreen();
   });
 
-  it('retries when the invite could not be created', async () => {
+  test('retries when the invite could not be created', async () => {
     const { services, user } = await startApp(createServices(), '/friends');
     await user.press(await findButton('Invite a friend'));
     const retryButton = await findButton('Try again');
@@ -73,7 +70,7 @@ describe('sending', () => {
 });
 
 describe('a link', () => {
-  it('asks first, and makes the friendship only when accepted', async () => {
+  test('asks first, and makes the friendship only when accepted', async () => {
     const { services, user } = await openInviteLink();
     services.network.stub(`POST /invites/${CODE}/redemption`, () => {
       services.serverData.friendships = [buildFriendship({ user: marco })];
@@ -85,7 +82,7 @@ describe('a link', () => {
     expect(await findButton('Marco Rossi, @marco')).toBeOnTheScreen();
   });
 
-  it('opens from a universal link while the app is running', async () => {
+  test('opens from a universal link while the app is running', async () => {
     jest.mocked(Linking.addEventListener).mockClear();
     await startApp(createServices());
     await act(async () => {
@@ -96,7 +93,7 @@ describe('a link', () => {
     expect(await screen.findByText('Marco invited you')).toBeOnTheScreen();
   });
 
-  it('is kept while signed out', async () => {
+  test('is kept while signed out', async () => {
     const services = createServices();
     const { credentials } = services.tokenStorage;
     services.tokenStorage.credentials = null;
@@ -109,7 +106,7 @@ describe('a link', () => {
     expect(await screen.findByText('Marco invited you')).toBeOnTheScreen();
   });
 
-  it('does not return after it has been closed', async () => {
+  test('does not return after it has been closed', async () => {
     const { services, user, unmount } = await openInviteLink('already_friends');
     await user.press(await findButton('Done'));
     await unmount();
@@ -119,7 +116,7 @@ describe('a link', () => {
     expect(screen.queryByText('Your invite')).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['own', 'This is your own invite'],
     ['used', 'This invite has already been used'],
     ['expired', 'This invite has expired'],
@@ -129,7 +126,7 @@ describe('a link', () => {
     expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   });
 
-  it.each(['used', 'expired'])('offers a friend request when it is %s', async (status) => {
+  test.each(['used', 'expired'])('offers a friend request when it is %s', async (status) => {
     const { services, user } = await openInviteLink(status);
     const handler = jest.fn(() => ({ body: {} }));
     services.network.stub('POST /friendships', handler);
@@ -138,7 +135,7 @@ describe('a link', () => {
     await waitFor(() => expect(handler).toHaveBeenCalledWith(request));
   });
 
-  it('offers a friend request when someone else accepts it first', async () => {
+  test('offers a friend request when someone else accepts it first', async () => {
     const { services, user } = await openInviteLink();
     services.network.stub('POST /invites/{code}/redemption', () =>
       buildRefusal(409, 'invite_used'),
@@ -147,7 +144,7 @@ describe('a link', () => {
     expect(await findButton('Send friend request')).toBeOnTheScreen();
   });
 
-  it('can be checked again after a failure', async () => {
+  test('can be checked again after a failure', async () => {
     const services = createServices();
     services.network.setOnline(false);
     const { user } = await startApp(services, `/invite/${CODE}`);
@@ -159,7 +156,7 @@ describe('a link', () => {
 });
 
 describe('a typed code', () => {
-  it.each([
+  test.each([
     [' abcd 2345 ', 'Marco invited you'],
     [INVITE_URL, 'Marco invited you'],
     ['ZZZZ2222', 'We don’t know this invite code. Check it and try again.'],

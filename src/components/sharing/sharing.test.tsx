@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFriend, buildFriendship, buildId, buildLikeIn, buildPlace } from '@test/factories';
+import { findButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-import { listWrites } from '@test/startStore';
+import { listRequestBodies, listWrites } from '@test/requests';
 
 const marco = buildFriend({ displayName: 'Marco Rossi' });
 const leila = buildFriend({ displayName: 'Leila Haddad' });
 const paivi = buildFriend({ displayName: 'Päivi Berg' });
 
-const findButton = (name) => screen.findByRole('button', { name });
 const findCheckbox = (name) => screen.findByRole('checkbox', { name });
 
 /** Opens the first of `places`, with a server that accepts every write. */
@@ -28,22 +28,16 @@ async function openShareSheet(places, options?) {
   return app;
 }
 
-function listBodies({ network }, expectedPath) {
-  return network.requests
-    .filter(({ method, path }) => method === 'POST' && path === expectedPath)
-    .map(({ body }) => body);
-}
-
 function expectRecommendations(services, expectedBodies) {
   return waitFor(() =>
-    expect(listBodies(services, '/recommendations')).toMatchObject(expectedBodies),
+    expect(listRequestBodies(services, 'POST /recommendations')).toMatchObject(expectedBodies),
   );
 }
 
 describe('the Share sheet', () => {
   const place = buildPlace();
 
-  it('sends the message to each selected friend', async () => {
+  test('sends the message to each selected friend', async () => {
     const { services, user } = await openShareSheet([place]);
     await user.press(await findCheckbox(/^Marco/));
     await user.press(await findCheckbox(/^Leila/));
@@ -55,12 +49,12 @@ describe('the Share sheet', () => {
     ]);
   });
 
-  it('disables Send without a recipient', async () => {
+  test('disables Send without a recipient', async () => {
     await openShareSheet([place]);
     expect(await findButton('Send')).toBeDisabled();
   });
 
-  it('rejects a message of more than 280 characters', async () => {
+  test('rejects a message of more than 280 characters', async () => {
     const { user } = await openShareSheet([place]);
     await user.press(await findCheckbox(/^Marco/));
     await user.paste(screen.getByLabelText('Message'), 'x'.repeat(281));
@@ -68,14 +62,14 @@ describe('the Share sheet', () => {
     expect(await findButton('Send')).toBeDisabled();
   });
 
-  it('searches friends without accents', async () => {
+  test('searches friends without accents', async () => {
     const { user } = await openShareSheet([place]);
     await user.paste(await screen.findByRole('searchbox', { name: 'Search friends' }), 'paivi');
     expect(await findCheckbox(/^Päivi/)).toBeOnTheScreen();
     expect(screen.queryByRole('checkbox', { name: /^Marco/ })).not.toBeOnTheScreen();
   });
 
-  it('marks the friends who already have the place', async () => {
+  test('marks the friends who already have the place', async () => {
     await openShareSheet([
       buildPlace({ sharedWith: [leila.id] }),
       buildPlace({ ownerId: marco.id }),
@@ -84,13 +78,13 @@ describe('the Share sheet', () => {
     expect(await findCheckbox('Marco Rossi, Already saved it')).toBeOnTheScreen();
   });
 
-  it('leads to Friends when there are none', async () => {
+  test('leads to Friends when there are none', async () => {
     const { user } = await openShareSheet([place], { friends: [] });
     await user.press(await findButton('Add a friend'));
     expect(await screen.findByRole('heading', { name: 'Friends' })).toBeOnTheScreen();
   });
 
-  it('queues offline, and sends when the connection returns', async () => {
+  test('queues offline, and sends when the connection returns', async () => {
     const { services, user } = await openShareSheet([place], { isOnline: false });
     await user.press(await findCheckbox(/^Marco/));
     await user.press(await findButton('Send'));
@@ -99,7 +93,7 @@ describe('the Share sheet', () => {
     await expectRecommendations(services, [{ toId: marco.id }]);
   });
 
-  it('keeps the input when the device cannot store it', async () => {
+  test('keeps the input when the device cannot store it', async () => {
     const { services, user } = await openShareSheet([place]);
     await user.press(await findCheckbox(/^Marco/));
     await user.paste(screen.getByLabelText('Message'), 'Friday?');
@@ -118,41 +112,41 @@ describe("sharing a friend's place", () => {
     likeIns: [buildLikeIn({ note: 'Tiramisu' })],
   });
 
-  it('explains the copy, and saves nothing before Send', async () => {
+  test('explains the copy, and saves nothing before Send', async () => {
     const { services } = await openShareSheet([friendPlace]);
     expect(await screen.findByText(/saves your own copy.*without Marco’s/)).toBeOnTheScreen();
     expect(listWrites(services)).toEqual([]);
   });
 
-  it('saves a copy and recommends that', async () => {
+  test('saves a copy and recommends that', async () => {
     const { services, user } = await openShareSheet([friendPlace]);
     await user.press(await findCheckbox(/^Leila/));
     await user.press(await findButton('Send'));
-    await waitFor(() => expect(listBodies(services, '/places')).toHaveLength(1));
-    const [copy] = listBodies(services, '/places');
+    await waitFor(() => expect(listRequestBodies(services, 'POST /places')).toHaveLength(1));
+    const [copy] = listRequestBodies(services, 'POST /places');
     await expectRecommendations(services, [{ placeId: copy.id, toId: leila.id }]);
   });
 
-  it('previews the existing copy', async () => {
+  test('previews the existing copy', async () => {
     await openShareSheet([friendPlace, ownCopy]);
     expect(await screen.findByText('Nova Trattoria')).toBeOnTheScreen();
     expect(screen.getByText('With your 2 photos')).toBeOnTheScreen();
     expect(screen.getByText('Your note: “Tiramisu”')).toBeOnTheScreen();
   });
 
-  it('reuses the existing copy', async () => {
+  test('reuses the existing copy', async () => {
     const { services, user } = await openShareSheet([friendPlace, ownCopy]);
     await user.press(await findCheckbox(/^Leila/));
     await user.press(await findButton('Send'));
     await expectRecommendations(services, [{ placeId: ownCopy.id }]);
-    expect(listBodies(services, '/places')).toEqual([]);
+    expect(listRequestBodies(services, 'POST /places')).toEqual([]);
   });
 });
 
 describe('who can see it', () => {
   const place = buildPlace({ sharedWith: [marco.id, leila.id] });
 
-  it.each([
+  test.each([
     ['Stop sharing with Leila Haddad', 'Stop sharing', `/shares/${leila.id}`],
     ['Make it private', 'Make private', '/shares'],
   ])('"%s" revokes access after confirmation', async (actionName, confirmName, expectedSuffix) => {

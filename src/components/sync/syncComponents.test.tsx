@@ -1,7 +1,8 @@
 import { buildFriendship, buildPlace, buildRecommendation, buildUser } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal, startStore } from '@test/startStore';
+import { buildRefusal } from '@test/requests';
+import { startStore } from '@test/startStore';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 const place = buildPlace({ name: 'Löyly' });

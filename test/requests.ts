@@ -1,7 +1,17 @@
-/** Stubs the account endpoints of the fake network. */
+/** Stubs the fake network's responses, and reads what the app has sent or queued. */
 import type { AuthSession, Me } from '@/api/types';
+import { Outbox } from '@/sync/Outbox';
 
+import type { StubResponse } from './fakes/network';
 import type { FakeSyncServices } from './fakes/syncServices';
+
+export function acceptRequest(): StubResponse {
+  return { body: {} };
+}
+
+export function buildRefusal(status: number, code: string): StubResponse {
+  return { status, body: { code, detail: code } };
+}
 
 /** Makes `route` answer with a session, whose user later pulls also return. */
 export function stubSession(
@@ -26,9 +36,23 @@ export function stubMeUpdate(
   });
 }
 
+/** Lists the writes that reached the network, as `METHOD /path`. */
+export function listWrites({ network }: FakeSyncServices) {
+  return network.requests
+    .filter(({ method, path }) => method !== 'GET' && path !== '/places/batch-get')
+    .map(({ method, path }) => `${method} ${path}`);
+}
+
 /** `route` is a method and a path, such as `PATCH /me`. */
 export function listRequestBodies({ network }: FakeSyncServices, route: string) {
   return network.requests
     .filter(({ method, path }) => `${method} ${path}` === route)
     .map(({ body }) => body);
+}
+
+/** The persisted outbox. Without a server, every write stays in it. */
+export async function listQueuedOperations(services) {
+  const outbox = new Outbox(services, services.serverData.me.id, () => {});
+  await outbox.reload();
+  return outbox.entries.map(({ operation }) => operation);
 }
