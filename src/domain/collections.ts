@@ -9,3 +9,22 @@ export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, v
 export function haveSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
+
+/** `items` in the order of `heldItems`, then the new items at the end, which displace nothing. */
+export function restoreOrder<Item>(
+  items: readonly Item[],
+  heldItems: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const indexesByKey = new Map<string, number>();
+  items.forEach((item, index) => indexesByKey.set(getKey(item), index));
+  const orderedItems: Item[] = [];
+  let lastHeldIndex = -1;
+  for (const heldItem of heldItems) {
+    const index = indexesByKey.get(getKey(heldItem));
+    if (index === undefined) continue;
+    orderedItems.push(items[index] as Item);
+    if (index > lastHeldIndex) lastHeldIndex = index;
+  }
+  return orderedItems.concat(items.slice(lastHeldIndex + 1));
+}

@@ -17,12 +17,13 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** A lower bound of `getDistanceMeters`, which rejects most pairs without trigonometry. */
+export function getLatitudeDistanceMeters(from: Coordinates, to: Coordinates): number {
+  return Math.abs(to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE;
+}
+
 export function isWithinDistance(from: Coordinates, to: Coordinates, meters: number): boolean {
-  // The latitude difference is a lower bound that rejects most pairs without trigonometry.
-  return (
-    Math.abs(to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE <= meters &&
-    getDistanceMeters(from, to) <= meters
-  );
+  return getLatitudeDistanceMeters(from, to) <= meters && getDistanceMeters(from, to) <= meters;
 }
 
 /** Maps a longitude from a repeating web map into [-180, 180]: -182.81 becomes 177.19. */

@@ -1,7 +1,7 @@
 import type { Category, LikeIn, Place } from '@/api/types';
 
 import { isSameCity } from './cities';
-import { getDistanceMeters, type Coordinates } from './distance';
+import { getDistanceMeters, getLatitudeDistanceMeters, type Coordinates } from './distance';
 import { buildSearchText, type QueryTerms } from './search';
 import { foldText } from './text';
 import { getDisplayedPlace, type Venue } from './venues';
@@ -66,8 +66,9 @@ export function locateVenues(venues: readonly Venue[], origin: NearbyOrigin): Ne
   const located: NearbyVenue[] = [];
   for (const venue of venues) {
     const place = getDisplayedPlace(venue, 'nearby');
-    const distanceMeters = getDistanceMeters(origin, place);
     const isInChosenCity = isSameCity(origin, place);
+    if (!isInChosenCity && getLatitudeDistanceMeters(origin, place) > MAX_RADIUS_METERS) continue;
+    const distanceMeters = getDistanceMeters(origin, place);
     if (isInChosenCity || distanceMeters <= MAX_RADIUS_METERS) {
       located.push({ venue, place, distanceMeters, isInChosenCity });
     }
@@ -138,9 +139,12 @@ export function buildNearbySections(
   const picksOutOfRange: NearbyVenue[] = [];
 
   for (const entry of locatedVenues.filter(createVenueFilter(filters))) {
-    const isPick = entry.venue.friendLikeIns.length > 0;
+    const { venue, place, distanceMeters, isInChosenCity } = entry;
+    const isPick = venue.friendLikeIns.length > 0;
     if (isInRange(entry, filters.radiusMeters)) {
-      if (isPick) picks.push({ ...entry, rank: picks.length + 1 });
+      // An interpreter builds this literal several times faster than a spread of `entry`.
+      if (isPick)
+        picks.push({ venue, place, distanceMeters, isInChosenCity, rank: picks.length + 1 });
       else yourPlaces.push(entry);
     } else if (isPick) {
       picksOutOfRange.push(entry);

@@ -86,3 +86,15 @@ export function hasSameClusterFields(first: Place, second: Place): boolean {
     first.createdAt === second.createdAt
   );
 }
+
+/** Places can affect each other's cluster only through a chain of common link keys. */
+export function getLinkKeys(place: Place): readonly string[] {
+  const nameKeys = getNameKeys(place);
+  return place.providerRef === null ? nameKeys : [place.providerRef, ...nameKeys];
+}
+
+/** Whether `linkKeys` holds any of `getLinkKeys(place)`. It runs for every place in the book. */
+export function hasLinkKey(place: Place, linkKeys: ReadonlySet<string>): boolean {
+  if (place.providerRef !== null && linkKeys.has(place.providerRef)) return true;
+  return getNameKeys(place).some((key) => linkKeys.has(key));
+}

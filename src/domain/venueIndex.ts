@@ -1,8 +1,8 @@
 import type { Place } from '@/api/types';
 
 import { haveSameItems } from './collections';
-import { clusterPlaces, hasSameClusterFields, type PlaceCluster } from './placeClusters';
-import { createVenue, rankVenues, type Venue } from './venues';
+import { clusterPlaces, getLinkKeys, hasLinkKey, hasSameClusterFields } from './placeClusters';
+import { createVenue, groupPlacesByVenue, rankVenues, type Venue } from './venues';
 
 /** The viewer's venues, ranked, with a lookup by the id of any of their places. */
 export interface VenueIndex {
@@ -11,60 +11,108 @@ export interface VenueIndex {
   venuesByPlaceId: ReadonlyMap<string, Venue>;
 }
 
-/**
- * Returns the new revisions of each venue's changed places, or null when a place was added,
- * removed, renamed or moved, which can change the partition itself.
- */
-function findRevisedPlaces(places: readonly Place[], previous: VenueIndex) {
-  if (places.length !== previous.venuesByPlaceId.size) return null;
-  const clustersByVenue = new Map<Venue, PlaceCluster>();
-  for (const place of places) {
-    const venue = previous.venuesByPlaceId.get(place.id);
-    if (!venue) return null;
-    if (venue.places.includes(place)) continue;
-
-    const cluster: PlaceCluster = clustersByVenue.get(venue) ?? [...venue.places];
-    const placeIndex = cluster.findIndex(({ id }) => id === place.id);
-    const previousPlace = cluster[placeIndex];
-    if (!previousPlace || !hasSameClusterFields(previousPlace, place)) return null;
-    cluster[placeIndex] = place;
-    clustersByVenue.set(venue, cluster);
-  }
-  return clustersByVenue;
+/** `before` is absent for an added place, and `after` for a removed one. */
+interface PlaceChange {
+  before?: Place;
+  after?: Place;
 }
 
-function addToLookup(lookup: Map<string, Venue>, venue: Venue): Venue {
-  for (const place of venue.places) lookup.set(place.id, venue);
-  return venue;
+/** Beyond this many scans for linked venues, regrouping all of them is faster. */
+const MAX_SCAN_COUNT = 4;
+
+function findChanges(places: readonly Place[], previous: VenueIndex): PlaceChange[] {
+  const changes: PlaceChange[] = [];
+  for (const after of places) {
+    const venuePlaces = previous.venuesByPlaceId.get(after.id)?.places;
+    if (venuePlaces?.includes(after)) continue;
+    changes.push({ before: venuePlaces?.find(({ id }) => id === after.id), after });
+  }
+
+  const addedCount = changes.filter(({ before }) => !before).length;
+  if (places.length - addedCount < previous.venuesByPlaceId.size) {
+    const placeIds = new Set(places.map(({ id }) => id));
+    for (const venue of previous.venues) {
+      for (const before of venue.places) if (!placeIds.has(before.id)) changes.push({ before });
+    }
+  }
+  return changes;
+}
+
+/** The `venues` that a chain of link keys connects to `places`, or a superset of them. */
+function findLinkedVenues(venues: readonly Venue[], places: readonly Place[]): Set<Venue> {
+  const linkedVenues = new Set<Venue>();
+  const scannedKeys = new Set<string>();
+  let newKeys = new Set(places.flatMap(getLinkKeys));
+  const isLinked = (place: Place) => hasLinkKey(place, newKeys);
+
+  for (let scanCount = 0; newKeys.size > 0; scanCount += 1) {
+    if (scanCount === MAX_SCAN_COUNT) return new Set(venues);
+    const matches = venues.filter((venue) => venue.places.some(isLinked));
+    for (const venue of matches) linkedVenues.add(venue);
+    for (const key of newKeys) scannedKeys.add(key);
+    const matchKeys = matches.flatMap((venue) => venue.places.flatMap(getLinkKeys));
+    newKeys = new Set(matchKeys.filter((key) => !scannedKeys.has(key)));
+  }
+  return linkedVenues;
+}
+
+/** The venues whose places or partition `changes` can affect. */
+function findStaleVenues(changes: readonly PlaceChange[], previous: VenueIndex): Set<Venue> {
+  const regroupedPlaces = changes
+    .filter(({ before, after }) => !before || !after || !hasSameClusterFields(before, after))
+    .flatMap(({ before, after }) => [before ?? [], after ?? []].flat());
+  const staleVenues = findLinkedVenues(previous.venues, regroupedPlaces);
+  for (const { before } of changes) {
+    const venue = before && previous.venuesByPlaceId.get(before.id);
+    if (venue) staleVenues.add(venue);
+  }
+  return staleVenues;
+}
+
+function addToLookup(lookup: Map<string, Venue>, venues: readonly Venue[]): Map<string, Venue> {
+  for (const venue of venues) {
+    for (const place of venue.places) lookup.set(place.id, venue);
+  }
+  return lookup;
+}
+
+function updateVenueIndex(places: readonly Place[], previous: VenueIndex): VenueIndex {
+  const { viewerId } = previous;
+  const changes = findChanges(places, previous);
+  if (changes.length === 0) return previous;
+
+  const staleVenues = findStaleVenues(changes, previous);
+  const placesToGroup = new Set([...staleVenues].flatMap((venue) => venue.places));
+  const lookup = new Map(previous.venuesByPlaceId);
+  for (const { before, after } of changes) {
+    if (before) placesToGroup.delete(before);
+    if (after) placesToGroup.add(after);
+    else if (before) lookup.delete(before.id);
+  }
+
+  const regroupedVenues = clusterPlaces([...placesToGroup]).map((cluster) => {
+    const venue = previous.venuesByPlaceId.get(cluster[0].id);
+    return venue && haveSameItems(venue.places, cluster) ? venue : createVenue(cluster, viewerId);
+  });
+  const venues = previous.venues.filter((venue) => !staleVenues.has(venue)).concat(regroupedVenues);
+  return {
+    viewerId,
+    venues: rankVenues(venues),
+    venuesByPlaceId: addToLookup(lookup, regroupedVenues),
+  };
 }
 
 /**
  * Equivalent to ranking `groupPlacesByVenue(places, viewerId)`. Given the `previous` index, it
- * keeps the identity of every unchanged venue, so memoized rows do not re-render.
+ * regroups only what a change can affect and keeps the identity of every unchanged venue, so
+ * memoized rows do not re-render.
  */
 export function buildVenueIndex(
   places: readonly Place[],
   viewerId: string,
   previous?: VenueIndex,
 ): VenueIndex {
-  const reusable = previous?.viewerId === viewerId ? previous : undefined;
-  const revisedClusters = reusable && findRevisedPlaces(places, reusable);
-
-  if (reusable && revisedClusters) {
-    if (revisedClusters.size === 0) return reusable;
-    const venuesByPlaceId = new Map(reusable.venuesByPlaceId);
-    const venues = reusable.venues.map((venue) => {
-      const cluster = revisedClusters.get(venue);
-      return cluster ? addToLookup(venuesByPlaceId, createVenue(cluster, viewerId)) : venue;
-    });
-    return { viewerId, venues: rankVenues(venues), venuesByPlaceId };
-  }
-
-  const venuesByPlaceId = new Map<string, Venue>();
-  const venues = clusterPlaces(places).map((cluster) => {
-    const venue = reusable?.venuesByPlaceId.get(cluster[0].id);
-    const isUnchanged = venue && haveSameItems(venue.places, cluster);
-    return addToLookup(venuesByPlaceId, isUnchanged ? venue : createVenue(cluster, viewerId));
-  });
-  return { viewerId, venues: rankVenues(venues), venuesByPlaceId };
+  if (previous?.viewerId === viewerId) return updateVenueIndex(places, previous);
+  const venues = groupPlacesByVenue(places, viewerId);
+  return { viewerId, venues: rankVenues(venues), venuesByPlaceId: addToLookup(new Map(), venues) };
 }

@@ -111,13 +111,28 @@ describe('buildVenueIndex', () => {
           const edited = [createPlace({ ...first, ...changes }, 0), ...rest];
           const replaced = [createPlace(fields, 99), ...rest];
           for (const places of [edited, replaced, rest, [first, ...replaced]]) {
-            const { venues } = buildVenueIndex(places, VIEWER_ID, previous);
-            expect(venues).toEqual(groupAndRank(places));
+            const index = buildVenueIndex(places, VIEWER_ID, previous);
+            expect(index).toEqual(buildVenueIndex(places, VIEWER_ID));
           }
         },
       ),
       PARAMETERS,
     );
+  });
+
+  test('a removal regroups a long chain of linked venues', () => {
+    // The places are 56 m apart, so each can join only the previous one.
+    const places = Array.from({ length: 12 }, (_, index) =>
+      buildPlace({
+        id: `place-${10 + index}`,
+        ownerId: index % 2 === 0 ? 'a' : 'b',
+        name: 'Regatta',
+        lat: 60 + index * 0.0005,
+        createdAt: '2026-01-01T00:00:00Z',
+      }),
+    );
+    const index = buildVenueIndex(places.slice(1), VIEWER_ID, buildVenueIndex(places, VIEWER_ID));
+    expect(index.venues).toEqual(groupAndRank(places.slice(1)));
   });
 
   test.each([

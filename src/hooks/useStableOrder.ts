@@ -1,6 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
+import { restoreOrder } from '@/domain/collections';
+
 /** Long enough to see a like-in's result, or to tap it again, before its row moves. */
 const RELEASE_DELAY_MS = 1200;
 /** Bounds the lock when a touch's end event is lost, as when its row unmounts. */
@@ -44,18 +46,6 @@ function useInteractionLock() {
   }, []);
 
   return { isLocked, interactionProps };
-}
-
-/** `items` in the order of `heldItems`, then the new items at the end, which displace nothing. */
-function restoreOrder<Item>(
-  items: readonly Item[],
-  heldItems: readonly Item[],
-  getKey: (item: Item) => string,
-): Item[] {
-  const indexesByKey = new Map(items.map((item, index) => [getKey(item), index]));
-  const heldIndexes = heldItems.flatMap((item) => indexesByKey.get(getKey(item)) ?? []);
-  const lastHeldIndex = heldIndexes.reduce((a, b) => Math.max(a, b), -1);
-  return [...heldIndexes.flatMap((index) => items[index] ?? []), ...items.slice(lastHeldIndex + 1)];
 }
 
 /**
