@@ -113,3 +113,14 @@ def test_batch_get_takes_at_most_500_ids(owner):
 
     assert get_error(response) == (422, "invalid_request")
     assert "500" in response.json()["detail"]
+
+
+def test_versions_do_not_count_other_writes(owner, friend, shared_place_id):
+    revisions = []
+    for _ in range(3):
+        create_place(owner)
+        edit_place(owner, shared_place_id, name="Nova")
+        revisions.append(int(get_versions(friend)[shared_place_id].partition("-")[0]))
+
+    first, second, third = revisions
+    assert second - first != third - second

@@ -7,21 +7,21 @@ from sqlalchemy import (
     Double,
     ForeignKey,
     Index,
-    Sequence,
     String,
     Text,
     UniqueConstraint,
     false,
     func,
+    text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pinfolk.models.base import Base
 
-# A sequence rather than a counter for each place, so that a place deleted and created again under
-# the same id never repeats a revision.
-PLACE_REVISIONS = Sequence("place_revisions", metadata=Base.metadata)
+# A counter would repeat a value that a device has cached after a restore from a backup, and a
+# shared sequence would also reveal how many writes other users make to their private places.
+NEW_REVISION = text("floor(random() * 2 ^ 32)")
 
 
 class Category(Base):
@@ -61,7 +61,7 @@ class Place(Base):
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     provider_ref: Mapped[str | None]
     # Changes whenever anything in the place's payload does.
-    revision: Mapped[int] = mapped_column(BigInteger, server_default=PLACE_REVISIONS.next_value())
+    revision: Mapped[int] = mapped_column(BigInteger, server_default=NEW_REVISION)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     # The client's time of the last edit of the place's own fields.
     updated_at: Mapped[datetime] = mapped_column(server_default=func.now())

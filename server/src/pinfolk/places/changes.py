@@ -9,20 +9,18 @@ from sqlalchemy.orm import Session
 from pinfolk.access import PLACE_IDS, LockedPlace, get_reader_ids
 from pinfolk.events.publisher import publish_event
 from pinfolk.events.schemas import EventType
-from pinfolk.models.places import PLACE_REVISIONS, LikeIn, Place
+from pinfolk.models.places import NEW_REVISION, LikeIn, Place
 
-_INCREMENT_REVISIONS = (
-    update(Place).where(Place.id == any_(PLACE_IDS)).values(revision=PLACE_REVISIONS.next_value())
-)
+_REPLACE_REVISIONS = update(Place).where(Place.id == any_(PLACE_IDS)).values(revision=NEW_REVISION)
 
 
-def increment_revisions(session: Session, place_ids: Collection[UUID]) -> None:
+def replace_revisions(session: Session, place_ids: Collection[UUID]) -> None:
     """The caller holds the places' locks."""
-    session.connection().execute(_INCREMENT_REVISIONS, {"place_ids": list(place_ids)})
+    session.connection().execute(_REPLACE_REVISIONS, {"place_ids": list(place_ids)})
 
 
 def record_place_change(session: Session, place: LockedPlace, event_type: EventType) -> None:
-    increment_revisions(session, [place.id])
+    replace_revisions(session, [place.id])
     publish_event(session, event_type, place.id, place.reader_ids)
 
 
@@ -33,7 +31,7 @@ def record_access_change(
 
     That shows or hides the users' like-ins. The caller sends `user_ids` their own event.
     """
-    increment_revisions(session, place_ids)
+    replace_revisions(session, place_ids)
     liked_place_ids = session.scalars(
         select(LikeIn.place_id).where(
             LikeIn.place_id == any_(PLACE_IDS), LikeIn.user_id.in_(user_ids)

@@ -13,7 +13,7 @@ from pinfolk.errors import ApiError
 from pinfolk.events.publisher import publish_event
 from pinfolk.geo.reverse import reverse_geocode
 from pinfolk.images.service import delete_images_after_commit
-from pinfolk.models.places import PLACE_REVISIONS, LikeIn, Photo, Place
+from pinfolk.models.places import NEW_REVISION, LikeIn, Photo, Place
 from pinfolk.places.schemas import PlaceCreate, PlaceUpdate
 from pinfolk.services import Services
 
@@ -74,7 +74,7 @@ def update_place(session: Session, viewer_id: UUID, place_id: UUID, body: PlaceU
     place.updated_at = max(place.updated_at, _clamp_client_time(body.updated_at))
     # In the same UPDATE: a second one would recheck the foreign keys, and so lock the owner's row
     # after the place's.
-    place.revision = PLACE_REVISIONS.next_value()
+    place.revision = NEW_REVISION
     session.flush()
     publish_event(session, "place.updated", place_id, locked_place.reader_ids)
 

@@ -15,7 +15,7 @@ from pinfolk.access import (
 from pinfolk.errors import ApiError
 from pinfolk.events.publisher import publish_event
 from pinfolk.models.places import Place, PlaceShare
-from pinfolk.places.changes import increment_revisions, record_access_change
+from pinfolk.places.changes import record_access_change, replace_revisions
 
 _INSERT_SHARES = (
     insert(PlaceShare)
@@ -40,7 +40,7 @@ def share_place(session: Session, viewer_id: UUID, place_id: UUID, friend_id: UU
     if friendship_id is None:
         raise NotFriendsError(friend_id)
     if _insert_shares(session, [place_id], friend_id):
-        increment_revisions(session, [place_id])
+        replace_revisions(session, [place_id])
         publish_event(session, "place.updated", place_id, place.reader_ids | {friend_id})
     return place
 
@@ -101,6 +101,6 @@ def _delete_shares(session: Session, place: LockedPlace, friend_ids: set[UUID]) 
         )
     )
     if removed_ids:
-        increment_revisions(session, [place.id])
+        replace_revisions(session, [place.id])
         publish_event(session, "place.removed", place.id, removed_ids)
         publish_event(session, "place.updated", place.id, place.reader_ids - removed_ids)

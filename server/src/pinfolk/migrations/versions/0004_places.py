@@ -87,8 +87,7 @@ def create_categories() -> None:
 
 
 def create_places() -> None:
-    revisions = sa.Sequence("place_revisions")
-    op.execute(sa.schema.CreateSequence(revisions))
+    new_revision = sa.text("floor(random() * 2 ^ 32)")
     op.create_table(
         "places",
         sa.Column("id", sa.Uuid(), primary_key=True),
@@ -107,9 +106,7 @@ def create_places() -> None:
         sa.Column("notes", sa.String(1000)),
         sa.Column("tags", ARRAY(sa.Text()), nullable=False, server_default="{}"),
         sa.Column("provider_ref", sa.Text()),
-        sa.Column(
-            "revision", sa.BigInteger(), nullable=False, server_default=revisions.next_value()
-        ),
+        sa.Column("revision", sa.BigInteger(), nullable=False, server_default=new_revision),
         build_timestamp("created_at"),
         build_timestamp("updated_at"),
         sa.CheckConstraint("name <> ''", name="name_not_empty"),
@@ -171,4 +168,3 @@ def downgrade() -> None:
         "friendships",
     ):
         op.drop_table(table)
-    op.execute(sa.schema.DropSequence(sa.Sequence("place_revisions")))
