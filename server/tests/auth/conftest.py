@@ -19,7 +19,8 @@ class KeySetHandler(BaseHTTPRequestHandler):
         self.server.request_count += 1
         self.send_response(self.server.status_code)
         self.end_headers()
-        self.wfile.write(json.dumps(KeySet(self.server.keys).as_dict(private=False)).encode())
+        key_set = json.dumps(KeySet(self.server.keys).as_dict(private=False))
+        self.wfile.write((self.server.body or key_set).encode())
 
 
 @pytest.fixture(scope="session")
@@ -32,6 +33,7 @@ def key_server(signing_key, services):
     """Serves a key set on loopback, and points the real verifiers at it."""
     with HTTPServer(("127.0.0.1", 0), KeySetHandler) as server:
         server.keys, server.status_code, server.request_count = [signing_key], 200, 0
+        server.body = None
         threading.Thread(target=server.serve_forever, args=[0.01]).start()
         url = f"http://127.0.0.1:{server.server_port}/keys"
         services.identity_verifiers = {

@@ -97,6 +97,20 @@ def test_unavailable_key_set_is_503(client, sign_token, key_server):
     assert get_error(sign_in_with_token(client, sign_token())) == (503, "service_unavailable")
 
 
+def test_malformed_key_set_is_503(client, sign_token, key_server):
+    key_server.body = "<html>Maintenance</html>"
+
+    assert get_error(sign_in_with_token(client, sign_token())) == (503, "service_unavailable")
+
+
+def test_failed_refresh_keeps_the_cached_keys(client, sign_token, key_server, monkeypatch):
+    monkeypatch.setattr(openid, "KEY_MAX_AGE_SECONDS", 0)
+    sign_in_with_token(client, sign_token())
+    key_server.status_code = 500
+
+    assert sign_in_with_token(client, sign_token()).status_code == 200
+
+
 def test_identity_is_keyed_on_its_subject(client, sign_token):
     first = sign_in_with_token(client, sign_token()).json()
 

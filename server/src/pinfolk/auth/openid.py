@@ -45,13 +45,14 @@ class KeySetCache:
         self._requested_at = -math.inf
 
     def get_key_set(self, max_age_seconds: float) -> KeySet:
+        """Refresh a key set older than `max_age_seconds`. A failed refresh keeps the cached one."""
         with self._lock:
-            # A failed request is remembered too, so an outage cannot queue up every thread here.
+            # A failed request is remembered too, so that an outage cannot block every thread here.
             if self._key_set is None:
                 max_age_seconds = KEY_REFRESH_INTERVAL_SECONDS
             if time.monotonic() - self._requested_at > max_age_seconds:
                 self._requested_at = time.monotonic()
-                self._key_set = self._fetch_key_set()
+                self._key_set = self._fetch_key_set() or self._key_set
             if self._key_set is None:
                 raise ApiError(503, "service_unavailable", f"Could not fetch {self._url}")
             return self._key_set
@@ -60,7 +61,7 @@ class KeySetCache:
         try:
             response = httpx2.get(self._url, timeout=KEY_REQUEST_TIMEOUT_SECONDS)
             return KeySet.import_key_set(response.raise_for_status().json())
-        except httpx2.HTTPError:
+        except (httpx2.HTTPError, JoseError, ValueError):
             return None
 
 
