@@ -32,8 +32,12 @@ def normalize_website(value: str) -> str:
     scheme, separator, remainder = website.partition("://")
     if not separator or scheme.lower() not in ("http", "https") or re.search(r"\s", website):
         raise ValueError("must be an http or https URL without whitespace")
-    if "." not in (HttpUrl(website).host or ""):
+    url = HttpUrl(website)
+    if "." not in (url.host or ""):
         raise ValueError("must have a domain name")
+    # In an email address, or in "example.com@example.org", the text before "@" is not the host.
+    if url.username or url.password:
+        raise ValueError("must not have a username or password")
     return f"{scheme.lower()}://{remainder}"
 
 
