@@ -73,7 +73,7 @@ export function PreparingTile(): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, styles.centered, { backgroundColor: colors.skeleton }]}>
-      <ActivityIndicator aria-label="Preparing photos" color={colors.primary} />
+      <ActivityIndicator accessible accessibilityLabel="Preparing photos" color={colors.primary} />
     </View>
   );
 }

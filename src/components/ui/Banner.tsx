@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { TONE_COLORS } from './tones';
 import { Touchable } from './Touchable';
 import type { Action } from './types';
+import { useAnnouncement } from './useAnnouncement';
 
 const VARIANTS = {
   info: { tone: 'info', icon: 'information-outline' },
@@ -35,6 +36,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[VARIANTS[variant].tone];
+  useAnnouncement(variant === 'error' ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>

@@ -84,7 +84,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native `Switch` does not read `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={isChecked}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -36,6 +36,8 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

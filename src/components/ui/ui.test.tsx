@@ -1,15 +1,18 @@
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import {
   AppText,
   Avatar,
+  Banner,
   Button,
   FormTextField,
   parseIconName,
   Sheet,
   showToast,
+  SwitchRow,
   TextField,
   UiProvider,
   useConfirm,
@@ -25,7 +28,7 @@ function getButton(name) {
 }
 
 describe('Button', () => {
-  it('ignores presses while loading', async () => {
+  test('ignores presses while loading', async () => {
     const onPress = jest.fn();
     const user = await renderUi(<Button label="Save" isLoading onPress={onPress} />);
     await user.press(getButton('Save'));
@@ -34,19 +37,29 @@ describe('Button', () => {
 });
 
 describe('TextField', () => {
-  it('counts code points', async () => {
+  test('counts code points', async () => {
     await renderUi(<TextField label="Name" value="🍕🍝a" characterLimit={80} />);
     expect(screen.getByText('3/80')).toBeOnTheScreen();
   });
 
-  it('reveals a password', async () => {
+  test('reveals a password', async () => {
     const user = await renderUi(<TextField label="Password" value="secret" isPassword />);
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
     await user.press(getButton('Show password'));
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 
-  it('shows the error of its form field', async () => {
+  test('keeps the keyboard up when its return key leads to the next field', async () => {
+    await renderUi(<TextField label="Name" enterKeyHint="next" />);
+    expect(screen.getByLabelText('Name')).toHaveProp('submitBehavior', 'submit');
+  });
+
+  test('announces its error', async () => {
+    await renderUi(<TextField label="Email" error="Email required" />);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Email required');
+  });
+
+  test('shows the error of its form field', async () => {
     function Form() {
       const { control, setError } = useForm({ defaultValues: { name: '' } });
       return (
@@ -62,8 +75,22 @@ describe('TextField', () => {
   });
 });
 
+describe('Banner', () => {
+  test('announces an error', async () => {
+    await renderUi(<Banner variant="error" message="Not saved" />);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Not saved');
+  });
+});
+
+describe('SwitchRow', () => {
+  test('names the switch through the prop that the native view reads', async () => {
+    await renderUi(<SwitchRow title="Like-ins" isChecked onChange={() => {}} />);
+    expect(screen.getByLabelText('Like-ins')).toHaveProp('accessibilityLabel', 'Like-ins');
+  });
+});
+
 describe('Avatar', () => {
-  it.each([
+  test.each([
     ['  marco  de rossi', 'MD'],
     ['🍕 Fan', '🍕F'],
   ])('abbreviates "%s" to %s', async (displayName, initials) => {
@@ -73,7 +100,7 @@ describe('Avatar', () => {
 });
 
 describe('parseIconName', () => {
-  it.each(['no-such-icon', 'constructor'])('substitutes a pin for "%s"', (name) => {
+  test.each(['no-such-icon', 'constructor'])('substitutes a pin for "%s"', (name) => {
     expect(parseIconName(name)).toBe('map-marker');
   });
 });
@@ -85,7 +112,7 @@ describe('useConfirm', () => {
     return <Button label="Delete" onPress={() => confirm(options).then(onResult)} />;
   }
 
-  it.each([
+  test.each([
     ['Yes', true],
     ['Cancel', false],
   ])('resolves after %s with %s', async (buttonName, expectedResult) => {
@@ -112,7 +139,13 @@ describe('Sheet', () => {
     );
   }
 
-  it('unmounts its content after closing', async () => {
+  test('dismisses the keyboard when it opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderUi(<OpenSheet />);
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('unmounts its content after closing', async () => {
     const user = await renderUi(<OpenSheet />);
     await user.press(getButton('Close'));
     await waitFor(() =>
@@ -120,7 +153,7 @@ describe('Sheet', () => {
     );
   });
 
-  it('stays open when the user keeps unsaved input', async () => {
+  test('stays open when the user keeps unsaved input', async () => {
     const user = await renderUi(<OpenSheet hasUnsavedInput />);
     await user.press(getButton('Close'));
     await user.press(getButton('Keep editing'));
@@ -129,7 +162,7 @@ describe('Sheet', () => {
 });
 
 describe('showToast', () => {
-  it('runs the action and hides the toast', async () => {
+  test('runs the action and hides the toast', async () => {
     const onPress = jest.fn();
     const options = { message: 'Removed', action: { label: 'Undo', onPress } };
     const user = await renderUi(<Button label="Remove" onPress={() => showToast(options)} />);
