@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 
 import { useStableOrder } from '@/hooks/useStableOrder';
 import { useRefreshControl } from '@/store';
@@ -12,6 +12,8 @@ import { ReorderingCell, RowIdentitiesContext } from './ReorderingCell';
 
 /** When enabled, FlashList scrolls to follow a visible row that changes rank. */
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+/** The web treats every scroll as a drag, so the scroll to the top would blur a search field. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface LiveListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
   /** Must be memoized, as must `getKey`. */
@@ -46,8 +48,8 @@ export function LiveList<Item>({
   }, [resetKey]);
 
   return (
-    <RowIdentitiesContext value={rowIdentities}>
-      <PauseWhileCovered>
+    <PauseWhileCovered>
+      <RowIdentitiesContext value={rowIdentities}>
         <FlashList
           ref={listRef}
           data={orderedItems}
@@ -55,6 +57,7 @@ export function LiveList<Item>({
           CellRendererComponent={ReorderingCell}
           maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           refreshControl={
             <RefreshControl
               refreshing={refreshing}
@@ -70,7 +73,7 @@ export function LiveList<Item>({
           {...interactionProps}
           {...listProps}
         />
-      </PauseWhileCovered>
-    </RowIdentitiesContext>
+      </RowIdentitiesContext>
+    </PauseWhileCovered>
   );
 }

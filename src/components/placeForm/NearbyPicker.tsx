@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CitySearchSheet } from '@/components/nearby/CitySearchSheet';
 import { Card, ListRow, Sheet } from '@/components/ui';
@@ -25,15 +25,14 @@ export function NearbyPicker({ pin }: { pin: PinPosition }): ReactNode {
           icon="map-marker-radius"
           title={TITLE}
           subtitle="Fills in the details for you"
-          onPress={() => {
-            Keyboard.dismiss();
-            setOpenSheet('results');
-          }}
+          onPress={() => setOpenSheet('results')}
         />
       </Card>
       <Sheet isOpen={openSheet === 'results'} onClose={closeSheet} title={TITLE} isFullHeight>
         <NearbyResults
           center={pin.cityCenter ?? position}
+          cityName={pin.cityCenter?.name}
+          onClose={closeSheet}
           onUseLocation={pin.movePinToDevice}
           onSearchCity={() => setOpenSheet('city')}
           onSelect={(providerPlace) => {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Banner, ChipRow, ListRow, Sheet } from '@/components/ui';
 import { MAX_PHOTO_COUNT } from '@/domain/placeForm/photos';
@@ -39,7 +39,6 @@ export function PhotoStrip({ photos, isPreparing, removePhoto, setCover }: FormP
                 name={`Photo ${index + 1}`}
                 isCover={index === 0 && !hasFailed(photo)}
                 onPress={() => {
-                  Keyboard.dismiss();
                   setSelection({ photo, index });
                   setIsOpen(true);
                 }}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { FriendChecklist, SEARCHABLE_FRIEND_COUNT } from '@/components/friends/FriendChecklist';
 import { AppText, Button, CheckboxRow, SectionTitle, Sheet } from '@/components/ui';
@@ -36,10 +36,7 @@ export function VisibilitySelector({ sharedWith, style }: VisibilitySelectorProp
         icon={friendCount === 0 ? 'lock-outline' : 'account-multiple-outline'}
         label={summary}
         aria-label={`Who can see it: ${summary}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         style={style}
       />
       <Sheet

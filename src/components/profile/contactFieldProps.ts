@@ -6,7 +6,6 @@ export const NAME_FIELD_PROPS = {
   autoCapitalize: 'words',
   autoCorrect: false,
   enterKeyHint: 'next',
-  submitBehavior: 'submit',
 } satisfies TextFieldProps;
 
 export const PHONE_FIELD_PROPS = {

@@ -74,11 +74,10 @@ function MountedSheet({
   const bottomPadding = insets.bottom + spacing.lg;
 
   useEffect(() => {
+    // On iOS a field that the sheet covers would keep the keyboard, and receive what is typed.
+    Keyboard.dismiss();
     if (isOpen) sheetRef.current?.snapToIndex(0);
-    else {
-      Keyboard.dismiss();
-      sheetRef.current?.close();
-    }
+    else sheetRef.current?.close();
   }, [isOpen]);
 
   async function requestClose(): Promise<void> {
