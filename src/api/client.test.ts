@@ -1,5 +1,6 @@
 import { FakeNetwork } from '@test/fakes/network';
-import { advanceTime, buildRefusal, installFakeTimers } from '@test/startStore';
+import { buildRefusal } from '@test/requests';
+import { advanceTime, installFakeTimers } from '@test/timers';
 
 import { createApiClient, unwrapResponse } from './client';
 import { getErrorMessage } from './errorMessages';
@@ -42,6 +43,15 @@ test('times out after 10 seconds', async () => {
   await advanceTime(10_000);
 
   expect(await result).toMatchObject({ code: 'timeout', isNetworkError: true });
+});
+
+test('times out when reading the body ignores the abort signal', async () => {
+  const { getMe } = createClient({ fetch: async () => ({ text: () => new Promise(() => {}) }) });
+  const result = getMe().catch((error) => error);
+
+  await advanceTime(10_000);
+
+  expect(await result).toMatchObject({ code: 'timeout' });
 });
 
 test("treats a captive portal's page as a network error", async () => {

@@ -19,6 +19,14 @@ export interface ApiClientOptions {
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    const rejectRequest = (): void => reject(new Error('The request was aborted'));
+    if (signal.aborted) rejectRequest();
+    else signal.addEventListener('abort', rejectRequest);
+  });
+}
+
 /** Reads the whole body as text, so that `timeoutMs` also covers a stalled download. */
 async function fetchWithTimeout(
   fetch: FetchRequest,
@@ -33,7 +41,8 @@ async function fetchWithTimeout(
   signal.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(request, { signal: controller.signal });
-    const body = await response.text();
+    // On Android, `text()` of `expo/fetch` never settles once the download has failed or aborted.
+    const body = await Promise.race([response.text(), rejectOnAbort(controller.signal)]);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (error) {
     if (!controller.signal.aborted || signal.aborted) throw error;
