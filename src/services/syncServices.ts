@@ -12,6 +12,9 @@ import { tokenStorage } from './tokenStorage';
 export type { SyncServices };
 
 export function createSyncServices(apiUrl: string): SyncServices {
+  // Otherwise NetInfo polls a Google host on iOS, for a value that the app does not read.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
   return {
     apiUrl,
     keyValueStorage,
