@@ -25,6 +25,9 @@ import { usePreference, useSession } from '@/store';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back, which competes with panning a map. */
+const MAP_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 function useAccountStage(): 'signedOut' | 'onboarding' | 'ready' {
   const session = useSession();
   const [onboardingStep] = usePreference('onboardingStep');
@@ -79,14 +82,18 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="AddPlace"
               component={AddPlaceScreen}
-              options={{ title: 'Add place' }}
+              options={{ ...MAP_SCREEN_OPTIONS, title: 'Add place' }}
             />
             <Stack.Screen
               name="EditPlace"
               component={EditPlaceScreen}
-              options={{ title: 'Edit place' }}
+              options={{ ...MAP_SCREEN_OPTIONS, title: 'Edit place' }}
             />
-            <Stack.Screen name="Directions" component={DirectionsScreen} />
+            <Stack.Screen
+              name="Directions"
+              component={DirectionsScreen}
+              options={MAP_SCREEN_OPTIONS}
+            />
             <Stack.Screen name="Inbox" component={InboxScreen} />
             <Stack.Screen
               name="FriendProfile"

@@ -13,7 +13,7 @@ import { getMapColors } from '@/theme/mapColors';
 
 import { buildGoogleMapStyle } from './googleMapStyle';
 import { CAMERA_ANIMATION_MS, CLUSTER_RADIUS, ROUTE_CASING_WIDTH, ROUTE_WIDTH } from './mapMetrics';
-import type { MapCanvasProps } from './mapTypes';
+import type { MapCamera, MapCanvasProps } from './mapTypes';
 import {
   ClusterMarker,
   PinMarker,
@@ -35,6 +35,14 @@ function toMapRegion(region: Region): MapRegion {
   // Android reports a negative `longitudeDelta` for a region across the antimeridian.
   const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
   return { ...toCoordinates(region), latDelta: latitudeDelta, lngDelta };
+}
+
+function moveCamera(map: MapView, { region, keepsZoom }: MapCamera, durationMs: number): void {
+  const center = toLatLng(region);
+  if (!keepsZoom) map.animateToRegion(toNativeRegion(region), durationMs);
+  // `animateCamera` replaces a duration of 0 with its default.
+  else if (durationMs === 0) map.setCamera({ center });
+  else map.animateCamera({ center }, { duration: durationMs });
 }
 
 function renderCluster({ id, geometry, properties, onPress }: ClusterFeature): ReactElement {
@@ -67,19 +75,15 @@ export function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { colors, isDark } = useTheme();
   const { pinsById, locations } = usePinIndex(pins);
-  const animationMs = useReducedMotion() ? 1 : CAMERA_ANIMATION_MS;
+  const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
   const [initialCamera] = useState(camera);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (!isReady || camera === initialCamera) return;
-    if (camera.keepsZoom) {
-      mapRef.current?.animateCamera({ center: toLatLng(camera.region) }, { duration: animationMs });
-    } else {
-      mapRef.current?.animateToRegion(toNativeRegion(camera.region), animationMs);
-    }
-  }, [animationMs, camera, initialCamera, isReady]);
+    if (!isReady || !mapRef.current || camera === initialCamera) return;
+    moveCamera(mapRef.current, camera, isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
+  }, [camera, initialCamera, isMotionReduced, isReady]);
 
   // One memoised array, because the clustering library rebuilds its index for new children.
   const overlays = useMemo(() => {
