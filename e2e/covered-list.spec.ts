@@ -1,6 +1,7 @@
 import { createAccount, createPlace } from '@test/server/accounts';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const PLACE_COUNT = 40;
 
@@ -19,4 +20,19 @@ test('a list that was covered by another screen stays virtualised', async ({ ope
 
   await expect(page.getByText('Place 0')).toBeInViewport();
   expect(await names.count()).toBeLessThan(PLACE_COUNT / 2);
+});
+
+test('a list that lost rows while it was covered shows the remaining ones', async ({ openApp }) => {
+  const account = await createAccount('Aino');
+  await createPlace(account, { name: 'Little Crane' });
+  await createPlace(account, { name: 'Trattoria Nova' });
+  const page = await openApp({ account, path: '/places' });
+  await page.getByText('Trattoria Nova').click();
+  await getButton(page, 'Edit').click();
+
+  await getButton(page, 'Delete place').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('Little Crane')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Trattoria Nova/ })).toHaveCount(0);
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import { Activity, useDeferredValue, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 /**
@@ -8,5 +8,13 @@ import { Platform } from 'react-native';
  */
 export function PauseWhileCovered({ children }: { children: ReactNode }): ReactNode {
   const isCovered = !useIsFocused() && Platform.OS === 'web';
-  return <Activity mode={isCovered ? 'hidden' : 'visible'}>{children}</Activity>;
+
+  // FlashList indexes past the end of shorter data until its effects have run again, so new props
+  // wait for the render after the one that reveals it.
+  const wasCovered = useDeferredValue(isCovered);
+  const isPaused = isCovered || wasCovered;
+  const [lastActiveChildren, setLastActiveChildren] = useState(children);
+  if (!isPaused && lastActiveChildren !== children) setLastActiveChildren(children);
+
+  return <Activity mode={isCovered ? 'hidden' : 'visible'}>{lastActiveChildren}</Activity>;
 }
