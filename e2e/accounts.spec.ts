@@ -6,8 +6,6 @@ import { createAccount, createEmail, createPlace, getApiUrl } from '@test/server
 
 import {
   completeOnboarding,
-  getButton,
-  getField,
   listMail,
   readLatestCode,
   requestResetCode,
@@ -15,6 +13,7 @@ import {
   signUp,
 } from './support/auth';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { drawPhoto } from './support/photos';
 
 async function choosePhoto(page: Page, buttonName: string) {

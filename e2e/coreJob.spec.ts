@@ -4,12 +4,13 @@ import type { Page } from '@playwright/test';
 
 import { createEmail } from '@test/server/accounts';
 
-import { completeOnboarding, getButton, getField, signUp } from './support/auth';
+import { completeOnboarding, signUp } from './support/auth';
 import { expect, test } from './support/fixtures';
-import { getFriendCard, getUserSearchField, openTab } from './support/friends';
+import { getFriendCard, getUserSearchField } from './support/friends';
+import { getButton, getField, openTab } from './support/locators';
 import { savePlace } from './support/placeForm';
 
-async function joinPinfolk(page: Page, displayName: string) {
+async function signUpAndOnboard(page: Page, displayName: string) {
   await signUp(page, createEmail());
   await completeOnboarding(page, displayName);
   await expect(page.getByText('No places yet')).toBeVisible();
@@ -24,7 +25,7 @@ test('two new users become friends, and one likes the place that the other share
   const friendName = `Marco ${usernameSuffix}`;
 
   await test.step('sign up', () =>
-    Promise.all([joinPinfolk(ownerPage, 'Aino'), joinPinfolk(friendPage, friendName)]));
+    Promise.all([signUpAndOnboard(ownerPage, 'Aino'), signUpAndOnboard(friendPage, friendName)]));
 
   await test.step('become friends', async () => {
     await openTab(ownerPage, 'Friends');

@@ -1,8 +1,9 @@
 import { createAccount, createPlace, makeFriends, sharePlace } from '@test/server/accounts';
 
-import { getButton, signIn } from './support/auth';
+import { signIn } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { createInviteCode, getFriendCard, redeemInviteCode } from './support/friends';
+import { getButton } from './support/locators';
 
 test('an invite link survives sign-in and a reload, and asks first', async ({ openApp }) => {
   const [aino, marco] = await Promise.all(['Aino', 'Marco'].map(createAccount));

@@ -7,7 +7,7 @@ import {
 } from '@test/server/accounts';
 
 import { expect, test } from './support/fixtures';
-import { getTopOffset } from './support/getTopOffset';
+import { getTopOffset } from './support/locators';
 import { uploadPhotos } from './support/uploadPhotos';
 
 async function createSharedPlace() {

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { createAccount, getApiUrl } from '@test/server/accounts';
 
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 import { addPhotos, addPortraitExif, drawPhoto, TEXT_FILE } from './support/photos';
-import { fetchPlace, getField, savePlace } from './support/placeForm';
+import { fetchPlace, savePlace } from './support/placeForm';
 
 /** Fetches the image at `url`, and reports what a viewer and a metadata reader would find. */
 function inspectImage(page: Page, url: string, token?: string) {

@@ -1,8 +1,9 @@
 import { createAccount, createPlace, makeFriends, sharePlace } from '@test/server/accounts';
 
 import { expect, test } from '../support/fixtures';
+import { getField } from '../support/locators';
 import { addPhotos, drawPhoto } from '../support/photos';
-import { fetchPlace, getField, savePlace } from '../support/placeForm';
+import { fetchPlace, savePlace } from '../support/placeForm';
 
 test('Acceptance check 2: Private by default', async ({ openApp }) => {
   const [owner, friend] = await Promise.all([createAccount('Aino'), createAccount('Marco')]);

@@ -1,7 +1,7 @@
 import { createAccount, createPlace, makeFriends, sharePlace } from '@test/server/accounts';
 
 import { expect, test } from '../support/fixtures';
-import { getTopOffset } from '../support/getTopOffset';
+import { getTopOffset } from '../support/locators';
 
 test('Acceptance check 4: Like-in ranking', async ({ openApp }) => {
   const [owner, friend] = await Promise.all([createAccount('Aino'), createAccount('Marco')]);

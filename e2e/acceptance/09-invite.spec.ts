@@ -1,8 +1,9 @@
 import { createAccount, createEmail } from '@test/server/accounts';
 
-import { completeOnboarding, getButton, signUp } from '../support/auth';
+import { completeOnboarding, signUp } from '../support/auth';
 import { expect, test } from '../support/fixtures';
-import { getFriendCard, openTab } from '../support/friends';
+import { getFriendCard } from '../support/friends';
+import { getButton, openTab } from '../support/locators';
 
 test('Acceptance check 9: Invite', async ({ openApp }) => {
   const inviterPage = await openApp({ account: await createAccount('Aino'), path: '/friends' });

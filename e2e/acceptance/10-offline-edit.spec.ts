@@ -1,8 +1,9 @@
 import { createAccount, createPlace } from '@test/server/accounts';
 
 import { expect, test } from '../support/fixtures';
+import { getField } from '../support/locators';
 import { waitForMapIdle } from '../support/map';
-import { fetchPlace, getField, savePlace } from '../support/placeForm';
+import { fetchPlace, savePlace } from '../support/placeForm';
 
 test('Acceptance check 10: Offline edit', async ({ openApp }) => {
   const account = await createAccount('Aino');

@@ -1,7 +1,7 @@
 import { createAccount } from '@test/server/accounts';
 
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/placeForm';
+import { getField } from '../support/locators';
 
 test('Acceptance check 11: Validation', async ({ openApp }) => {
   const account = await createAccount('Aino');

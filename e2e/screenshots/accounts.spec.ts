@@ -6,9 +6,10 @@ import {
   makeFriends,
 } from '@test/server/accounts';
 
-import { getButton, getField, readLatestCode, requestResetCode, signIn } from '../support/auth';
+import { readLatestCode, requestResetCode, signIn } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { drawPhoto } from '../support/photos';
 
 test('sign-in', async ({ openApp }) => {

@@ -9,7 +9,6 @@ import {
   sharePlace,
 } from '@test/server/accounts';
 
-import { getButton, getField } from '../support/auth';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
@@ -18,11 +17,12 @@ import {
   getUserSearchField,
   redeemInviteCode,
 } from '../support/friends';
+import { getButton, getField } from '../support/locators';
 
 const LONG_NAME = 'Maximiliane von Hohenberg-Schwarzenstein';
 const LISBON = { lat: 38.71, lng: -9.14, city: 'Lisbon', countryCode: 'PT' };
 
-async function createCircle() {
+async function createFriendGroup() {
   const [aino, marco, maximiliane, leila, sara] = await Promise.all(
     ['Aino Virtanen', 'Marco Rossi', LONG_NAME, 'Leila Haddad', 'Sara Lind'].map(createAccount),
   );
@@ -48,7 +48,7 @@ async function createCircle() {
 }
 
 test('Friends, search and a new invite', async ({ openApp }) => {
-  const { aino } = await createCircle();
+  const { aino } = await createFriendGroup();
   const page = await openApp({ account: aino, path: '/friends' });
   await expect(getButton(page, 'Share places with Maximiliane')).toBeVisible();
   await captureScreen(page, 'friends-list');
@@ -82,7 +82,7 @@ test('Friends, search and a new invite', async ({ openApp }) => {
 });
 
 test('Friend profile and Share places', async ({ openApp }) => {
-  const { aino, maximiliane, sara } = await createCircle();
+  const { aino, maximiliane, sara } = await createFriendGroup();
   const page = await openApp({ account: aino, path: '/friends' });
   await getFriendCard(page, 'Marco Rossi').click();
   await expect(page.getByText('Also likes')).toBeVisible();

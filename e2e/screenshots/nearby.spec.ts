@@ -12,13 +12,14 @@ import {
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 const LONG_NOTE =
   'Go on a weekday before six, because the queue is hopeless afterwards. Skip the starters, share ' +
   'two mains and leave room for the baked apple. In summer they open a tiny terrace in the yard ' +
   'that nobody seems to know about, so ask at the counter.';
 
-async function createCircle() {
+async function createFriendGroup() {
   const viewer = await createAccount('Aino Virtanen');
   const marco = await createAccount('Marco Rossi');
   const leila = await createAccount('Leila Haddad');
@@ -65,15 +66,13 @@ async function createCircle() {
   return viewer;
 }
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-
 async function captureWithText(page: Page, text: string, name: string) {
   await expect(page.getByText(text).first()).toBeVisible();
   await captureScreen(page, `nearby-${name}`);
 }
 
 test('picks, filters and notes', async ({ openApp }) => {
-  const page = await openApp({ account: await createCircle(), path: '/nearby' });
+  const page = await openApp({ account: await createFriendGroup(), path: '/nearby' });
   const searchField = page.getByRole('searchbox', { name: 'Search nearby' });
   await captureWithText(page, 'Trattoria Nova', 'picks');
 
@@ -106,7 +105,11 @@ test('picks, filters and notes', async ({ openApp }) => {
 });
 
 test('cities', async ({ openApp }) => {
-  const page = await openApp({ account: await createCircle(), path: '/nearby', position: null });
+  const page = await openApp({
+    account: await createFriendGroup(),
+    path: '/nearby',
+    position: null,
+  });
   await captureWithText(page, 'Where friends have picks', 'no-location');
 
   await getButton(page, /^Change area/).click();

@@ -14,6 +14,7 @@ import {
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { waitForMapIdle } from '../support/map';
 import { addPhotos, drawPhoto } from '../support/photos';
 import { uploadPhotos } from '../support/uploadPhotos';
@@ -28,7 +29,7 @@ const TRATTORIA = {
 };
 
 /** Marco's place, liked by Aino's friends Leila and Tom and by a stranger to her. */
-async function createCircle() {
+async function createFriendGroup() {
   const [aino, marco, leila, tom, stranger] = await Promise.all(
     ['Aino Virtanen', 'Marco Rossi', 'Leila Haddad', 'Tom Berg', 'Sara Niemi'].map(createAccount),
   );
@@ -41,10 +42,6 @@ async function createCircle() {
   return { aino, marco, leila, tom, place, path: `/places/${place.id}` };
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function scrollToEnd(page: Page) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.mouse.move(195, 500);
@@ -52,7 +49,7 @@ async function scrollToEnd(page: Page) {
 }
 
 test("A friend's place", async ({ openApp }) => {
-  const { aino, path } = await createCircle();
+  const { aino, path } = await createFriendGroup();
   const page = await openApp({ account: aino, path });
   await waitForMapIdle(page);
   await captureScreen(page, 'detail-friend');
@@ -72,7 +69,7 @@ test("A friend's place", async ({ openApp }) => {
 });
 
 test('A recommended venue with photos and several saves', async ({ openApp }) => {
-  const { aino, marco, leila, place, path } = await createCircle();
+  const { aino, marco, leila, place, path } = await createFriendGroup();
   await uploadPhotos(marco, place, ['pasta', 'wine']);
   const otherSave = await createPlace(leila, { name: 'Nova Trattoria' });
   await uploadPhotos(leila, otherSave, ['pizza']);
@@ -94,7 +91,7 @@ test('A recommended venue with photos and several saves', async ({ openApp }) =>
 });
 
 test('An own shared place', async ({ openApp }) => {
-  const { aino, marco, leila } = await createCircle();
+  const { aino, marco, leila } = await createFriendGroup();
   const place = await createPlace(aino, {
     ...TRATTORIA,
     name: 'Little Crane',

@@ -12,9 +12,10 @@ import {
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getField } from '../support/locators';
 import { waitForMapIdle } from '../support/map';
 import { addPhotos, drawPhoto, TEXT_FILE } from '../support/photos';
-import { getField, savePlace } from '../support/placeForm';
+import { savePlace } from '../support/placeForm';
 
 let account: Account;
 let friend: Account;

@@ -12,7 +12,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-async function createCircle() {
+async function createFriendGroup() {
   const [aino, marco, leila] = await Promise.all(
     ['Aino Virtanen', 'Marco Rossi', 'Leila Haddad'].map(createAccount),
   );
@@ -49,7 +49,7 @@ async function createCircle() {
 }
 
 test('Places with content', async ({ openApp }) => {
-  const { aino } = await createCircle();
+  const { aino } = await createFriendGroup();
   const page = await openApp({ account: aino, path: '/places' });
   await expect(page.getByText('6 places')).toBeVisible();
   await captureScreen(page, 'places');
@@ -66,7 +66,7 @@ test('Places with content', async ({ openApp }) => {
 });
 
 test('Places offline', async ({ openApp }) => {
-  const { aino } = await createCircle();
+  const { aino } = await createFriendGroup();
   const page = await openApp({ account: aino, path: '/places' });
   await expect(page.getByText('6 places')).toBeVisible();
   await page.context().setOffline(true);
@@ -128,11 +128,11 @@ test('Places during and after a failed first load', async ({ openApp }) => {
 });
 
 test('Inbox with content', async ({ openApp }) => {
-  const { aino, marco, leila, trattoria, bar } = await createCircle();
+  const { aino, marco, leila, trattoria, bar } = await createFriendGroup();
   const unsharedPlace = await createPlace(leila, { name: 'Pop-up Kitchen' });
   await recommendPlace(leila, unsharedPlace, aino, 'Only open this summer.');
-  const params = { path: { placeId: unsharedPlace.id } };
-  await unwrapResponse(leila.api.DELETE('/places/{placeId}/shares', { params }));
+  const params = { path: { place_id: unsharedPlace.id } };
+  await unwrapResponse(leila.api.DELETE('/places/{place_id}/shares', { params }));
   await recommendPlace(leila, bar, aino);
 
   const page = await openApp({ account: aino, path: '/places' });

@@ -2,14 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { getApiUrl, PASSWORD } from '@test/server/accounts';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Screens lower in the stack keep their fields in the page, but hidden. */
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
+import { getButton, getField } from './locators';
 
 export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
   await getField(page, 'Email').fill(email);

@@ -18,7 +18,3 @@ export function getFriendCard(page: Page, displayName: string) {
 export function getUserSearchField(page: Page) {
   return page.getByRole('searchbox', { name: 'Search username or email' });
 }
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) }).click();
-}

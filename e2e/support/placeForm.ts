@@ -5,10 +5,6 @@ import type { Account } from '@test/server/accounts';
 
 const PLACE_DETAIL_URL = /\/places\/([0-9a-f-]{36})$/;
 
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 /** Presses Save, and returns the id of the place whose detail screen opens. */
 export async function savePlace(page: Page) {
   await page.getByRole('button', { name: /^Save (place|changes)$/ }).click();

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import * as sharingSummary from '@/hooks/places/useSharingSummary';
+import { writeMe } from '@/store/userData';
 import { buildFriend, buildFriendship, buildLikeIn, buildPlace } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
 import { renderApp, startApp } from '@test/renderApp';
@@ -53,7 +54,9 @@ function expectCards(names) {
 
 /** Returns a signed-in device that has never completed a pull. */
 function createDeviceWithoutCache(isOnline) {
-  const services = createFakeServices({ signedIn: {}, apiUrl: 'http://127.0.0.1:1', isOnline });
+  const services = createFakeServices({ signedIn: {}, isOnline });
+  services.keyValueStorage.values.clear();
+  void writeMe(services.keyValueStorage, services.serverData.me);
   services.network.interceptor = () => new Promise(() => {});
   return services;
 }

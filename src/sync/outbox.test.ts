@@ -95,18 +95,27 @@ describe('retries', () => {
     expect(app.getState().outboxEntries).toMatchObject([{ status: 'pending' }]);
   });
 
-  test('repeats the Idempotency-Key, and counts already_applied as success', async () => {
+  test('repeats the Idempotency-Key', async () => {
     const app = await startSignedIn();
     const keys = [];
     app.services.network.stub('POST /places', ({ headers }) => {
       if (keys.push(headers['idempotency-key']) === 1) throw new Error('Connection reset');
-      return buildRefusal(409, 'already_applied');
+      return acceptRequest();
     });
 
     await app.createPlace(NEW_PLACE);
     await advanceTime(1000);
 
     expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  test('counts already_applied as success', async () => {
+    const app = await startSignedIn();
+    app.services.network.stub('POST /places', () => buildRefusal(409, 'already_applied'));
+
+    await app.createPlace(NEW_PLACE);
+    await advanceTime();
+
     expect(app.getState()).toMatchObject({ outboxEntries: [], notices: [] });
   });
 
