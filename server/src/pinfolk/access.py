@@ -57,7 +57,8 @@ def _match_reader(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     share = select(PlaceShare.place_id).where(
         PlaceShare.place_id == Place.id, PlaceShare.friend_id == user_id
     )
-    return or_(Place.owner_id == user_id, share.correlate_except(PlaceShare).exists())
+    # OFFSET keeps this one index probe. Otherwise PostgreSQL may first hash all of the shares.
+    return or_(Place.owner_id == user_id, share.offset(0).correlate_except(PlaceShare).exists())
 
 
 # For places that a statement already selects by id.
@@ -70,11 +71,19 @@ IS_LIKE_IN_VISIBLE = or_(
 )
 
 IS_CATEGORY_ASSIGNABLE = or_(Category.owner_id.is_(None), Category.owner_id == VIEWER_ID)
+# Only friends share places, and their categories are far fewer than the readable places.
 VISIBLE_CATEGORY_IDS = (
     select(Category.id)
     .where(IS_CATEGORY_ASSIGNABLE)
     .correlate(None)
-    .union(select(Place.category_id).where(Place.id.in_(READABLE_PLACE_IDS)))
+    .union_all(
+        select(Category.id)
+        .where(
+            Category.owner_id.in_(FRIEND_IDS),
+            select(Place.id).where(Place.category_id == Category.id, IS_PLACE_READABLE).exists(),
+        )
+        .correlate(None)
+    )
 )
 
 _LOCK_USERS = (

@@ -36,8 +36,9 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
-            # JIT compilation takes longer than any of this API's queries.
-            "options": "-c jit=off -c timezone=UTC",
+            # JIT compilation takes longer than any of this API's queries. The default page cost
+            # assumes rotating disks, and makes joins scan whole tables for a few hundred rows.
+            "options": "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
         },
     )
 

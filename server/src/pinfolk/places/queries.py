@@ -2,10 +2,12 @@
 
 Each read is one statement, and so one snapshot: a version always matches the content beside it.
 PostgreSQL builds the JSON, because converting thousands of rows in Python dominated a first pull.
+Lists are ordered by owner: one owner's places repeat the same user ids, which gzip then removes.
 """
 
 from collections.abc import Collection
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -21,8 +23,8 @@ from sqlalchemy import (
     select,
     true,
 )
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
-from sqlalchemy.sql.selectable import NamedFromClause
 
 from pinfolk.access import (
     FRIEND_IDS,
@@ -42,8 +44,8 @@ def _format_timestamp(column: SQLColumnExpression[datetime], label: str) -> Labe
     return func.to_char(column, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"', type_=Text).label(label)
 
 
-def _aggregate_as_json(rows: NamedFromClause) -> ColumnElement[str]:
-    return func.coalesce(cast(func.json_agg(rows.table_valued()), Text), "[]")
+def _aggregate_as_json(row: ColumnElement[Any]) -> ColumnElement[str]:
+    return func.coalesce(cast(func.json_agg(row), Text), "[]")
 
 
 # A new or removed friend changes which like-ins are visible, on any place.
@@ -58,7 +60,7 @@ _SELECT_ETAG = select(_ETAG).select_from(Place).where(Place.id.in_(READABLE_PLAC
 
 _VERSION_ROW = select(Place.id, _VERSION).correlate(Place).lateral()
 _SELECT_VERSIONS = _SELECT_ETAG.join(_VERSION_ROW, true()).add_columns(
-    _aggregate_as_json(_VERSION_ROW)
+    _aggregate_as_json(aggregate_order_by(_VERSION_ROW.table_valued(), Place.owner_id))
 )
 
 _VISIBLE_LIKE_INS = (
@@ -109,9 +111,10 @@ _PLACES = (
         _format_timestamp(Place.updated_at, "updatedAt"),
     )
     .where(Place.id == any_(PLACE_IDS), IS_PLACE_READABLE)
+    .order_by(Place.owner_id)
     .subquery()
 )
-_SELECT_PLACES = select(_aggregate_as_json(_PLACES))
+_SELECT_PLACES = select(_aggregate_as_json(_PLACES.table_valued()))
 
 _PLACE_LIST = TypeAdapter(list[PlaceResponse])
 

@@ -1,8 +1,8 @@
 from collections.abc import Collection
-from typing import Any
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, select, update
+from sqlalchemy import Executable, and_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -42,18 +42,17 @@ _INSERT = insert(Recommendation).on_conflict_do_nothing().returning(Recommendati
 
 
 def list_recommendations(session: Session, viewer_id: UUID) -> list[RecommendationResponse]:
-    rows = session.execute(_SELECT_INBOX, {"viewer_id": viewer_id})
-    return [_build_response(row) for row in rows]
+    return _fetch_responses(session, _SELECT_INBOX, {"viewer_id": viewer_id})
 
 
 def get_recommendation(
     session: Session, viewer_id: UUID, recommendation_id: UUID
 ) -> RecommendationResponse:
     parameters = {"viewer_id": viewer_id, "recommendation_id": recommendation_id}
-    row = session.execute(_SELECT_INCOMING, parameters).one_or_none()
-    if row is None:
+    responses = _fetch_responses(session, _SELECT_INCOMING, parameters)
+    if not responses:
         raise ApiError(404, "recommendation_not_found", "The recommendation does not exist")
-    return _build_response(row)
+    return responses[0]
 
 
 def create_recommendation(
@@ -104,11 +103,17 @@ def _find_outgoing(
     session: Session, viewer_id: UUID, recommendation_id: UUID
 ) -> RecommendationResponse | None:
     parameters = {"viewer_id": viewer_id, "recommendation_id": recommendation_id}
-    row = session.execute(_SELECT_OUTGOING, parameters).one_or_none()
-    return None if row is None else _build_response(row)
+    return next(iter(_fetch_responses(session, _SELECT_OUTGOING, parameters)), None)
 
 
-def _build_response(row: Row[*tuple[Any, ...]]) -> RecommendationResponse:
-    return RecommendationResponse.model_validate(
-        row._asdict() | {"sender": PublicUser.from_user(row.User)}
-    )
+def _fetch_responses(
+    session: Session, statement: Executable, parameters: dict[str, UUID]
+) -> list[RecommendationResponse]:
+    result = session.execute(statement, parameters)
+    names = list(result.keys())
+    # A long inbox has few senders.
+    build_sender = cache(PublicUser.from_user)
+    return [
+        RecommendationResponse(**dict(zip(names, row, strict=True)), sender=build_sender(row[-1]))
+        for row in result
+    ]
