@@ -47,6 +47,18 @@ def test_ranks_the_expected_city_first(session, query, expected_name, expected_c
     assert (city.name, city.country_code) == (expected_name, expected_country_code)
 
 
+def test_a_short_prefix_lists_the_largest_cities(session):
+    assert search_cities(session, "sh")[0].name == "Shanghai"
+
+
+def test_a_short_prefix_lists_a_small_city_of_exactly_that_name(session):
+    assert "Pau" in [city.name for city in search_cities(session, "pau")]
+
+
+def test_a_short_prefix_of_few_large_cities_lists_small_ones(session):
+    assert "Ylöjärvi" in [city.name for city in search_cities(session, "yl")]
+
+
 def test_lists_a_city_once_when_several_of_its_names_match(session):
     names = [city.name for city in search_cities(session, "helsin")]
 

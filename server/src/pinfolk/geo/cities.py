@@ -11,6 +11,9 @@ from pinfolk.geo.text import generate_typo_variants, normalize_city_name, normal
 from pinfolk.models.geo import City, CityName, Country
 
 MAX_RESULT_COUNT = 10
+# A prefix this short starts thousands of names, too many to rank on every keystroke.
+MAX_SHORT_KEY_LENGTH = 3
+MIN_LARGE_CITY_POPULATION = 100_000
 MIN_TYPO_KEY_LENGTH = 4
 MAX_TYPO_KEY_LENGTH = 24
 # Factors on population, which is the base rank.
@@ -30,6 +33,10 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
         return []
     configure_planner(session)
     area = area.split(",")[0]
+    if len(key) <= MAX_SHORT_KEY_LENGTH:
+        cities = _find_cities(session, key, area, _starts_with(key) & _is_exact_or_large(key))
+        if len(cities) == MAX_RESULT_COUNT:
+            return cities
     cities = _find_cities(session, key, area, _starts_with(key))
 
     if not cities and not area and " " in key:
@@ -48,6 +55,12 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
 
 def _starts_with(key: str) -> ColumnElement[bool]:
     return CityName.search_key.startswith(key, autoescape=True)
+
+
+def _is_exact_or_large(key: str) -> ColumnElement[bool]:
+    large_city_ids = select(City.id).where(City.population >= MIN_LARGE_CITY_POPULATION)
+    exact_city_ids = select(CityName.city_id).where(CityName.search_key == key).correlate(None)
+    return CityName.city_id.in_(large_city_ids.union_all(exact_city_ids))
 
 
 def _find_cities(

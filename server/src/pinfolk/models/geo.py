@@ -124,7 +124,7 @@ class City(Base):
     name: Mapped[str]
     admin_name: Mapped[str | None]
     country_code: Mapped[str]
-    population: Mapped[int]
+    population: Mapped[int] = mapped_column(index=True)
     is_district: Mapped[bool]
     location: Mapped[WKBElement] = mapped_column(Geography("POINT", 4326, nullable=False))
 

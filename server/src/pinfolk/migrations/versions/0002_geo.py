@@ -21,6 +21,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index("idx_cities_location", "cities", ["location"], postgresql_using="gist")
+    op.create_index("ix_cities_population", "cities", ["population"])
 
     op.create_table(
         "city_names",
