@@ -3,10 +3,10 @@
 from collections.abc import Iterator
 from itertools import chain, groupby, islice
 from pathlib import Path
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 import osmium
-from osmium.osm import Area, Node, Way
+from osmium.osm import Area, Node, OSMObject, Way
 
 from pinfolk.geo.map_tags import MAP_KEYS, MapStyle, get_area_style, get_line_style
 from pinfolk.geo.place_tags import PLACE_KEYS, PlaceFields, get_place_fields
@@ -57,12 +57,12 @@ def read_header_bounds(pbf_path: Path) -> tuple[float, float, float, float]:
 def _read_node(node: Node) -> Iterator[Feature]:
     if node.location.valid():
         wkt = f"POINT({node.lon} {node.lat})"
-        yield from _create_feature(f"osm:node/{node.id}", wkt, _read_tags(node), style=None)
+        yield from _create_feature(f"osm:node/{node.id}", wkt, read_tags(node), style=None)
 
 
 def _read_way(way: Way) -> Iterator[Feature]:
     provider_ref = f"osm:way/{way.id}"
-    tags = _read_tags(way)
+    tags = read_tags(way)
     runs = _read_point_runs(way)
 
     if line_style := get_line_style(tags):
@@ -97,14 +97,14 @@ def _read_point_runs(way: Way) -> list[list[str]]:
 def _read_multipolygon(area: Area) -> Iterator[Feature]:
     outer_ring_count, _ = area.num_rings()
     if outer_ring_count > 0:
-        tags = _read_tags(area)
+        tags = read_tags(area)
         wkt = _wkt_factory.create_multipolygon(area)
         yield from _create_feature(
             f"osm:relation/{area.orig_id()}", wkt, tags, get_area_style(tags)
         )
 
 
-def _read_tags(entity: Node | Way | Area) -> dict[str, str]:
+def read_tags(entity: OSMObject[Any]) -> dict[str, str]:
     # Exhausting the iterator raises a C++ exception, which costs more than reading the tags.
     return dict(islice(entity.tags, len(entity.tags)))
 

@@ -3,14 +3,15 @@
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass, field
-from itertools import groupby
+from itertools import groupby, islice
 from pathlib import Path
 
 import osmium
 from osmium.filter import KeyFilter
 from osmium.osm import Node, Relation, Way
 
-from pinfolk.routing.profiles import Profile, Tags, WayRules
+from pinfolk.geo.extract import read_tags
+from pinfolk.routing.profiles import Profile, WayRules
 
 
 @dataclass(frozen=True, slots=True)
@@ -62,12 +63,8 @@ def read_road_network(osm_path: Path, profile: Profile) -> RoadNetwork:
     return network
 
 
-def _read_tags(entity: Node | Way | Relation) -> Tags:
-    return {tag.k: tag.v for tag in entity.tags}
-
-
 def _add_node(network: RoadNetwork, node: Node, profile: Profile) -> None:
-    tags = _read_tags(node)
+    tags = read_tags(node)
     if profile.is_node_blocked(tags):
         network.blocked_node_ids.add(node.id)
     if profile.traffic_signal_seconds and tags.get("highway") == "traffic_signals":
@@ -75,11 +72,12 @@ def _add_node(network: RoadNetwork, node: Node, profile: Profile) -> None:
 
 
 def _add_way(network: RoadNetwork, way: Way, profile: Profile) -> None:
-    rules = profile.get_way_rules(_read_tags(way))
+    rules = profile.get_way_rules(read_tags(way))
     if rules is None:
         return
     # A way that leaves the extract has nodes without a location. Never bridge such a gap.
-    for has_location, nodes in groupby(way.nodes, key=lambda node: node.location.valid()):
+    way_nodes = islice(way.nodes, len(way.nodes))
+    for has_location, nodes in groupby(way_nodes, key=lambda node: node.location.valid()):
         if not has_location:
             continue
         node_ids: list[int] = []
@@ -92,7 +90,7 @@ def _add_way(network: RoadNetwork, way: Way, profile: Profile) -> None:
 
 
 def _add_restriction(network: RoadNetwork, relation: Relation, profile: Profile) -> None:
-    value = profile.get_turn_restriction(_read_tags(relation))
+    value = profile.get_turn_restriction(read_tags(relation))
     # no_right_turn_on_red forbids the turn only during the red phase.
     if value is None or not value.startswith(("no_", "only_")) or value.endswith("_on_red"):
         return
