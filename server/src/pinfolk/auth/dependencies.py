@@ -9,10 +9,9 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from pinfolk.auth.tokens import SessionClaims, UnauthenticatedError, decode_session_token
-from pinfolk.database import Database, DatabaseSession
+from pinfolk.database import DatabaseSession
 from pinfolk.models.users import UserSession
 from pinfolk.services import SettingsDependency
-from pinfolk.settings import Settings
 
 _bearer_scheme = HTTPBearer(auto_error=False)
 _SELECT_SESSION = select(UserSession.id).where(UserSession.id == bindparam("session_id"))
@@ -50,10 +49,3 @@ def get_current_user_id(claims: VerifiedClaims, session: DatabaseSession) -> UUI
 
 
 CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
-
-
-async def authenticate_token(database: Database, settings: Settings, token: str) -> SessionClaims:
-    """Authenticate outside a request's transaction, without keeping a connection."""
-    claims = decode_session_token(settings, token)
-    await database.run_in_transaction(require_session, claims)
-    return claims
