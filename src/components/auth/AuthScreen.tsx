@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, FormScreen, IconButton, PinfolkMark, WaveBackground } from '@/components/ui';
-import { layout, spacing } from '@/theme';
+import { layout, spacing, useTheme } from '@/theme';
 
 export const AUTH_FORM_MAX_WIDTH = 440;
 /** Below this window height the large hero would push the submit button off the screen. */
@@ -14,6 +15,15 @@ interface AuthScreenProps {
   isHeroLarge?: boolean;
   onBack?: () => void;
   children: ReactNode;
+}
+
+/** Keeps the light status bar legible once the hero has scrolled away. */
+function StatusBarBackground(): ReactNode {
+  const { headerGradient } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.statusBar, { height: insets.top, backgroundColor: headerGradient[0] }]} />
+  );
 }
 
 /** The scaffold of the screens before the tabs: a branded hero above a narrow form. */
@@ -53,13 +63,14 @@ export function AuthScreen({
   );
 
   return (
-    <FormScreen hero={hero} maxWidth={AUTH_FORM_MAX_WIDTH}>
+    <FormScreen header={<StatusBarBackground />} hero={hero} maxWidth={AUTH_FORM_MAX_WIDTH}>
       <View style={styles.form}>{children}</View>
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  statusBar: { position: 'absolute', width: '100%', zIndex: 1 },
   hero: {
     width: '100%',
     maxWidth: AUTH_FORM_MAX_WIDTH,
