@@ -1,12 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import { type ConfigPlugin, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.pinfolk';
 const BRAND_COLOR = '#2468C4';
 
-const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+// The Google plugin needs a client id, and `pod install` needs the plugin even without sign-in.
+const googleIosClientId =
+  process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || 'unconfigured.apps.googleusercontent.com';
 // The phone apps open invite links on the web client's host.
 const webHost = process.env.PINFOLK_WEB_URL && new URL(process.env.PINFOLK_WEB_URL).host;
 
@@ -21,6 +23,23 @@ const withLargerAsyncStorage: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
+/** expo-image-picker opens the camera on Android 9 and earlier only with this permission. */
+const withLegacyCameraPermission: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
+    const { manifest } = manifestConfig.modResults;
+    const attributes = {
+      'android:name': name,
+      'android:maxSdkVersion': '28',
+      'tools:replace': 'android:maxSdkVersion',
+    };
+    manifest['uses-permission'] = [
+      ...(manifest['uses-permission'] ?? []).filter((item) => item.$['android:name'] !== name),
+      { $: attributes },
+    ];
+    return manifestConfig;
+  });
+
 const plugins: ExpoConfig['plugins'] = [
   'expo-apple-authentication',
   [
@@ -31,6 +50,8 @@ const plugins: ExpoConfig['plugins'] = [
       microphonePermission: false,
     },
   ],
+  // The app is in English only, so a right-to-left system language must not mirror it.
+  ['expo-localization', { supportsRTL: false }],
   [
     'expo-location',
     {
@@ -56,14 +77,13 @@ const plugins: ExpoConfig['plugins'] = [
     },
   ],
   ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+  [
+    'react-native-nitro-google-signin',
+    { iosUrlScheme: googleIosClientId.split('.').reverse().join('.') },
+  ],
 ];
 
-if (googleIosClientId) {
-  const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
-  plugins.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
-}
-
-export default withLargerAsyncStorage({
+const appConfig: ExpoConfig = {
   name: 'Pinfolk',
   slug: 'pinfolk',
   description: 'Your places. Your friends’ best finds.',
@@ -72,6 +92,7 @@ export default withLargerAsyncStorage({
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -86,10 +107,15 @@ export default withLargerAsyncStorage({
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     // A backup would copy the cached places and private notes to the user's Google account.
     allowBackup: false,
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
     intentFilters: webHost
       ? [
@@ -104,4 +130,6 @@ export default withLargerAsyncStorage({
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BRAND_COLOR },
   plugins,
-});
+};
+
+export default withLargerAsyncStorage(withLegacyCameraPermission(appConfig));
