@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   createProfileFormSchema,
   emailFormSchema,
@@ -19,20 +21,20 @@ test.each([
 });
 
 test.each(['aino+places@example.co.uk', 'jörg@bücher.example'])('%j is an address', (email) => {
-  expect(emailFormSchema.parse({ email })).toEqual({ email });
+  expect(v.parse(emailFormSchema, { email })).toEqual({ email });
 });
 
 test.each(['aino', 'aino@example', 'aino@example,com', 'aino @example.com', 'aino@example..com'])(
   '%j is not an address',
   (email) => {
-    expect(emailFormSchema.safeParse({ email }).success).toBe(false);
+    expect(v.safeParse(emailFormSchema, { email }).success).toBe(false);
   },
 );
 
 test('a password keeps its spaces', () => {
   const values = { email: 'aino@example.com', password: ' correct horse ' };
 
-  expect(signUpFormSchema.parse(values)).toEqual(values);
+  expect(v.parse(signUpFormSchema, values)).toEqual(values);
 });
 
 test.each([
@@ -45,7 +47,7 @@ test.each([
 ])('the profile fields %j give the error %j', (fields, expectedMessage) => {
   const values = { displayName: 'Aino', username: 'aino', phone: '', ...fields };
 
-  const { error } = createProfileFormSchema('FI').safeParse(values);
+  const { issues } = v.safeParse(createProfileFormSchema('FI'), values);
 
-  expect(error?.issues[0]?.message).toBe(expectedMessage);
+  expect(issues?.[0].message).toBe(expectedMessage);
 });

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { createNameSchema, createPhoneSchema, createTextSchema, isBlank } from './fieldSchemas';
+import { createNameSchema, createPhoneSchema, createTextSchema } from './fieldSchemas';
 import { parsePhoneNumber } from './phoneNumbers';
 import { collapseWhitespace, countCodePoints } from './text';
 import { normalizeEmail } from './typedInput';
@@ -11,46 +11,52 @@ export const MAX_FEEDBACK_LENGTH = 2000;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_DISPLAY_NAME_LENGTH = 40;
 
-/** Looser than `z.email`, which rejects the internationalized addresses that the server accepts. */
+/** Looser than `v.email`, which rejects the internationalized addresses that the server accepts. */
 const EMAIL_PATTERN = /^[^\s@,;<>]+@([^\s@,;<>.]+\.)+[^\s@,;<>.]+$/;
 const WHOLE_CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 
-const emailSchema = z
-  .string()
-  .overwrite(normalizeEmail)
-  .min(1, 'Email required')
-  .regex(EMAIL_PATTERN, 'Enter an email address, such as name@example.com.');
+const emailSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeEmail),
+  v.nonEmpty('Email required'),
+  v.regex(EMAIL_PATTERN, 'Enter an email address, such as name@example.com.'),
+);
 
-const newPasswordSchema = z
-  .string()
-  .refine(
+const newPasswordSchema = v.pipe(
+  v.string(),
+  v.check(
     (text) => countCodePoints(text) >= MIN_PASSWORD_LENGTH,
     `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
-  )
-  .refine(
+  ),
+  v.check(
     (text) => countCodePoints(text) <= MAX_PASSWORD_LENGTH,
     `Keep it to ${MAX_PASSWORD_LENGTH} characters.`,
-  );
+  ),
+);
 
-const codeSchema = z.string().length(EMAILED_CODE_LENGTH, 'Enter all 6 digits.');
+const codeSchema = v.pipe(v.string(), v.length(EMAILED_CODE_LENGTH, 'Enter all 6 digits.'));
 
-const usernameSchema = z
-  .string()
-  .overwrite((text) => text.trim().replace(/^@/, '').toLowerCase())
-  .regex(/^[a-z0-9._]*$/, 'Use only the letters a–z, digits, dots and underscores.')
-  .regex(/^.{3,24}$/, 'Use 3 to 24 characters.');
+const usernameSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.trim().replace(/^@/, '').toLowerCase()),
+  v.regex(/^[a-z0-9._]*$/, 'Use only the letters a–z, digits, dots and underscores.'),
+  v.regex(/^.{3,24}$/, 'Use 3 to 24 characters.'),
+);
 
-export const emailFormSchema = z.object({ email: emailSchema });
-export const signInFormSchema = emailFormSchema.extend({
-  password: z.string().min(1, 'Password required'),
+export const emailFormSchema = v.object({ email: emailSchema });
+export const signInFormSchema = v.object({
+  email: emailSchema,
+  password: v.pipe(v.string(), v.nonEmpty('Password required')),
 });
-export const signUpFormSchema = emailFormSchema.extend({ password: newPasswordSchema });
-export const codeFormSchema = z.object({ code: codeSchema });
-export const resetFormSchema = codeFormSchema.extend({ password: newPasswordSchema });
-export const feedbackFormSchema = z.object({
-  text: createTextSchema(MAX_FEEDBACK_LENGTH)
-    .refine((text) => !isBlank(text), 'Write a few words first.')
-    .trim(),
+export const signUpFormSchema = v.object({ email: emailSchema, password: newPasswordSchema });
+export const codeFormSchema = v.object({ code: codeSchema });
+export const resetFormSchema = v.object({ code: codeSchema, password: newPasswordSchema });
+export const feedbackFormSchema = v.object({
+  text: v.pipe(
+    createTextSchema(MAX_FEEDBACK_LENGTH),
+    v.trim(),
+    v.nonEmpty('Write a few words first.'),
+  ),
 });
 
 export type OnboardingFormValues = Record<'displayName' | 'phone', string>;
@@ -60,22 +66,25 @@ export type ProfileFormValues = OnboardingFormValues & { username: string };
 export type ParsedValues<Values> = Omit<Values, 'phone'> & { phone: string | null };
 
 function createContactSchema(regionCode: string | null) {
-  return z.object({
-    displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH).overwrite(collapseWhitespace),
-    phone: createPhoneSchema(regionCode).transform((text) => parsePhoneNumber(text, regionCode)),
+  return v.object({
+    displayName: v.pipe(createNameSchema(MAX_DISPLAY_NAME_LENGTH), v.transform(collapseWhitespace)),
+    phone: v.pipe(
+      createPhoneSchema(regionCode),
+      v.transform((text) => parsePhoneNumber(text, regionCode)),
+    ),
   });
 }
 
 export function createOnboardingFormSchema(
   regionCode: string | null,
-): z.ZodType<ParsedValues<OnboardingFormValues>, OnboardingFormValues> {
+): v.GenericSchema<OnboardingFormValues, ParsedValues<OnboardingFormValues>> {
   return createContactSchema(regionCode);
 }
 
 export function createProfileFormSchema(
   regionCode: string | null,
-): z.ZodType<ParsedValues<ProfileFormValues>, ProfileFormValues> {
-  return createContactSchema(regionCode).extend({ username: usernameSchema });
+): v.GenericSchema<ProfileFormValues, ParsedValues<ProfileFormValues>> {
+  return v.object({ ...createContactSchema(regionCode).entries, username: usernameSchema });
 }
 
 /** Returns the code field's next value. A whole code pasted after `previousCode` replaces it. */

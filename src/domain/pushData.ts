@@ -1,20 +1,20 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const pushDataSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('recommendation'),
-    placeId: z.string(),
-    recommendationId: z.string(),
+const pushDataSchema = v.variant('type', [
+  v.object({
+    type: v.literal('recommendation'),
+    placeId: v.string(),
+    recommendationId: v.string(),
   }),
-  z.object({ type: z.literal('like_in'), placeId: z.string() }),
-  z.object({ type: z.literal('friend_request') }),
+  v.object({ type: v.literal('like_in'), placeId: v.string() }),
+  v.object({ type: v.literal('friend_request') }),
 ]);
 
-export type PushData = z.infer<typeof pushDataSchema>;
+export type PushData = v.InferOutput<typeof pushDataSchema>;
 
 /** Returns null for `data` that this build does not know. */
 export function parsePushData(data: unknown): PushData | null {
-  return pushDataSchema.safeParse(data).data ?? null;
+  return v.is(pushDataSchema, data) ? data : null;
 }
 
 /** Whether the open app announces the same event with a toast of its own. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import * as v from 'valibot';
 
 import { PlaceForm } from '@/components/placeForm/PlaceForm';
 import { SavedPlaceNotice } from '@/components/placeForm/SavedPlaceNotice';
@@ -15,8 +16,8 @@ import type { RootScreenProps } from '@/navigation/types';
 
 export function AddPlaceScreen({ navigation, route }: RootScreenProps<'AddPlace'>): ReactElement {
   const formState = usePlaceForm(() => {
-    const { data: providerPlace } = providerPlaceSchema.safeParse(route.params?.providerPlace);
-    return { ...EMPTY_PLACE_FORM, ...(providerPlace && getProviderValues(providerPlace)) };
+    const { success, output } = v.safeParse(providerPlaceSchema, route.params?.providerPlace);
+    return { ...EMPTY_PLACE_FORM, ...(success && getProviderValues(output)) };
   });
   const { form, allowLeaving } = formState;
   const { saveNewPlace } = useSavePlace(formState);

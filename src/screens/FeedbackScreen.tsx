@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ import type { RootScreenProps } from '@/navigation/types';
 export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): ReactNode {
   const [screenshotUri, setScreenshotUri] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(feedbackFormSchema),
+    resolver: valibotResolver(feedbackFormSchema),
     defaultValues: { text: '' },
   });
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty || screenshotUri !== null);

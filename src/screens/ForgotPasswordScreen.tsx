@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -14,7 +14,7 @@ export function ForgotPasswordScreen({
   route,
 }: RootScreenProps<'ForgotPassword'>): ReactNode {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: valibotResolver(emailFormSchema),
     defaultValues: { email: route.params?.email ?? '' },
   });
   const codeRequest = useResetCodeRequest();

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -20,7 +20,7 @@ export function ResetPasswordScreen({
   // On the web the parameter comes from the URL, which can lack it.
   const email = route.params?.email;
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(resetFormSchema),
+    resolver: valibotResolver(resetFormSchema),
     defaultValues: { code: '', password: '' },
   });
   const codeRequest = useResetCodeRequest();

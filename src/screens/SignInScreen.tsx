@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -23,7 +23,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   const session = useSession();
   const [inviteCode] = usePreference('pendingInviteCode');
   const { control, handleSubmit, setFocus, getValues } = useForm({
-    resolver: zodResolver(signInFormSchema),
+    resolver: valibotResolver(signInFormSchema),
     defaultValues: { email: '', password: '' },
   });
   const signIn = useSessionRequest((api, credentials: { email: string; password: string }) =>
@@ -43,13 +43,15 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
         />
       )}
       {inviteCode !== null && (
-        <InviteWaitingBanner message="Sign in or create an account to join your friend." />
+        <InviteWaitingBanner
+          message="Sign in or create an account to join your friend."
+          action={{ label: 'I’m new', onPress: () => navigation.navigate('SignUp') }}
+        />
       )}
       <EmailField
         control={control}
         name="email"
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormTextField

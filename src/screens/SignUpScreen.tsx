@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -18,7 +18,7 @@ import { usePreference } from '@/store';
 export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactNode {
   const [inviteCode] = usePreference('pendingInviteCode');
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(signUpFormSchema),
+    resolver: valibotResolver(signUpFormSchema),
     defaultValues: { email: '', password: '' },
   });
   const signUp = useSessionRequest((api, credentials: { email: string; password: string }) =>
@@ -43,7 +43,6 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactNo
         control={control}
         name="email"
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <NewPasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />

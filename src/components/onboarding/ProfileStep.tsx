@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -19,7 +19,7 @@ export function ProfileStep(): ReactNode {
   const [suggestedDisplayName] = usePreference('suggestedDisplayName');
   const [{ regionCode }] = useLocales();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(createOnboardingFormSchema(regionCode)),
+    resolver: valibotResolver(createOnboardingFormSchema(regionCode)),
     // The suggestion is stored just after this screen mounts.
     values: { displayName: suggestedDisplayName ?? '', phone: '' },
   });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Category } from '@/api/types';
 import {
@@ -46,7 +46,7 @@ const ICON_OPTIONS: readonly { icon: IconName; label: string }[] = [
   { icon: 'briefcase', label: 'Briefcase' },
 ];
 
-const schema = z.object({ name: categoryNameSchema, icon: z.string() });
+const schema = v.object({ name: categoryNameSchema, icon: v.string() });
 
 interface NewCategorySheetProps {
   isOpen: boolean;
@@ -65,7 +65,7 @@ export function NewCategorySheet({
   const { createCategory } = useActions();
   const { control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: { name: '', icon: 'star' },
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
   });
   const { field: iconField } = useController({ control, name: 'icon' });
 

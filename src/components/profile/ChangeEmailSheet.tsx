@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,7 +21,7 @@ export function ChangeEmailSheet({ isOpen, onClose }: ChangeEmailSheetProps): Re
   const { email } = useMe();
   const { updateMe } = useActions();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: valibotResolver(emailFormSchema),
     values: { email },
   });
   const change = useMutation({

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,7 +21,7 @@ export function ConfirmEmailForm(): ReactNode {
   const { updateMe } = useActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(codeFormSchema),
+    resolver: valibotResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
   const confirmation = useMutation({

@@ -1,4 +1,5 @@
 import { buildId, buildPlace, VIEWER_ID } from '@test/factories';
+import * as v from 'valibot';
 
 import { getAnchoredDetails } from './address';
 import { listFormPhotos, NO_PHOTO_EDITS, removeFormPhoto } from './photos';
@@ -14,8 +15,8 @@ function buildValues(overrides) {
 }
 
 function listErrors(overrides) {
-  const { error } = createPlaceFormSchema('FI').safeParse(buildValues(overrides));
-  return error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`) ?? [];
+  const { issues = [] } = v.safeParse(createPlaceFormSchema('FI'), buildValues(overrides));
+  return issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
 }
 
 describe('typed input', () => {

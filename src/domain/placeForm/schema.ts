@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Coordinates } from '@/domain/distance';
 import {
@@ -33,51 +33,58 @@ export function getTagsError(tags: readonly string[]): string | null {
   return hasLongTag ? `Keep each tag to ${MAX_TAG_LENGTH} characters.` : null;
 }
 
+/** Checks the tags together with the text still in their field, and keeps all other values. */
+const tagsSchema = v.pipe(
+  v.custom<PlaceFormValues>(() => true),
+  v.forward(
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.typed) return;
+      const message = getTagsError(mergeTags(dataset.value.tags, dataset.value.tagInput));
+      if (message) addIssue({ message });
+    }),
+    ['tagInput'],
+  ),
+);
+
 export const categoryNameSchema = createNameSchema(MAX_CATEGORY_NAME_LENGTH);
 
 /** `regionCode` is the device's region, in which a national phone number is read. */
-export function createPlaceFormSchema(
-  regionCode: string | null,
-): z.ZodType<PlaceFormValues, PlaceFormValues> {
-  const fieldsSchema = z.object({
+export function createPlaceFormSchema(regionCode: string | null): v.GenericSchema<PlaceFormValues> {
+  const fieldsSchema = v.object({
     name: createNameSchema(MAX_NAME_LENGTH),
     likeInNote: createTextSchema(MAX_NOTE_LENGTH),
-    position: z
-      .custom<Coordinates | null>()
-      .refine((position) => position !== null, 'Put the pin on the map.'),
+    position: v.custom<Coordinates | null>(
+      (position) => position !== null,
+      'Put the pin on the map.',
+    ),
     address: createTextSchema(MAX_ADDRESS_LENGTH),
     city: createTextSchema(MAX_CITY_LENGTH),
     phone: createPhoneSchema(regionCode),
-    website: z
-      .string()
-      .refine(
+    website: v.pipe(
+      v.string(),
+      v.check(
         (text) => isBlank(text) || isValidWebsite(text),
         'Enter a web address, such as example.com/menu.',
       ),
+    ),
     notes: createTextSchema(MAX_PRIVATE_NOTES_LENGTH),
   });
 
-  return z.custom<PlaceFormValues>().superRefine((values, context) => {
-    for (const { path, message } of fieldsSchema.safeParse(values).error?.issues ?? []) {
-      context.addIssue({ code: 'custom', path, message });
-    }
-    const message = getTagsError(mergeTags(values.tags, values.tagInput));
-    if (message) context.addIssue({ code: 'custom', path: ['tagInput'], message });
-  });
+  return v.intersect([fieldsSchema, tagsSchema]);
 }
 
 /** Checks the `providerPlace` route parameter, which on the web comes from the URL. */
-export const providerPlaceSchema = z.object({
-  providerRef: z.string(),
-  name: z.string(),
-  categoryId: z.string(),
-  cuisine: z.string().nullable(),
-  address: z.string().nullable(),
-  city: z.string().nullable(),
-  countryCode: z.string().nullable(),
-  lat: z.number().min(-90).max(90),
-  lng: z.number(),
-  phone: z.string().nullable(),
-  website: z.string().nullable(),
-  distanceMeters: z.number(),
+export const providerPlaceSchema = v.object({
+  providerRef: v.string(),
+  name: v.string(),
+  categoryId: v.string(),
+  cuisine: v.nullable(v.string()),
+  address: v.nullable(v.string()),
+  city: v.nullable(v.string()),
+  countryCode: v.nullable(v.string()),
+  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  lng: v.pipe(v.number(), v.finite()),
+  phone: v.nullable(v.string()),
+  website: v.nullable(v.string()),
+  distanceMeters: v.number(),
 });

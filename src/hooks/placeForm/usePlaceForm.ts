@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
@@ -23,7 +23,7 @@ export function usePlaceForm(getInitialValues: () => PlaceFormValues): PlaceForm
   const [initialValues] = useState(getInitialValues);
   const form = useForm<PlaceFormValues>({
     defaultValues: initialValues,
-    resolver: zodResolver(createPlaceFormSchema(regionCode)),
+    resolver: valibotResolver(createPlaceFormSchema(regionCode)),
   });
   const hasUnsavedChanges = useWatch({
     control: form.control,

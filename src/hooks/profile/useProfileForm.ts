@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { useLocales } from 'expo-localization';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -29,7 +29,7 @@ export function useProfileForm(): ProfileForm {
   const me = useMe();
   const [{ regionCode }] = useLocales();
   const form = useForm({
-    resolver: zodResolver(createProfileFormSchema(regionCode)),
+    resolver: valibotResolver(createProfileFormSchema(regionCode)),
     defaultValues: {
       displayName: me.displayName ?? '',
       username: me.username,
