@@ -1,5 +1,6 @@
 """The API's production entry: `uvicorn --factory pinfolk.production:create_production_app`."""
 
+import gc
 import sys
 
 from fastapi import FastAPI
@@ -34,4 +35,7 @@ def create_production_app() -> FastAPI:
         # After any other exit code, Uvicorn keeps the port open and restarts the worker forever.
         sys.exit(STARTUP_FAILURE)
     configure_logging(settings.log_level)
-    return create_app(settings, create_production_services(settings))
+    app = create_app(settings, create_production_services(settings))
+    # A full collection of the start-up objects would pause the worker for over 100 ms.
+    gc.freeze()
+    return app
