@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildFriendship, buildLikeIn, buildMe, buildPlace, VIEWER_ID } from '@test/factories';
 import { createFakeFiles } from '@test/fakes/files';
+import { createFakeNotifications } from '@test/fakes/notifications';
 import { createFakeServices, type FakeServicesOptions } from '@test/fakes/services';
 import { fillField, pressButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
@@ -68,6 +69,17 @@ describe('Profile', () => {
     await screen.findByRole('button', { name: 'Sign in' });
     await waitFor(() => expect(services.tokenStorage.credentials).toBeNull());
     expect(files.exportedFiles).toEqual([]);
+  });
+
+  test('signing out removes the delivered notifications', async () => {
+    const notifications = createFakeNotifications();
+    const { user } = await renderProfile('', { services: { notifications } });
+
+    await pressButton('Sign out');
+    await screen.findByRole('heading', { name: 'Sign out?' });
+    await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+
+    await waitFor(() => expect(notifications.device.dismissCount).toBe(1));
   });
 
   test('signing out warns of unsynced changes', async () => {

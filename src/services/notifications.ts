@@ -16,4 +16,6 @@ export interface NotificationService {
   subscribeToTokenRotation(listener: (token: PushToken) => void): Unsubscribe;
   /** Delivers each tapped notification's data once, including a tap that launched the app. */
   subscribeToTaps(listener: (data: unknown) => void): Unsubscribe;
+  /** Removes the delivered notifications from the system's list. */
+  dismissAll(): Promise<void>;
 }

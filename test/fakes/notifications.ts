@@ -20,7 +20,7 @@ export function createFakeNotifications({
   const tokenListeners = new Set<(token: PushToken) => void>();
   const tapListeners = new Set<(data: unknown) => void>();
   const undeliveredTaps: unknown[] = launchData === undefined ? [] : [launchData];
-  const device = { permission, token: 'first-token', promptCount: 0 };
+  const device = { permission, token: 'first-token', promptCount: 0, dismissCount: 0 };
 
   const service: NotificationService = {
     getPermission: async () => device.permission,
@@ -30,6 +30,9 @@ export function createFakeNotifications({
       return promptResult;
     },
     getToken: async () => ({ token: device.token, platform: 'ios' }),
+    async dismissAll() {
+      device.dismissCount += 1;
+    },
     subscribeToTokenRotation(listener) {
       tokenListeners.add(listener);
       return () => void tokenListeners.delete(listener);

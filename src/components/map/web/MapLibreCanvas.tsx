@@ -107,7 +107,7 @@ export function MapLibreCanvas({
     return () => clearTimeout(timer);
   }, [hasFailedTiles, isOnline, map]);
 
-  // scripts/copy-maplibre-worker.mjs writes these files. The version invalidates cached copies.
+  // scripts/copyMapLibreWorker.mjs writes these files. The version invalidates cached copies.
   const stylesheetUrl = `/maplibre/maplibre-gl.css?v=${maplibre.getVersion()}`;
   const workerUrl = `/maplibre/worker.js?v=${maplibre.getVersion()}`;
 

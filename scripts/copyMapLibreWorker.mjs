@@ -1,4 +1,4 @@
-// Usage: node scripts/copy-maplibre-worker.mjs [projectRoot]
+// Usage: node scripts/copyMapLibreWorker.mjs [projectRoot]
 //
 // Copies MapLibre's web worker, which Metro does not bundle, to `<projectRoot>/public/`. Its
 // stylesheet goes with it, because Metro would make every page wait for an imported one.
