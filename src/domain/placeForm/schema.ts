@@ -33,9 +33,9 @@ export function getTagsError(tags: readonly string[]): string | null {
   return hasLongTag ? `Keep each tag to ${MAX_TAG_LENGTH} characters.` : null;
 }
 
-/** Checks the tags together with the text still in their field, and keeps all other values. */
+/** Checks the tags together with the text still in their field. */
 const tagsSchema = v.pipe(
-  v.custom<PlaceFormValues>(() => true),
+  v.object({ tags: v.array(v.string()), tagInput: v.string() }),
   v.forward(
     v.rawCheck(({ dataset, addIssue }) => {
       if (!dataset.typed) return;
@@ -70,7 +70,8 @@ export function createPlaceFormSchema(regionCode: string | null): v.GenericSchem
     notes: createTextSchema(MAX_PRIVATE_NOTES_LENGTH),
   });
 
-  return v.intersect([fieldsSchema, tagsSchema]);
+  // The first schema passes on the values that have no rule.
+  return v.intersect([v.custom<PlaceFormValues>(() => true), fieldsSchema, tagsSchema]);
 }
 
 /** Checks the `providerPlace` route parameter, which on the web comes from the URL. */
