@@ -5,7 +5,7 @@ import { createFakeLocation, HELSINKI } from '@test/fakes/location';
 import { fillField, pressButton, waitForFieldValue, waitForSheetToClose } from '@test/interactions';
 import { dragPin, pressMap } from '@test/mapEvents';
 import { saveForm } from '@test/placeForm';
-import { renderApp } from '@test/renderApp';
+import { renderApp, startApp } from '@test/renderApp';
 import { listQueuedOperations } from '@test/requests';
 
 const NEXT_DOOR = { lat: 60.1701, lng: 24.9447 };
@@ -18,7 +18,7 @@ async function renderNamedPlace(options = {}) {
 }
 
 async function chooseLisbon() {
-  await pressButton('Search for a city');
+  await pressButton('Choose a city');
   await fillField('Search cities', 'lis');
   await pressButton(/^Lisbon/);
   await waitForSheetToClose();
@@ -168,6 +168,17 @@ describe('without location access', () => {
 
     expect(searchPlaces).toHaveBeenCalledWith(expect.objectContaining({ lat: LISBON.lat }));
     await waitForFieldValue('Name', 'Corner Bakery');
+  });
+
+  test('the next form starts in the last chosen city', async () => {
+    const { services, unmount } = await renderNamedPlace(createOptions());
+    await chooseLisbon();
+    await unmount();
+
+    await startApp(services, '/places/new');
+    await pressButton(/^Pick from nearby results/);
+
+    expect(await screen.findByRole('searchbox', { name: 'Search in Lisbon' })).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,5 @@
 import { parseJson } from '@/domain/json';
+import type { CityOption } from '@/domain/cityOptions';
 import type { KeyValueStorage } from '@/services/syncServices.types';
 import { getUserPrefix, NamespacedStorage } from '@/sync/NamespacedStorage';
 
@@ -13,6 +14,8 @@ interface DevicePreferences {
 interface UserPreferences {
   nearbyRadiusMeters: number;
   lastMapArea: { lat: number; lng: number; latDelta: number; lngDelta: number } | null;
+  /** The last city that the user chose. It replaces their position while there is none. */
+  lastCity: CityOption | null;
   onboardingStep: 'location' | 'done' | null;
   /** The name from Apple or Google, which onboarding offers. */
   suggestedDisplayName: string | null;
@@ -30,6 +33,7 @@ export const DEFAULT_DEVICE_PREFERENCES: DevicePreferences = {
 export const DEFAULT_USER_PREFERENCES: UserPreferences = {
   nearbyRadiusMeters: 1000,
   lastMapArea: null,
+  lastCity: null,
   onboardingStep: null,
   suggestedDisplayName: null,
   shouldReviewFriends: false,

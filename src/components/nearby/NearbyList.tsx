@@ -144,7 +144,7 @@ export function NearbyList({
             />
           )}
           {origin.city !== null && hasPicks && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" style={styles.caption}>
               All of {origin.city}, with distances from the centre.
             </AppText>
           )}
@@ -158,6 +158,7 @@ const styles = StyleSheet.create({
   content: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.xs },
   banner: { marginBottom: spacing.xs },
+  caption: { marginBottom: spacing.xs },
   title: { paddingTop: spacing.xs, paddingBottom: 10 },
   card: { marginBottom: spacing.md },
   result: { paddingHorizontal: spacing.md },

@@ -71,11 +71,7 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
         />
         <View style={styles.actions}>
           <Chip icon="crosshairs-gps" label="Use my location" onPress={pin.movePinToDevice} />
-          <Chip
-            icon="magnify"
-            label="Search for a city"
-            onPress={() => setIsCitySearchOpen(true)}
-          />
+          <Chip icon="magnify" label="Choose a city" onPress={() => setIsCitySearchOpen(true)} />
         </View>
         {pin.hasRequestedLocation && <LocationProblem />}
       </View>

@@ -1,29 +1,42 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
 import type { ProviderPlace } from '@/api/types';
 import { ProviderResultRow } from '@/components/nearby/ProviderResultRow';
-import { AppText, EmptyState, ErrorState, SearchField, SkeletonRows } from '@/components/ui';
+import {
+  AppText,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  SearchField,
+  SkeletonRows,
+} from '@/components/ui';
 import type { Coordinates } from '@/domain/distance';
 import { useProviderSearch } from '@/hooks/nearby/useProviderSearch';
 import { useLocation } from '@/hooks/useLocation';
+import { spacing } from '@/theme';
 
 /** The server returns the nearest matches first, so a wide radius only helps a typed search. */
 const SEARCH_RADIUS_METERS = 5000;
 
 interface NearbyResultsProps {
   center: Coordinates | null;
+  /** Set when `center` is a city and not the pin. */
+  cityName?: string;
   onSelect: (providerPlace: ProviderPlace) => void;
   onSearchCity: () => void;
   onUseLocation: () => void;
+  onClose: () => void;
 }
 
 export function NearbyResults({
   center,
+  cityName,
   onSelect,
   onSearchCity,
   onUseLocation,
+  onClose,
 }: NearbyResultsProps): ReactNode {
   const [query, setQuery] = useState('');
   const { isLocating, permission } = useLocation();
@@ -32,7 +45,7 @@ export function NearbyResults({
     radiusMeters: SEARCH_RADIUS_METERS,
     query,
   });
-  const searchCityAction = { label: 'Search for a city', onPress: onSearchCity };
+  const searchCityAction = { label: 'Choose a city', onPress: onSearchCity };
 
   if (!center && !isLocating) {
     return (
@@ -53,7 +66,24 @@ export function NearbyResults({
 
   return (
     <>
-      <SearchField label="Search around the pin" value={query} onChangeText={setQuery} isOutlined />
+      <View style={styles.search}>
+        <View style={styles.searchField}>
+          <SearchField
+            label={cityName ? `Search in ${cityName}` : 'Search around the pin'}
+            value={query}
+            onChangeText={setQuery}
+            isOutlined
+          />
+        </View>
+        {cityName !== undefined && (
+          <IconButton
+            icon="city-variant-outline"
+            variant="tonal"
+            label="Change city"
+            onPress={onSearchCity}
+          />
+        )}
+      </View>
       {(status === 'idle' || status === 'loading') && (
         <SkeletonRows label="Searching nearby" rowCount={6} />
       )}
@@ -77,8 +107,9 @@ export function NearbyResults({
           message={
             data.hasCoverage
               ? 'Try other words, or type the details yourself.'
-              : 'Pinfolk has no listings for this area. You can type the details yourself.'
+              : 'Pinfolk has no listings for this area yet.'
           }
+          action={{ label: 'Type the details', onPress: onClose }}
           secondaryAction={searchCityAction}
         />
       )}
@@ -97,3 +128,8 @@ export function NearbyResults({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  searchField: { flex: 1 },
+});

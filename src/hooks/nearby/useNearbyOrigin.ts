@@ -7,9 +7,7 @@ import { isWithinDistance, type Coordinates } from '@/domain/distance';
 import type { NearbyOrigin } from '@/domain/nearby';
 import { useGeo } from '@/hooks/useGeo';
 import { useLocation } from '@/hooks/useLocation';
-import { useIsOnline } from '@/store';
-
-import { useCitySearch } from './useCitySearch';
+import { useIsOnline, usePreference } from '@/store';
 
 /** A smaller change is GPS noise, and would repeat the provider search for nothing. */
 const MIN_MOVEMENT_METERS = 25;
@@ -45,11 +43,21 @@ function useCityName(position: Coordinates | null): string | null {
 
 /** A city from the cache is centred among its picks until the server names its true centre. */
 function useCityCenter(city: CityOption | null): Coordinates | null {
-  const { data: results } = useCitySearch(city?.hasPicks ? city.name : '');
+  const geo = useGeo();
+  const isOnline = useIsOnline();
+  const cityName = city?.hasPicks ? city.name : null;
+  const { data: results } = useQuery({
+    queryKey: ['cityCenter', cityName],
+    queryFn: () => (cityName === null ? [] : geo.searchCities(cityName)),
+    enabled: cityName !== null && isOnline,
+  });
   return city && (results?.find((result) => isSearchResultFor(city, result)) ?? city);
 }
 
-/** The point that Nearby searches around: a city that the user chose, or else their position. */
+/**
+ * The point that Nearby searches around: a city that the user chose, or else their position.
+ * Without location access, the last chosen city applies after a restart too.
+ */
 export function useNearbyOrigin(): NearbyOriginState {
   const {
     permission,
@@ -60,7 +68,10 @@ export function useNearbyOrigin(): NearbyOriginState {
   } = useLocation();
   const position = useFilteredPosition(devicePosition);
   const currentCityName = useCityName(position);
-  const [city, setCity] = useState<CityOption | null>(null);
+  const [chosenCity, setChosenCity] = useState<CityOption | null>(null);
+  const [lastCity, setLastCity] = usePreference('lastCity');
+  const isAccessMissing = permission !== 'granted' && permission !== 'unknown';
+  const city = chosenCity ?? (isAccessMissing ? lastCity : null);
   const cityCenter = useCityCenter(city);
 
   useFocusEffect(useCallback(() => void refreshPosition(), [refreshPosition]));
@@ -85,9 +96,13 @@ export function useNearbyOrigin(): NearbyOriginState {
     origin,
     isLocating: isLocating || permission === 'unknown',
     label: getLabel(),
-    chooseCity: setCity,
+    chooseCity: (nextCity) => {
+      setChosenCity(nextCity);
+      setLastCity(nextCity);
+    },
     chooseCurrentPosition: () => {
-      setCity(null);
+      setChosenCity(null);
+      setLastCity(null);
       void locate();
     },
   };

@@ -7,12 +7,13 @@ import { type AddressDetails, getAnchoredDetails } from '@/domain/placeForm/addr
 import { getProviderValues } from '@/domain/placeForm/values';
 import { useGeo } from '@/hooks/useGeo';
 import { useLocation } from '@/hooks/useLocation';
+import { usePreference } from '@/store';
 
 import { type PlaceFormMethods, updateFormValues } from './usePlaceForm';
 
 export interface PinPosition {
-  /** The city that the user searched for, until a pin is placed. */
-  cityCenter: Coordinates | null;
+  /** The chosen city, or without a position the last one, until a pin is placed. */
+  cityCenter: CityOption | null;
   /** True once the user has asked for their location, so that a failure needs explaining. */
   hasRequestedLocation: boolean;
   movePin: (position: Coordinates) => void;
@@ -25,7 +26,8 @@ export interface PinPosition {
 export function usePinPosition(form: PlaceFormMethods): PinPosition {
   const geo = useGeo();
   const { locate, refreshPosition } = useLocation();
-  const [cityCenter, setCityCenter] = useState<Coordinates | null>(null);
+  const [cityCenter, setCityCenter] = useState<CityOption | null>(null);
+  const [lastCity, setLastCity] = usePreference('lastCity');
   const [hasRequestedLocation, setHasRequestedLocation] = useState(false);
   const appliedContactRef = useRef(form.getValues('providerRef') ? getContact() : null);
   // Each move increments it, so that a late position or address never undoes a newer move.
@@ -70,13 +72,18 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
     if (position && moveCount === moveCountRef.current) await setPin(position, true);
   }
 
-  const setInitialPin = useEffectEvent(() => {
-    if (!form.getValues('position')) void setPinToDevice(refreshPosition);
+  const setInitialPin = useEffectEvent(async () => {
+    if (form.getValues('position')) return;
+    const moveCount = moveCountRef.current;
+    await setPinToDevice(refreshPosition);
+    if (moveCount === moveCountRef.current) setCityCenter(lastCity);
   });
-  useEffect(() => setInitialPin(), []);
+  useEffect(() => void setInitialPin(), []);
 
-  function showCity({ name, countryCode, lat, lng }: CityOption): void {
-    setCityCenter({ lat, lng });
+  function showCity(city: CityOption): void {
+    const { name, countryCode, lat, lng } = city;
+    setCityCenter(city);
+    setLastCity(city);
     const { position, isPinAtDevice } = form.getValues();
     if (position && !isPinAtDevice) return;
     // A pin left at the device's position would be out of sight and in the wrong city.
