@@ -80,6 +80,7 @@ export function FriendsScreen(): ReactNode {
           search={
             <SearchField
               label="Search username or email"
+              placeholder="Username or email"
               inputMode="email"
               value={query}
               onChangeText={setQuery}

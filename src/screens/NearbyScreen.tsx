@@ -27,7 +27,7 @@ export function NearbyScreen(): ReactNode {
             (origin || isLocating) && (
               <SearchField
                 label="Search nearby"
-                placeholder="Coffee, ramen, “terrace”…"
+                placeholder="Ramen, “terrace”…"
                 value={filters.query}
                 onChangeText={filters.setQuery}
               />

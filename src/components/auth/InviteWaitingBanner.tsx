@@ -1,7 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui';
+import { Banner, type Action } from '@/components/ui';
 
-export function InviteWaitingBanner({ message }: { message: string }): ReactNode {
-  return <Banner icon="account-heart-outline" title="An invite is waiting" message={message} />;
+interface InviteWaitingBannerProps {
+  message: string;
+  action?: Action;
+}
+
+export function InviteWaitingBanner({ message, action }: InviteWaitingBannerProps): ReactNode {
+  return (
+    <Banner
+      icon="account-heart-outline"
+      title="An invite is waiting"
+      message={message}
+      action={action}
+    />
+  );
 }

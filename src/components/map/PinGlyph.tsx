@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Ellipse, Path } from 'react-native-svg';
+import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { AppText, Icon, parseIconName } from '@/components/ui';
 import { fonts, layout, radii, useTheme } from '@/theme';
@@ -45,6 +45,8 @@ export const PinGlyph = memo(function PinGlyph({
 }: PinGlyphProps): ReactElement {
   const { colors } = useTheme();
   const { diameter, width, height } = measurePin(likeInCount, isSelected);
+  // A friend's pin has a white centre, so that colour is not the only signal.
+  const isFriendPin = owner === 'friend';
 
   return (
     <View collapsable={false} style={[styles.bounds, { width, height }]}>
@@ -54,19 +56,19 @@ export const PinGlyph = memo(function PinGlyph({
           <Path d={OUTLINE_PATH} fill="none" stroke={colors.scrim} strokeWidth={4} opacity={0.2} />
           <Path
             d={OUTLINE_PATH}
-            fill={owner === 'viewer' ? colors.ownMarker : colors.friendMarker}
+            fill={isFriendPin ? colors.friendMarker : colors.ownMarker}
             stroke={isSelected ? colors.textHeading : colors.onArtwork}
             strokeWidth={2.5}
           />
+          {isFriendPin && <Circle cx={20} cy={20} r={12.5} fill={colors.onArtwork} />}
         </Svg>
         <View style={[styles.icon, { height: diameter }]}>
-          <Icon name={parseIconName(icon)} size={Math.round(diameter / 2)} color="onArtwork" />
+          <Icon
+            name={parseIconName(icon)}
+            size={Math.round(diameter * (isFriendPin ? 0.42 : 0.5))}
+            color={isFriendPin ? 'friendMarker' : 'onArtwork'}
+          />
         </View>
-        {owner === 'friend' && (
-          <View style={[styles.friendBadge, { backgroundColor: colors.onArtwork }]}>
-            <Icon name="account" size={12} color="friendMarker" />
-          </View>
-        )}
       </View>
       {likeInCount > 1 && (
         <View
@@ -85,7 +87,6 @@ export const PinGlyph = memo(function PinGlyph({
 const styles = StyleSheet.create({
   bounds: { alignItems: 'center', justifyContent: 'flex-end' },
   icon: { position: 'absolute', width: '100%', alignItems: 'center', justifyContent: 'center' },
-  friendBadge: { position: 'absolute', left: 0, top: '50%', padding: 1, borderRadius: radii.round },
   count: {
     position: 'absolute',
     top: 0,
