@@ -34,7 +34,6 @@ export function EditProfileScreen(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('phone')}
       />
       <FormTextField
