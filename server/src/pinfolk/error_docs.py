@@ -11,3 +11,6 @@ def describe_errors(codes_by_status: dict[int, list[ErrorCode]]) -> dict[int | s
         status: {"model": ErrorResponse, "description": ", ".join(f"`{code}`" for code in codes)}
         for status, codes in codes_by_status.items()
     }
+
+
+RATE_LIMIT_ERRORS = describe_errors({429: ["rate_limited"]})

@@ -20,6 +20,7 @@ from pinfolk.auth.schemas import (
 )
 from pinfolk.concurrency import run_cpu_bound
 from pinfolk.database import DatabaseSession
+from pinfolk.error_docs import RATE_LIMIT_ERRORS, describe_errors
 from pinfolk.errors import ApiError
 from pinfolk.rate_limits.dependencies import limit_by_ip_address, limit_by_user
 from pinfolk.services import Services, ServicesDependency, SettingsDependency
@@ -34,10 +35,17 @@ CONFIRMATION_CODE_LIMIT = limit_by_user("confirmation code", "10/hour")
 SIGN_IN_RATE_BY_EMAIL = parse("20/10 minutes")
 RESET_CODE_RATE_BY_EMAIL = parse("10/12 hours")
 
+CODE_ERRORS = RATE_LIMIT_ERRORS | describe_errors({422: ["invalid_request", "invalid_code"]})
+
 router = APIRouter(tags=["auth"])
 
 
-@router.post("/auth/accounts", status_code=201, dependencies=[SIGN_UP_LIMIT])
+@router.post(
+    "/auth/accounts",
+    status_code=201,
+    dependencies=[SIGN_UP_LIMIT],
+    responses=RATE_LIMIT_ERRORS | describe_errors({409: ["email_in_use"]}),
+)
 async def sign_up(
     body: SignUpRequest, settings: SettingsDependency, services: ServicesDependency
 ) -> SessionResponse:
@@ -47,7 +55,18 @@ async def sign_up(
     )
 
 
-@router.post("/auth/session", dependencies=[SIGN_IN_LIMIT])
+@router.post(
+    "/auth/session",
+    dependencies=[SIGN_IN_LIMIT],
+    responses=RATE_LIMIT_ERRORS
+    | describe_errors(
+        {
+            401: ["invalid_credentials", "invalid_identity_token"],
+            409: ["email_in_use"],
+            422: ["invalid_request", "provider_not_configured"],
+        }
+    ),
+)
 async def sign_in(
     body: SignInRequest, settings: SettingsDependency, services: ServicesDependency
 ) -> SessionResponse:
@@ -86,16 +105,21 @@ async def _sign_in_with_identity(
 
 
 @router.delete("/auth/session", status_code=204)
-def sign_out(current: CurrentSession, session: DatabaseSession) -> None:
-    sessions.end_current_session(session, current)
+def sign_out(claims: CurrentSession, session: DatabaseSession) -> None:
+    sessions.end_current_session(session, claims)
 
 
 @router.delete("/auth/other-sessions", status_code=204)
-def sign_out_other_devices(current: CurrentSession, session: DatabaseSession) -> None:
-    sessions.end_other_sessions(session, current)
+def sign_out_other_devices(claims: CurrentSession, session: DatabaseSession) -> None:
+    sessions.end_other_sessions(session, claims)
 
 
-@router.post("/auth/password-reset/code", status_code=204, dependencies=[RESET_LIMIT])
+@router.post(
+    "/auth/password-reset/code",
+    status_code=204,
+    dependencies=[RESET_LIMIT],
+    responses=RATE_LIMIT_ERRORS,
+)
 async def send_password_reset_code(
     body: EmailRequest, settings: SettingsDependency, services: ServicesDependency
 ) -> None:
@@ -108,7 +132,7 @@ async def send_password_reset_code(
     )
 
 
-@router.post("/auth/password-reset", dependencies=[RESET_LIMIT])
+@router.post("/auth/password-reset", dependencies=[RESET_LIMIT], responses=CODE_ERRORS)
 async def reset_password(
     body: PasswordResetRequest, settings: SettingsDependency, services: ServicesDependency
 ) -> SessionResponse:
@@ -119,7 +143,12 @@ async def reset_password(
     )
 
 
-@router.put("/me/email", dependencies=[CONFIRMATION_CODE_LIMIT])
+@router.put(
+    "/me/email",
+    dependencies=[CONFIRMATION_CODE_LIMIT],
+    responses=RATE_LIMIT_ERRORS
+    | describe_errors({409: ["email_already_confirmed", "email_in_use"]}),
+)
 def correct_email(
     body: EmailRequest,
     user_id: CurrentUserId,
@@ -132,7 +161,12 @@ def correct_email(
     return Me.from_user(user)
 
 
-@router.post("/me/email/code", status_code=204, dependencies=[CONFIRMATION_CODE_LIMIT])
+@router.post(
+    "/me/email/code",
+    status_code=204,
+    dependencies=[CONFIRMATION_CODE_LIMIT],
+    responses=RATE_LIMIT_ERRORS | describe_errors({409: ["email_already_confirmed"]}),
+)
 def resend_confirmation_code(
     user_id: CurrentUserId,
     session: DatabaseSession,
@@ -142,7 +176,7 @@ def resend_confirmation_code(
     email_confirmation.resend_confirmation_code(session, settings, services, user_id)
 
 
-@router.post("/me/email/confirmation")
+@router.post("/me/email/confirmation", responses=CODE_ERRORS)
 def confirm_email(
     body: EmailConfirmationRequest,
     user_id: CurrentUserId,

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from pinfolk.auth.dependencies import CurrentUserId
 from pinfolk.database import DatabaseSession
-from pinfolk.error_docs import describe_errors
+from pinfolk.error_docs import RATE_LIMIT_ERRORS, describe_errors
 from pinfolk.friendships import service
 from pinfolk.friendships.schemas import FriendshipCreate, FriendshipResponse, FriendshipUpdate
 from pinfolk.rate_limits.dependencies import limit_by_user
@@ -27,7 +27,8 @@ def list_friendships(
     "/friendships",
     status_code=201,
     dependencies=[limit_by_user("friend request", "200/hour")],
-    responses=describe_errors(
+    responses=RATE_LIMIT_ERRORS
+    | describe_errors(
         {
             404: ["user_not_found"],
             409: [
@@ -37,7 +38,6 @@ def list_friendships(
                 "friend_limit_reached",
             ],
             422: ["invalid_request", "self_friend_request"],
-            429: ["rate_limited"],
         }
     ),
 )

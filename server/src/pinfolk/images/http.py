@@ -7,6 +7,7 @@ from fastapi.responses import FileResponse
 
 from pinfolk.auth.dependencies import VerifiedClaims
 from pinfolk.concurrency import run_cpu_bound
+from pinfolk.error_docs import describe_errors
 from pinfolk.errors import ApiError
 from pinfolk.images.processing import ProcessedImage, process_image
 from pinfolk.images.storage import ImageSize, ImageStorage
@@ -14,6 +15,9 @@ from pinfolk.images.storage import ImageSize, ImageStorage
 IMAGE_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}}
 }
+UPLOAD_ERRORS = describe_errors(
+    {413: ["image_too_large"], 422: ["invalid_request", "invalid_image"]}
+)
 
 
 async def process_upload(file: UploadFile) -> ProcessedImage:

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Path
 
 from pinfolk.auth.dependencies import CurrentUserId
 from pinfolk.database import DatabaseSession
-from pinfolk.error_docs import describe_errors
+from pinfolk.error_docs import RATE_LIMIT_ERRORS, describe_errors
 from pinfolk.friendships.schemas import FriendshipResponse
 from pinfolk.friendships.service import build_friendship_response
 from pinfolk.invites import service
@@ -16,8 +16,8 @@ from pinfolk.services import ServicesDependency, SettingsDependency
 TypedCode = Annotated[str, Path(description="Case, spaces and hyphens are ignored")]
 
 # One counter for previews and redemptions, since either could be used to guess codes.
-LOOKUP_RATE_LIMIT = limit_by_user("invite lookup", "100/hour")
-LOOKUP_ERRORS = describe_errors({404: ["invite_not_found"], 429: ["rate_limited"]})
+LOOKUP_LIMIT = limit_by_user("invite lookup", "100/hour")
+LOOKUP_ERRORS = RATE_LIMIT_ERRORS | describe_errors({404: ["invite_not_found"]})
 
 router = APIRouter(tags=["invites"])
 
@@ -26,7 +26,7 @@ router = APIRouter(tags=["invites"])
     "/invites",
     status_code=201,
     dependencies=[limit_by_user("invite", "200/hour")],
-    responses=describe_errors({429: ["rate_limited"]}),
+    responses=RATE_LIMIT_ERRORS,
 )
 def create_invite(
     viewer_id: CurrentUserId, session: DatabaseSession, settings: SettingsDependency
@@ -37,7 +37,7 @@ def create_invite(
     return InviteResponse(code=invite.code, url=url, expires_at=invite.expires_at)
 
 
-@router.get("/invites/{code}", dependencies=[LOOKUP_RATE_LIMIT], responses=LOOKUP_ERRORS)
+@router.get("/invites/{code}", dependencies=[LOOKUP_LIMIT], responses=LOOKUP_ERRORS)
 def preview_invite(
     code: TypedCode, viewer_id: CurrentUserId, session: DatabaseSession
 ) -> InvitePreview:
@@ -47,7 +47,7 @@ def preview_invite(
 
 @router.post(
     "/invites/{code}/redemption",
-    dependencies=[LOOKUP_RATE_LIMIT],
+    dependencies=[LOOKUP_LIMIT],
     responses=LOOKUP_ERRORS
     | describe_errors(
         {409: ["invite_expired", "invite_used", "invite_own", "friend_limit_reached"]}

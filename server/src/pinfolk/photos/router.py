@@ -9,6 +9,7 @@ from pinfolk.error_docs import describe_errors
 from pinfolk.idempotency import IDEMPOTENT
 from pinfolk.images.http import (
     IMAGE_RESPONSES,
+    UPLOAD_ERRORS,
     UploadedImage,
     build_image_response,
     read_uploaded_image,
@@ -31,13 +32,8 @@ router = APIRouter(tags=["photos"])
     # The image is decoded before a database connection is acquired.
     dependencies=[Depends(read_uploaded_image), IDEMPOTENT],
     responses=OWNER_ERRORS
-    | describe_errors(
-        {
-            409: ["id_conflict", "photo_limit_reached"],
-            413: ["image_too_large"],
-            422: ["invalid_request", "invalid_image"],
-        }
-    ),
+    | UPLOAD_ERRORS
+    | describe_errors({409: ["id_conflict", "photo_limit_reached"]}),
 )
 def upload_photo(
     place_id: UUID,

@@ -13,10 +13,10 @@ router = APIRouter(tags=["push"])
 @router.put("/me/push-token", status_code=204)
 def register_push_token(
     body: PushTokenRequest,
-    current: CurrentSession,
+    claims: CurrentSession,
     session: DatabaseSession,
     services: ServicesDependency,
 ) -> None:
     """Bind a device token to this session. It is removed when the session ends."""
     token = PushToken(body.token, body.platform)
-    service.register_push_token(session, services, current.session_id, token)
+    service.register_push_token(session, services, claims.session_id, token)

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from pinfolk.auth.dependencies import CurrentUserId
 from pinfolk.database import DatabaseSession
-from pinfolk.error_docs import describe_errors
+from pinfolk.error_docs import RATE_LIMIT_ERRORS, describe_errors
 from pinfolk.idempotency import IDEMPOTENT
 from pinfolk.places.error_docs import OWNER_ERRORS
 from pinfolk.rate_limits.dependencies import limit_by_user
@@ -36,7 +36,8 @@ def list_recommendations(
     # Allows one place to be sent to the maximum number of friends, twice.
     dependencies=[limit_by_user("recommendation", "2000/hour"), IDEMPOTENT],
     responses=OWNER_ERRORS
-    | describe_errors({409: ["id_conflict", "not_friends"], 429: ["rate_limited"]}),
+    | RATE_LIMIT_ERRORS
+    | describe_errors({409: ["id_conflict", "not_friends"]}),
 )
 def create_recommendation(
     body: RecommendationCreate,

@@ -7,6 +7,7 @@ from fastapi import APIRouter, FastAPI, Query, Request
 
 from pinfolk.auth.dependencies import CurrentUserId
 from pinfolk.database import DatabaseSession
+from pinfolk.error_docs import describe_errors
 from pinfolk.routing import service
 from pinfolk.routing.cache import RoadGraphCache
 from pinfolk.routing.pathfinding import Position
@@ -28,7 +29,10 @@ async def prepare_routing(app: FastAPI) -> AsyncIterator[None]:
 router = APIRouter(tags=["geo"], lifespan=prepare_routing)
 
 
-@router.get("/geo/route")
+@router.get(
+    "/geo/route",
+    responses=describe_errors({422: ["invalid_request", "outside_coverage", "no_route"]}),
+)
 def find_route(
     _user_id: CurrentUserId,
     from_lat: Annotated[Latitude, Query(alias="fromLat")],

@@ -6,7 +6,8 @@ from fastapi.responses import FileResponse
 
 from pinfolk.auth.dependencies import CurrentUserId, get_current_user_id
 from pinfolk.database import DatabaseSession
-from pinfolk.images.http import IMAGE_RESPONSES, UploadedImage, build_image_response
+from pinfolk.error_docs import RATE_LIMIT_ERRORS, describe_errors
+from pinfolk.images.http import IMAGE_RESPONSES, UPLOAD_ERRORS, UploadedImage, build_image_response
 from pinfolk.images.storage import ImageSize
 from pinfolk.rate_limits.dependencies import limit_by_user
 from pinfolk.schemas import NO_NUL_PATTERN
@@ -22,7 +23,7 @@ def get_me(user_id: CurrentUserId, session: DatabaseSession) -> Me:
     return Me.from_user(service.get_user(session, user_id))
 
 
-@router.patch("/me")
+@router.patch("/me", responses=describe_errors({409: ["username_taken"]}))
 def update_me(body: ProfileUpdate, user_id: CurrentUserId, session: DatabaseSession) -> Me:
     """The first `displayName` also generates the username, unless one is given."""
     return Me.from_user(service.update_profile(session, user_id, body))
@@ -35,7 +36,11 @@ def delete_me(
     service.delete_account(session, services, user_id)
 
 
-@router.put("/me/avatar", dependencies=[limit_by_user("avatar upload", "60/hour")])
+@router.put(
+    "/me/avatar",
+    dependencies=[limit_by_user("avatar upload", "60/hour")],
+    responses=UPLOAD_ERRORS | RATE_LIMIT_ERRORS,
+)
 def replace_avatar(
     image: UploadedImage,
     user_id: CurrentUserId,
@@ -52,7 +57,11 @@ def delete_avatar(
     return Me.from_user(service.replace_avatar(session, services, user_id, None))
 
 
-@router.get("/users", dependencies=[limit_by_user("user search", "300/10 minutes")])
+@router.get(
+    "/users",
+    dependencies=[limit_by_user("user search", "300/10 minutes")],
+    responses=RATE_LIMIT_ERRORS,
+)
 def search_users(
     query: Annotated[str, Query(max_length=320, pattern=NO_NUL_PATTERN)],
     user_id: CurrentUserId,
