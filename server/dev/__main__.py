@@ -54,7 +54,7 @@ def check_port(host: str, port: int) -> None:
         raise SystemExit(f"Cannot listen on {host}:{port}. Stop whatever uses that port.") from None
 
 
-def serve(
+def run_dev_server(
     port: int = 8000,
     host: str = "127.0.0.1",
     seed: Annotated[bool, typer.Option(help="Add demo data to a database with no users.")] = True,
@@ -93,4 +93,4 @@ def serve(
 
 
 if __name__ == "__main__":
-    typer.run(serve)
+    typer.run(run_dev_server)

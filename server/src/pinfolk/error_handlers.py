@@ -56,5 +56,8 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_concurrent_write(_: Request, error: IntegrityError) -> JSONResponse:
         if not isinstance(error.orig, ForeignKeyViolation | UniqueViolation):
             raise error
-        logger.warning("Write lost a race", extra={"constraint": error.orig.diag.constraint_name})
+        logger.warning(
+            "A concurrent write violated a constraint",
+            extra={"constraint": error.orig.diag.constraint_name},
+        )
         return build_error_response(409, "conflict", "A concurrent request changed this record")

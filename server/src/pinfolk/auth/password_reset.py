@@ -29,7 +29,7 @@ def reset_password(
 
     was_unconfirmed = not user.is_email_confirmed
     if was_unconfirmed:
-        # Someone else may have registered this address, so remove their ways back in.
+        # Someone else may have registered this address, so revoke their invites and identities.
         delete_user_invites(session, user.id)
         session.execute(delete(ExternalIdentity).where(ExternalIdentity.user_id == user.id))
         user.is_email_confirmed = True

@@ -18,12 +18,12 @@ def start_session(session: Session, settings: Settings, user_id: UUID) -> str:
     return encode_session_token(settings, claims)
 
 
-def end_current_session(session: Session, current: SessionClaims) -> None:
-    _end_sessions(session, current.user_id, UserSession.id == current.session_id)
+def end_current_session(session: Session, claims: SessionClaims) -> None:
+    _end_sessions(session, claims.user_id, UserSession.id == claims.session_id)
 
 
-def end_other_sessions(session: Session, current: SessionClaims) -> None:
-    _end_sessions(session, current.user_id, UserSession.id != current.session_id)
+def end_other_sessions(session: Session, claims: SessionClaims) -> None:
+    _end_sessions(session, claims.user_id, UserSession.id != claims.session_id)
 
 
 def end_all_sessions(session: Session, user_id: UUID) -> None:

@@ -24,7 +24,9 @@ logger = logging.getLogger(__name__)
 async def run_event_listener(app: FastAPI) -> AsyncIterator[None]:
     app.state.event_hub = hub = EventHub()
     url = parse_database_url(app.state.settings.database_url).set(drivername="postgresql")
-    task = asyncio.create_task(_listen_forever(hub, url.render_as_string(hide_password=False)))
+    task = asyncio.create_task(
+        _listen_with_reconnect(hub, url.render_as_string(hide_password=False))
+    )
     try:
         yield
     finally:
@@ -32,10 +34,10 @@ async def run_event_listener(app: FastAPI) -> AsyncIterator[None]:
         await asyncio.wait([task])
 
 
-async def _listen_forever(hub: EventHub, database_url: str) -> None:
+async def _listen_with_reconnect(hub: EventHub, database_url: str) -> None:
     while True:
         try:
-            await _listen(hub, database_url)
+            await _receive_notifications(hub, database_url)
         except OperationalError:
             logger.warning("The event listener has no database connection")
         except Exception:
@@ -47,7 +49,7 @@ async def _listen_forever(hub: EventHub, database_url: str) -> None:
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-async def _listen(hub: EventHub, database_url: str) -> None:
+async def _receive_notifications(hub: EventHub, database_url: str) -> None:
     async with await AsyncConnection.connect(
         database_url,
         autocommit=True,

@@ -4,7 +4,7 @@ from sqlalchemy import Select, case, func, select
 from sqlalchemy.orm import Session
 
 from pinfolk.geo.schemas import GeocodedLocation
-from pinfolk.geo.spatial import Expression, as_geometry, create_point, get_distance, is_within
+from pinfolk.geo.spatial import Expression, cast_to_geometry, create_point, get_distance, is_within
 from pinfolk.models.geo import City, CountryOutline, StreetAddress
 
 MAX_CITY_DISTANCE_METERS = 30_000
@@ -59,7 +59,7 @@ def format_address(
 
 def _find_country_code(session: Session, lat: float, lng: float) -> str | None:
     mercator_lat = max(-MAX_MERCATOR_LATITUDE, min(MAX_MERCATOR_LATITUDE, lat))
-    point = func.ST_Transform(as_geometry(create_point(mercator_lat, lng)), 3857)
+    point = func.ST_Transform(cast_to_geometry(create_point(mercator_lat, lng)), 3857)
     return session.scalar(
         select(CountryOutline.country_code).where(
             CountryOutline.is_high_resolution,

@@ -4,8 +4,8 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 # The coastlines cut the region's boundary into faces. OpenStreetMap draws a coastline with the
-# water on its right, so each segment votes for the faces on its two sides. A gap in the coastline
-# leaves a face with mixed votes, and that face stays land.
+# water on its right, so each segment gives a sample to the face on either side. A gap in the
+# coastline leaves a face with mixed samples, and that face stays land.
 _INSERT_SEA = text("""
     WITH region AS (
         SELECT ST_Transform(boundary, 3857) AS shape FROM regions WHERE id = :region_id
@@ -13,7 +13,7 @@ _INSERT_SEA = text("""
     coastlines AS (
         SELECT ST_Transform(shape, 3857) AS shape FROM staged_features WHERE layer = 'coastline'
     ),
-    loose_ends AS (
+    endpoints AS (
         SELECT (ST_Dump(ST_Boundary(ST_Collect(shape)))).geom AS shape FROM coastlines
     ),
     edges AS (
@@ -22,8 +22,8 @@ _INSERT_SEA = text("""
         SELECT ST_ExteriorRing(shape) FROM region
         UNION ALL
         -- A clipped coastline stops at its last node inside the boundary, so extend it across.
-        SELECT ST_ShortestLine(loose_ends.shape, ST_ExteriorRing(ST_Buffer(region.shape, 1)))
-        FROM loose_ends JOIN region ON ST_Intersects(region.shape, loose_ends.shape)
+        SELECT ST_ShortestLine(endpoints.shape, ST_ExteriorRing(ST_Buffer(region.shape, 1)))
+        FROM endpoints JOIN region ON ST_Intersects(region.shape, endpoints.shape)
     ),
     faces AS MATERIALIZED (
         SELECT face.path[1] AS id, face.geom AS shape

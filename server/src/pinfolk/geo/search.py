@@ -11,7 +11,7 @@ from pinfolk.geo.planning import configure_planner
 from pinfolk.geo.reverse import format_address
 from pinfolk.geo.schemas import ProviderPlaceResult, ProviderSearchQuery, ProviderSearchResponse
 from pinfolk.geo.spatial import (
-    as_geometry,
+    cast_to_geometry,
     create_point,
     get_distance,
     get_latitude,
@@ -25,7 +25,7 @@ MAX_RESULT_COUNT = 50
 RADIUS_STEPS_METERS = (500, 1500)
 MAX_TERM_COUNT = 8
 # A shorter term is part of too many words, and one typo away from too many others.
-MIN_LOOSE_TERM_LENGTH = 4
+MIN_FUZZY_TERM_LENGTH = 4
 MAX_TYPO_TERM_LENGTH = 24
 # These name a kind of place, so "bar" does not find a barber.
 _WHOLE_WORD_TERMS = {"bar", "pub", "tea", "spa", "gym", "art"}
@@ -46,7 +46,7 @@ def search_places(session: Session, search: ProviderSearchQuery) -> ProviderSear
         corrections = {term: _find_corrections(session, term) for term in terms}
         if any(corrections.values()):
             conditions = [
-                or_(_match_term(term), *(_contains(f" {word} ") for word in words))
+                or_(_match_term(term), *(_match_substring(f" {word} ") for word in words))
                 for term, words in corrections.items()
             ]
             rows = _find_nearest(session, search, conditions)
@@ -67,22 +67,22 @@ def _split_terms(query: str) -> list[str]:
     return terms[:MAX_TERM_COUNT]
 
 
-def _contains(substring: str) -> ColumnElement[bool]:
+def _match_substring(substring: str) -> ColumnElement[bool]:
     return ProviderPlace.search_text.contains(substring, autoescape=True)
 
 
 def _match_term(term: str) -> ColumnElement[bool]:
     if term in _WHOLE_WORD_TERMS:
-        return _contains(f" {term} ")
-    if len(term) < MIN_LOOSE_TERM_LENGTH and term.isascii() and term.isalpha():
-        return _contains(f" {term}")
-    return _contains(term)
+        return _match_substring(f" {term} ")
+    if len(term) < MIN_FUZZY_TERM_LENGTH and term.isascii() and term.isalpha():
+        return _match_substring(f" {term}")
+    return _match_substring(term)
 
 
 def _find_corrections(session: Session, term: str) -> Sequence[str]:
     """Return the indexed words that are one typo away from `term`."""
     is_word = term.replace("'", "").isalpha()
-    if not is_word or not MIN_LOOSE_TERM_LENGTH <= len(term) <= MAX_TYPO_TERM_LENGTH:
+    if not is_word or not MIN_FUZZY_TERM_LENGTH <= len(term) <= MAX_TYPO_TERM_LENGTH:
         return []
     variants = literal(generate_typo_variants(term), ARRAY(Text))
     statement = select(SearchWord.word).where(SearchWord.word == any_(variants)).distinct()
@@ -126,6 +126,6 @@ def _select_places(search: ProviderSearchQuery, radius: float) -> Select[*tuple[
 
 def _has_coverage(session: Session, search: ProviderSearchQuery) -> bool:
     center = create_point(search.lat, search.lng)
-    is_in_region = exists().where(func.ST_Intersects(Region.boundary, as_geometry(center)))
+    is_in_region = exists().where(func.ST_Intersects(Region.boundary, cast_to_geometry(center)))
     has_places = exists().where(is_within(ProviderPlace.location, center, search.radius_meters))
     return session.execute(select(or_(is_in_region, has_places))).scalar_one()

@@ -11,16 +11,16 @@ def create_point(lat: float, lng: float) -> ColumnElement[Any]:
     return func.geography(func.ST_Point(lng, lat, 4326))
 
 
-def as_geometry(geography: Expression) -> ColumnElement[Any]:
+def cast_to_geometry(geography: Expression) -> ColumnElement[Any]:
     return func.geometry(geography)
 
 
 def get_latitude(point: Expression) -> ColumnElement[float]:
-    return func.ST_Y(as_geometry(point))
+    return func.ST_Y(cast_to_geometry(point))
 
 
 def get_longitude(point: Expression) -> ColumnElement[float]:
-    return func.ST_X(as_geometry(point))
+    return func.ST_X(cast_to_geometry(point))
 
 
 def get_distance(first: Expression, second: Expression) -> ColumnElement[float]:

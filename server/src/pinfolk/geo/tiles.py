@@ -37,7 +37,7 @@ _BOUNDS = "ST_TileEnvelope(:z, :x, :y)"
 _BUFFERED_BOUNDS = "ST_TileEnvelope(:z, :x, :y, margin => 1 / 64.0)"
 
 
-def _clip(shape: str) -> str:
+def _clip_to_tile(shape: str) -> str:
     return f"ST_AsMVTGeom({shape}, {_BOUNDS}, 4096, 64) AS shape"
 
 
@@ -47,7 +47,7 @@ def _select_region_features(layer: str, attributes: str = "") -> str:
 
 def _select_outlines(layer: str, attributes: str = "") -> str:
     return f"""
-        SELECT {_clip("shape")} {attributes}
+        SELECT {_clip_to_tile("shape")} {attributes}
         FROM country_outlines
         WHERE layer = '{layer}' AND shape && {_BUFFERED_BOUNDS} AND :z < {STREET_MIN_ZOOM}
             AND is_high_resolution = (:z >= {HIGH_RESOLUTION_MIN_ZOOM})
@@ -57,7 +57,7 @@ def _select_outlines(layer: str, attributes: str = "") -> str:
 _SELECT_LAND = f"""
     {_select_outlines("land", ", false AS detailed")}
     UNION ALL
-    SELECT {_clip(_BUFFERED_BOUNDS)}, false
+    SELECT {_clip_to_tile(_BUFFERED_BOUNDS)}, false
     WHERE :z >= {STREET_MIN_ZOOM} AND EXISTS (
         SELECT FROM country_outlines
         WHERE layer = 'land' AND is_high_resolution
@@ -68,7 +68,7 @@ _SELECT_LAND = f"""
 """
 
 _SELECT_COUNTRY_LABELS = f"""
-    SELECT {_clip("projected")}, name, area_rank AS rank
+    SELECT {_clip_to_tile("projected")}, name, area_rank AS rank
     FROM countries, ST_Transform(location, 3857) AS projected
     WHERE :z <= {COUNTRY_LABEL_MAX_ZOOM} AND abs(ST_Y(location)) < 85 AND projected && {_BOUNDS}
 """
@@ -76,7 +76,7 @@ _SELECT_COUNTRY_LABELS = f"""
 # A tile without a city or a region gets the surrounding city's name at its centre.
 _SELECT_CITY_LABELS = f"""
     WITH tile_cities AS (
-        SELECT {_clip("ST_Transform(location::geometry, 3857)")}, name, population,
+        SELECT {_clip_to_tile("ST_Transform(location::geometry, 3857)")}, name, population,
             row_number() OVER (ORDER BY population DESC, id)::int AS rank,
             CASE WHEN is_district THEN 'district' WHEN population >= 100000 THEN 'city'
                 ELSE 'town' END AS class
@@ -91,14 +91,14 @@ _SELECT_CITY_LABELS = f"""
     )
     SELECT * FROM tile_cities
     UNION ALL
-    SELECT {_clip(f"ST_Centroid({_BOUNDS})")}, :surrounding_city, 0, 1, 'district'
+    SELECT {_clip_to_tile(f"ST_Centroid({_BOUNDS})")}, :surrounding_city, 0, 1, 'district'
     WHERE CAST(:surrounding_city AS text) IS NOT NULL
         AND NOT EXISTS (SELECT FROM tile_cities)
         AND NOT EXISTS (SELECT FROM regions WHERE boundary && ST_Transform({_BOUNDS}, 4326))
 """
 
 _QUERY_BY_LAYER = {
-    "sea": f"SELECT {_clip(_BOUNDS)}",
+    "sea": f"SELECT {_clip_to_tile(_BOUNDS)}",
     "land": _SELECT_LAND,
     "boundary": _select_outlines("boundary"),
     "park": _select_region_features("park", ", feature_class AS class"),
@@ -114,7 +114,7 @@ _QUERY_BY_LAYER = {
 _SELECT_TILE = text(
     f"""
     WITH region_features AS (
-        SELECT {_clip("ST_Simplify(shape, :tolerance)")}, layer, feature_class, name
+        SELECT {_clip_to_tile("ST_Simplify(shape, :tolerance)")}, layer, feature_class, name
         FROM map_features
         WHERE :z >= {REGION_MIN_ZOOM} AND min_zoom <= :z AND shape && {_BUFFERED_BOUNDS}
     )

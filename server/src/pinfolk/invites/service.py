@@ -70,7 +70,7 @@ def redeem_invite(
 def redeem_invite_at_sign_up(
     session: Session, services: Services, user_id: UUID, typed_code: str
 ) -> None:
-    """A refused code never blocks sign-up. The app previews it afterwards to learn the reason."""
+    """A refused code never blocks sign-up. `preview_invite` gives the reason."""
     with suppress(ApiError), session.begin_nested():
         redeem_invite(session, services, user_id, typed_code)
 

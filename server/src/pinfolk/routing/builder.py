@@ -48,9 +48,10 @@ def build_road_graph(network: RoadNetwork, profile: Profile) -> RoadGraph:
     targets = np.array(transitions.targets, dtype=np.int32)
     from_arcs, to_arcs = np.repeat(state_arcs, np.diff(offsets)), state_arcs[targets]
 
-    arc_end_indexes = _interleave(last_indexes, first_indexes)
+    arc_end_indexes = _interleave_directions(last_indexes, first_indexes)
     arc_end_directions = (
-        points[arc_end_indexes] - points[_interleave(last_indexes - 1, first_indexes + 1)]
+        points[arc_end_indexes]
+        - points[_interleave_directions(last_indexes - 1, first_indexes + 1)]
     )
     # An arc starts in the opposite direction to the one in which its reverse ends.
     turn_angles = _compute_angles(arc_end_directions[from_arcs], -arc_end_directions[to_arcs ^ 1])
@@ -89,7 +90,7 @@ def build_road_graph(network: RoadNetwork, profile: Profile) -> RoadGraph:
     )
 
 
-def _interleave(forward_values: IndexArray, backward_values: IndexArray) -> IndexArray:
+def _interleave_directions(forward_values: IndexArray, backward_values: IndexArray) -> IndexArray:
     """Combine two arrays indexed by edge into one indexed by arc."""
     return np.column_stack((forward_values, backward_values)).ravel()
 

@@ -38,7 +38,7 @@ def lock_user_by_email(session: Session, email: str) -> User | None:
 
 def update_profile(session: Session, user_id: UUID, update: ProfileUpdate) -> User:
     user = lock_user(session, user_id)
-    profile_before = (user.display_name, user.username, user.phone)
+    previous_profile = (user.display_name, user.username, user.phone)
 
     if update.username:
         if not claim_username(session, user, update.username):
@@ -52,7 +52,7 @@ def update_profile(session: Session, user_id: UUID, update: ProfileUpdate) -> Us
     if update.notification_settings:
         _update_notification_settings(user, update.notification_settings)
 
-    if (user.display_name, user.username, user.phone) != profile_before:
+    if (user.display_name, user.username, user.phone) != previous_profile:
         publish_profile_change(session, user_id)
     return user
 

@@ -1,21 +1,16 @@
 import re
 import secrets
-import unicodedata
 from collections.abc import Iterator
 
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
+from pinfolk.geo.text import normalize_text
 from pinfolk.models.users import User
 from pinfolk.users.schemas import MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH
 
 FALLBACK_STEM = "user"
 SUFFIX_DIGIT_COUNTS = (2, 2, 4, 4, 6, 8, 8)
-
-# Latin letters that Unicode normalisation does not decompose.
-TRANSLITERATIONS = str.maketrans(
-    {"æ": "ae", "ð": "d", "đ": "d", "ı": "i", "ł": "l", "ø": "o", "œ": "oe", "þ": "th"}
-)
 
 
 def generate_provisional_username() -> str:
@@ -41,8 +36,7 @@ def claim_username(session: Session, user: User, username: str) -> bool:
 
 
 def _generate_candidates(display_name: str) -> Iterator[str]:
-    folded = unicodedata.normalize("NFKD", display_name).casefold().translate(TRANSLITERATIONS)
-    stem = re.sub(r"[^a-z0-9]", "", folded)
+    stem = re.sub(r"[^a-z0-9]", "", normalize_text(display_name))
     if len(stem) >= MIN_USERNAME_LENGTH:
         yield stem[:MAX_USERNAME_LENGTH]
     for digit_count in SUFFIX_DIGIT_COUNTS:
