@@ -6,6 +6,7 @@ from uuid import UUID
 
 from fastapi.testclient import TestClient
 from PIL import Image
+from sqlalchemy import func, select
 
 PASSWORD = "correct horse battery"
 
@@ -55,3 +56,12 @@ def get_error(response):
 
 def list_stored_files(settings):
     return [path for path in settings.storage_directory.rglob("*") if path.is_file()]
+
+
+def get_json(response):
+    assert response.is_success, response.text
+    return response.json()
+
+
+def count_rows(session, model, **column_values):
+    return session.scalar(select(func.count()).select_from(model).filter_by(**column_values))

@@ -1,4 +1,9 @@
-from tests.places.support import create_category, create_place, get_json, like_place
+import struct
+
+from pyogrio import raw
+
+from tests.places.support import create_category, create_place, like_place
+from tests.support import get_json
 
 
 def test_an_empty_export_is_a_feature_collection(owner):
@@ -30,3 +35,15 @@ def test_a_place_without_its_owners_like_in_is_exported(owner, private_place_id)
     features = get_json(owner.get("/me/export"))["features"]
 
     assert [feature["id"] for feature in features] == [private_place_id]
+
+
+def test_gdal_reads_the_names_and_positions(owner):
+    places = [("Löyly", 24.9301, 60.1519), ("すし 銀座", 139.7671, 35.6717)]
+    for name, lng, lat in places:
+        create_place(owner, name=name, lng=lng, lat=lat)
+
+    _, _, points, (names,) = raw.read(owner.get("/me/export").content, columns=["name"])
+
+    # A WKB point is a byte order and a geometry type, followed by x and y.
+    positions = [struct.unpack("<5xdd", point) for point in points]
+    assert [(name, *position) for name, position in zip(names, positions, strict=True)] == places
