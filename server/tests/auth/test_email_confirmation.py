@@ -18,7 +18,7 @@ def aino(create_user):
     return account
 
 
-def confirm(account, code):
+def submit_code(account, code):
     return account.post("/me/email/confirmation", json={"code": code})
 
 
@@ -38,34 +38,34 @@ def test_sign_up_mails_a_code_that_confirms_the_address(client, mail_sender):
 def test_code_may_be_typed_with_spaces(aino, mail_sender):
     code = get_last_code(mail_sender)
 
-    assert confirm(aino, f" {code[:3]} {code[3:]} ").status_code == 200
+    assert submit_code(aino, f" {code[:3]} {code[3:]} ").status_code == 200
 
 
 @pytest.mark.parametrize(
-    ("wrong_attempts", "status_code"), [(MAX_CODE_ATTEMPTS - 1, 200), (MAX_CODE_ATTEMPTS, 422)]
+    ("wrong_attempt_count", "status_code"), [(MAX_CODE_ATTEMPTS - 1, 200), (MAX_CODE_ATTEMPTS, 422)]
 )
-def test_code_allows_few_attempts(aino, mail_sender, wrong_attempts, status_code):
+def test_code_allows_few_attempts(aino, mail_sender, wrong_attempt_count, status_code):
     code = get_last_code(mail_sender)
-    for _ in range(wrong_attempts):
-        assert get_error(confirm(aino, get_wrong_code(code))) == INVALID_CODE
+    for _ in range(wrong_attempt_count):
+        assert get_error(submit_code(aino, get_wrong_code(code))) == INVALID_CODE
 
-    assert confirm(aino, code).status_code == status_code
+    assert submit_code(aino, code).status_code == status_code
 
 
 def test_resent_code_works_after_the_attempts_ran_out(aino, mail_sender):
     for _ in range(MAX_CODE_ATTEMPTS):
-        confirm(aino, get_wrong_code(get_last_code(mail_sender)))
+        submit_code(aino, get_wrong_code(get_last_code(mail_sender)))
 
     aino.post("/me/email/code")
 
-    assert confirm(aino, get_last_code(mail_sender)).status_code == 200
+    assert submit_code(aino, get_last_code(mail_sender)).status_code == 200
 
 
 def test_code_expires(aino, mail_sender, session):
     session.execute(update(EmailCode).values(expires_at=datetime.now(UTC)))
     session.commit()
 
-    assert get_error(confirm(aino, get_last_code(mail_sender))) == INVALID_CODE
+    assert get_error(submit_code(aino, get_last_code(mail_sender))) == INVALID_CODE
 
 
 def test_corrected_address_gets_a_code_and_signs_in(client, aino, mail_sender):
@@ -79,7 +79,7 @@ def test_code_for_the_previous_address_does_not_confirm_the_new_one(aino, mail_s
     previous_code = get_last_code(mail_sender)
     aino.put("/me/email", json={"email": "someone.else@example.com"})
 
-    assert get_error(confirm(aino, previous_code)) == INVALID_CODE
+    assert get_error(submit_code(aino, previous_code)) == INVALID_CODE
 
 
 def test_address_cannot_be_corrected_to_another_account(aino, create_user):

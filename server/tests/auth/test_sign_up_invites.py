@@ -40,7 +40,9 @@ def test_used_code_does_not_block_sign_up_and_names_its_author(client, create_us
 
 
 @pytest.mark.parametrize(
-    "code", ["", "NOSUCH00", "x" * 5000, "AB\x00CD\ud800"], ids=["empty", "unknown", "long", "junk"]
+    "code",
+    ["", "NOSUCH00", "x" * 5000, "AB\x00CD\ud800"],
+    ids=["empty", "unknown", "long", "unstorable"],
 )
 def test_bad_code_does_not_block_sign_up(client, code):
     body = json.dumps({"email": "new@example.com", "password": PASSWORD, "inviteCode": code})

@@ -13,11 +13,10 @@ from tests.places.support import (
     create_friendship,
     create_photo,
     create_place,
-    get_json,
     recommend_place,
     request_friendship,
 )
-from tests.support import encode_image
+from tests.support import encode_image, get_json
 
 
 @pytest.fixture(scope="module")

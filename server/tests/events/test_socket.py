@@ -15,16 +15,16 @@ from tests.places.support import (
     create_friendship,
     create_place,
     edit_place,
-    get_json,
     like_place,
     recommend_place,
     remove_friend,
     request_friendship,
 )
+from tests.support import get_json
 
 
 @pytest.fixture
-def connect(client):
+def connect_socket(client):
     with ExitStack() as stack:
 
         def open_socket(token):
@@ -37,7 +37,7 @@ def connect(client):
 
 
 @pytest.fixture
-def publish(client, services):
+def publish_update(client, services):
     def publish_to(user_ids, record_id):
         run = services.database.run_in_transaction
         client.portal.call(run, publish_event, "place.updated", record_id, user_ids)
@@ -46,14 +46,14 @@ def publish(client, services):
 
 
 @pytest.fixture
-def receive_events(publish):
+def receive_events(publish_update):
     """Return the events sent so far. Events arrive in order, so a sentinel marks their end."""
 
     sentinel_ids = []
 
     def receive(socket, user):
         sentinel_ids.append(str(uuid4()))
-        publish([user.id], sentinel_ids[-1])
+        publish_update([user.id], sentinel_ids[-1])
         events = []
         while (event := socket.receive_json())["id"] != sentinel_ids[-1]:
             if event["id"] not in sentinel_ids:
@@ -81,11 +81,11 @@ def place_id(owner, friend):
 
 
 @pytest.fixture
-def subscribe(connect, receive_events):
+def subscribe(connect_socket, receive_events):
     """Open a user's socket, and return a function that lists the events from now on."""
 
     def open_subscription(user):
-        socket = connect(user.token)
+        socket = connect_socket(user.token)
         receive_events(socket, user)
         return lambda: receive_events(socket, user)
 
@@ -179,11 +179,11 @@ def test_a_change_that_needs_a_pull_sends_one_event(owner, friend, place_id, sub
     assert [event_type for event_type, _ in list_events()] == ["friendship.changed"]
 
 
-def test_an_event_with_more_recipients_than_one_payload_holds(owner, subscribe, publish):
+def test_an_event_with_more_recipients_than_one_payload_holds(owner, subscribe, publish_update):
     list_events = subscribe(owner)
     record_id = uuid4()
 
-    publish([*(uuid4() for _ in range(1000)), owner.id], record_id)
+    publish_update([*(uuid4() for _ in range(1000)), owner.id], record_id)
 
     assert list_events() == [("place.updated", str(record_id))]
 
@@ -212,8 +212,8 @@ def test_a_socket_that_sends_no_token_is_closed(client, monkeypatch):
         assert receive_close_code(socket) == 1013
 
 
-def test_an_expired_token_receives_no_more_events(owner, connect, monkeypatch):
-    socket = connect(owner.token)
+def test_an_expired_token_receives_no_more_events(owner, connect_socket, monkeypatch):
+    socket = connect_socket(owner.token)
     far_future = datetime.now(UTC) + timedelta(days=3650)
     monkeypatch.setattr(router, "datetime", Mock(now=lambda _: far_future))
 
@@ -223,11 +223,11 @@ def test_an_expired_token_receives_no_more_events(owner, connect, monkeypatch):
 
 
 def test_signing_out_closes_only_that_sessions_socket(
-    owner, connect, receive_events, session, settings
+    owner, connect_socket, receive_events, session, settings
 ):
     other_token = start_session(session, settings, owner.id)
     session.commit()
-    socket, other_socket = connect(owner.token), connect(other_token)
+    socket, other_socket = connect_socket(owner.token), connect_socket(other_token)
 
     owner.delete("/auth/session")
 
@@ -236,16 +236,16 @@ def test_signing_out_closes_only_that_sessions_socket(
     assert receive_events(other_socket, owner) == []
 
 
-def test_a_socket_holds_no_database_connection(owner, connect, engine):
-    connect(owner.token)
+def test_a_socket_holds_no_database_connection(owner, connect_socket, engine):
+    connect_socket(owner.token)
 
     assert engine.pool.checkedout() == 0
 
 
 def test_sockets_close_when_the_listener_drops_and_work_again_after(
-    owner, connect, subscribe, session
+    owner, connect_socket, subscribe, session
 ):
-    socket = connect(owner.token)
+    socket = connect_socket(owner.token)
 
     session.execute(
         text(

@@ -5,14 +5,19 @@ from pinfolk.models.feedback import Feedback
 from tests.support import encode_image, get_error
 
 
-def test_feedback_is_stored_and_mailed_to_the_makers(create_user, session, mail_sender, settings):
+def test_feedback_is_stored(create_user, session):
     aino = create_user()
 
     aino.post("/feedback", data={"text": "The map is upside down"})
 
     feedback = session.scalars(select(Feedback)).one()
-    [mail] = mail_sender.sent
     assert (feedback.user_id, feedback.text) == (aino.id, "The map is upside down")
+
+
+def test_feedback_is_mailed_to_the_makers(create_user, mail_sender, settings):
+    create_user().post("/feedback", data={"text": "The map is upside down"})
+
+    [mail] = mail_sender.sent
     assert mail.to == settings.feedback_email
     assert "The map is upside down" in mail.text
 

@@ -7,8 +7,8 @@ from sqlalchemy import update
 
 from pinfolk.friendships import service
 from pinfolk.models.friendships import Friendship
-from tests.places.support import create_friendship, get_json, request_friendship
-from tests.support import get_error
+from tests.places.support import create_friendship, request_friendship
+from tests.support import get_error, get_json
 
 
 @pytest.fixture

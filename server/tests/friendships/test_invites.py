@@ -5,8 +5,8 @@ from sqlalchemy import update
 
 from pinfolk.invites.codes import parse_invite_code
 from pinfolk.models.friendships import Invite
-from tests.places.support import create_friendship, get_json, request_friendship
-from tests.support import get_error
+from tests.places.support import create_friendship, request_friendship
+from tests.support import get_error, get_json
 
 
 @pytest.fixture
@@ -36,11 +36,16 @@ def list_friendship_statuses(user):
     return [item["status"] for item in get_json(user.get("/friendships"))]
 
 
-def test_an_invite_has_a_link_and_lasts_14_days(inviter):
+def test_an_invite_links_to_the_web_client(inviter):
+    invite = get_json(inviter.post("/invites"))
+
+    assert invite["url"] == f"https://pinfolk.example.com/invite/{invite['code']}"
+
+
+def test_an_invite_lasts_14_days(inviter):
     invite = get_json(inviter.post("/invites"))
 
     lifetime = datetime.fromisoformat(invite["expiresAt"]) - datetime.now(UTC)
-    assert invite["url"] == f"https://pinfolk.example.com/invite/{invite['code']}"
     assert timedelta(days=13, hours=23) < lifetime <= timedelta(days=14)
 
 

@@ -10,17 +10,17 @@ from tests.support import encode_image
 ROTATE_90_DEGREES_CLOCKWISE = 6
 
 
-def decode(content):
+def open_image(content):
     return Image.open(BytesIO(content))
 
 
-def encode(image, image_format="PNG", **options):
+def serialize_image(image, image_format="PNG", **options):
     output = BytesIO()
     image.save(output, image_format, **options)
     return output.getvalue()
 
 
-def get_refusal_code(content):
+def get_error_code(content):
     with pytest.raises(ApiError) as error:
         process_image(content)
     return error.value.code
@@ -29,12 +29,12 @@ def get_refusal_code(content):
 def test_large_image_is_resized_with_a_thumbnail():
     image = process_image(encode_image((4000, 3000)))
 
-    assert (image.width, image.height) == decode(image.full).size == (1600, 1200)
-    assert decode(image.thumbnail).size == (800, 600)
+    assert (image.width, image.height) == open_image(image.full).size == (1600, 1200)
+    assert open_image(image.thumbnail).size == (800, 600)
 
 
 def test_small_image_is_not_enlarged():
-    assert decode(process_image(encode_image((64, 48))).full).size == (64, 48)
+    assert open_image(process_image(encode_image((64, 48))).full).size == (64, 48)
 
 
 @pytest.mark.parametrize("orientation", range(1, 9))
@@ -43,11 +43,11 @@ def test_exif_orientation_is_applied(orientation):
     source.paste("black", (0, 0, 16, 16))
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = orientation
-    content = encode(source, "JPEG", exif=exif)
+    content = serialize_image(source, "JPEG", exif=exif)
 
-    upright = decode(process_image(content).full)
+    upright = open_image(process_image(content).full)
 
-    expected = ImageOps.exif_transpose(decode(content))
+    expected = ImageOps.exif_transpose(open_image(content))
     assert upright.size == expected.size
     assert ImageChops.difference(upright, expected).getbbox() is None
 
@@ -68,9 +68,9 @@ def test_colour_profile_is_applied():
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     swapped = profile.replace(b"rXYZ", b"swap").replace(b"bXYZ", b"rXYZ").replace(b"swap", b"bXYZ")
 
-    image = process_image(encode(Image.new("RGB", (8, 8), "red"), icc_profile=swapped))
+    image = process_image(serialize_image(Image.new("RGB", (8, 8), "red"), icc_profile=swapped))
 
-    assert decode(image.full).getpixel((4, 4)) == pytest.approx((0, 0, 255), abs=5)
+    assert open_image(image.full).getpixel((4, 4)) == pytest.approx((0, 0, 255), abs=5)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
@@ -83,15 +83,15 @@ def test_output_is_jpeg_without_metadata(image_format):
     image = process_image(source)
 
     for content in (image.full, image.thumbnail):
-        assert decode(content).format == "JPEG"
-        assert not decode(content).getexif()
+        assert open_image(content).format == "JPEG"
+        assert not open_image(content).getexif()
         assert b"secret" not in content
 
 
 def test_transparency_becomes_white():
-    image = process_image(encode(Image.new("RGBA", (8, 8), (0, 0, 0, 0))))
+    image = process_image(serialize_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0))))
 
-    assert decode(image.full).getpixel((4, 4)) == (255, 255, 255)
+    assert open_image(image.full).getpixel((4, 4)) == (255, 255, 255)
 
 
 @pytest.mark.parametrize(
@@ -100,12 +100,12 @@ def test_transparency_becomes_white():
     ids=["empty", "svg", "tiff", "truncated"],
 )
 def test_unsupported_or_damaged_file_is_refused(content):
-    assert get_refusal_code(content) == "invalid_image"
+    assert get_error_code(content) == "invalid_image"
 
 
 def test_file_over_5_mb_is_refused():
-    assert get_refusal_code(encode_image().ljust(MAX_IMAGE_BYTES + 1)) == "image_too_large"
+    assert get_error_code(encode_image().ljust(MAX_IMAGE_BYTES + 1)) == "image_too_large"
 
 
 def test_image_over_50_megapixels_is_refused():
-    assert get_refusal_code(encode(Image.new("1", (10_000, 5_001)))) == "image_too_large"
+    assert get_error_code(serialize_image(Image.new("1", (10_000, 5_001)))) == "image_too_large"

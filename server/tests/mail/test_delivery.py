@@ -68,15 +68,21 @@ def test_confirmation_mail_has_the_code_in_text_and_html(client, mailbox):
     assert code in message.get_body(["html"]).get_content()
 
 
-def test_feedback_mail_escapes_the_text_and_attaches_the_screenshot(create_user, mailbox):
+def test_feedback_mail_escapes_the_text(create_user, mailbox):
     text = "<b>Süß</b> {{ 1 + 1 }}"
-    create_user().post("/feedback", data={"text": text}, files={"screenshot": encode_image()})
+
+    create_user().post("/feedback", data={"text": text})
 
     message = mailbox.wait_for_message()
-
     assert text in message.get_body(["plain"]).get_content()
     assert "&lt;b&gt;Süß&lt;/b&gt; {{ 1 + 1 }}" in message.get_body(["html"]).get_content()
-    assert [part.get_content_type() for part in message.iter_attachments()] == ["image/jpeg"]
+
+
+def test_feedback_mail_attaches_the_screenshot(create_user, mailbox):
+    create_user().post("/feedback", data={"text": "Look"}, files={"screenshot": encode_image()})
+
+    attachments = mailbox.wait_for_message().iter_attachments()
+    assert [part.get_content_type() for part in attachments] == ["image/jpeg"]
 
 
 def test_refused_mail_is_retried(client, create_user, mailbox):

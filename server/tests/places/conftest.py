@@ -10,7 +10,7 @@ def owner(create_user):
 
 @pytest.fixture
 def create_friend(create_user, owner, push_sender):
-    """Create a friend of `owner`, and forget the pushes that this sends."""
+    """Create a friend of `owner`, and clear the recorded pushes."""
 
     def create(display_name="Bea", **columns):
         friend = create_user(display_name, **columns)

@@ -2,12 +2,7 @@
 
 from uuid import uuid4
 
-from tests.support import encode_image
-
-
-def get_json(response):
-    assert response.is_success, response.text
-    return response.json()
+from tests.support import encode_image, get_json
 
 
 def request_friendship(requester, addressee):
@@ -86,7 +81,3 @@ def create_category(owner, **fields):
 
 def get_versions(viewer):
     return {item["id"]: item["version"] for item in get_json(viewer.get("/places/versions"))}
-
-
-def list_stored_files(settings):
-    return list(settings.storage_directory.rglob("*.jpg"))

@@ -8,13 +8,12 @@ from tests.places.support import (
     build_place_body,
     create_photo,
     create_place,
-    get_json,
     get_place,
     get_versions,
     recommend_place,
     remove_friend,
 )
-from tests.support import encode_image
+from tests.support import encode_image, get_json
 
 ROLES = ("owner", "friend with share", "friend without share", "stranger", "signed out")
 

@@ -4,10 +4,9 @@ from tests.places.support import (
     create_category,
     create_place,
     edit_place,
-    get_json,
     share_place,
 )
-from tests.support import get_error
+from tests.support import get_error, get_json
 
 BUILT_IN_NAMES = ["Restaurant", "Bar", "Café", "Hotel", "Shop", "Sight", "Other"]
 

@@ -3,12 +3,12 @@ import pytest
 from tests.places.support import (
     create_friendship,
     create_place,
-    get_json,
     get_place,
     like_place,
     remove_friend,
     share_place,
 )
+from tests.support import get_json
 
 
 def get_notes(viewer, place_id):

@@ -5,15 +5,8 @@ import pytest
 from PIL import ExifTags, Image
 
 from pinfolk.images.processing import MAX_IMAGE_BYTES
-from tests.places.support import (
-    create_photo,
-    create_place,
-    get_json,
-    get_place,
-    list_stored_files,
-    upload_photo,
-)
-from tests.support import encode_image, get_error
+from tests.places.support import create_photo, create_place, get_place, upload_photo
+from tests.support import encode_image, get_error, get_json, list_stored_files
 
 ROTATE_90_DEGREES = 6
 

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 
 from pinfolk.geo.schemas import GeocodedLocation
 from pinfolk.models.places import LikeIn, Photo, PlaceShare, Recommendation
@@ -12,14 +12,13 @@ from tests.places.support import (
     create_photo,
     create_place,
     edit_place,
-    get_json,
     get_place,
     get_versions,
     like_place,
     recommend_place,
     share_place,
 )
-from tests.support import get_error
+from tests.support import count_rows, get_error, get_json
 
 
 @pytest.fixture
@@ -28,14 +27,18 @@ def geocode_as_turku(monkeypatch):
     monkeypatch.setattr(service, "reverse_geocode", lambda *_: location)
 
 
-def test_a_new_place_is_private_and_liked_by_its_owner(owner):
-    response = owner.post("/places", json=build_place_body(likeInNote="Order the ragù"))
+def test_a_new_place_is_private(owner):
+    place = get_json(owner.post("/places", json=build_place_body()))
 
-    place = get_json(response)
-    assert (place["visibility"], place["sharedWith"], place["likeInCount"]) == ("private", [], 1)
-    assert [(item["userId"], item["note"]) for item in place["likeIns"]] == [
-        (str(owner.id), "Order the ragù")
-    ]
+    assert (place["visibility"], place["sharedWith"]) == ("private", [])
+
+
+def test_a_new_place_is_liked_by_its_owner(owner):
+    place = get_json(owner.post("/places", json=build_place_body(likeInNote="Order the ragù")))
+
+    (like_in,) = place["likeIns"]
+    assert place["likeInCount"] == 1
+    assert (like_in["userId"], like_in["note"]) == (str(owner.id), "Order the ragù")
 
 
 def test_every_field_is_saved(owner):
@@ -183,4 +186,4 @@ def test_deleting_a_place_removes_its_child_rows(owner, friend, private_place_id
     assert owner.delete(f"/places/{private_place_id}").status_code == 204
 
     for model in (LikeIn, Photo, PlaceShare, Recommendation):
-        assert session.scalar(select(func.count()).select_from(model)) == 0
+        assert count_rows(session, model) == 0

@@ -8,14 +8,13 @@ from tests.places.support import (
     create_photo,
     create_place,
     edit_place,
-    get_json,
     get_place,
     get_versions,
     like_place,
     remove_friend,
     share_place,
 )
-from tests.support import get_error
+from tests.support import get_error, get_json
 
 
 def get_etag(viewer):
@@ -115,7 +114,7 @@ def test_batch_get_takes_at_most_500_ids(owner):
     assert "500" in response.json()["detail"]
 
 
-def test_versions_do_not_count_other_writes(owner, friend, shared_place_id):
+def test_revisions_are_not_a_counter_of_all_writes(owner, friend, shared_place_id):
     revisions = []
     for _ in range(3):
         create_place(owner)

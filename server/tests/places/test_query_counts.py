@@ -7,11 +7,11 @@ from tests.places.support import (
     create_category,
     create_photo,
     create_place,
-    get_json,
     get_versions,
     like_place,
     recommend_place,
 )
+from tests.support import get_json
 
 
 @pytest.fixture

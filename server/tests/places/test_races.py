@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 
 from pinfolk.models.places import LikeIn, PlaceShare
 from tests.places.support import (
@@ -13,13 +13,12 @@ from tests.places.support import (
     create_photo,
     create_place,
     edit_place,
-    get_json,
     get_place,
     get_versions,
-    list_stored_files,
     request_friendship,
     upload_photo,
 )
+from tests.support import count_rows, get_json, list_stored_files
 
 TIMEOUT_SECONDS = 20
 COUNT_BLOCKED_QUERIES = text(
@@ -55,10 +54,6 @@ def run_overlapping(engine):
         return [futures[request].result().status_code for request in requests]
 
     return run
-
-
-def count_rows(session, model):
-    return session.scalar(select(func.count()).select_from(model))
 
 
 def test_crossing_friend_requests_make_one_friendship(owner, stranger, run_overlapping):

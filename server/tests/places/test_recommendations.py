@@ -2,14 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.places.support import (
-    create_place,
-    get_json,
-    get_versions,
-    recommend_place,
-    remove_friend,
-)
-from tests.support import get_error
+from tests.places.support import create_place, get_versions, recommend_place, remove_friend
+from tests.support import get_error, get_json
 
 
 def list_inbox(viewer):

@@ -3,14 +3,13 @@ from uuid import uuid4
 from tests.places.support import (
     create_friendship,
     create_place,
-    get_json,
     get_place,
     get_versions,
     remove_friend,
     request_friendship,
     share_place,
 )
-from tests.support import get_error
+from tests.support import get_error, get_json
 
 
 def test_a_share_makes_the_place_readable_without_notifying(

@@ -10,14 +10,8 @@ from random import Random
 from uuid import UUID, uuid4
 
 from tests.places.reference_model import ReferenceModel
-from tests.places.support import (
-    build_place_body,
-    edit_place,
-    get_json,
-    recommend_place,
-    request_friendship,
-)
-from tests.support import Account
+from tests.places.support import build_place_body, edit_place, recommend_place, request_friendship
+from tests.support import Account, get_json
 
 STEP_COUNT = int(os.environ.get("STATEFUL_STEP_COUNT", "400"))
 SEED = int(os.environ.get("STATEFUL_SEED", "1"))

@@ -11,7 +11,7 @@ from pinfolk.routing.importer import import_road_graph
 from pinfolk.routing.pathfinding import Position
 from pinfolk.routing.storage import load_graph, save_graph
 from tests.routing.maps import RoadMap
-from tests.support import get_error
+from tests.support import count_rows, get_error
 
 DRAWING = "a-b\nd-c"
 STREET = RoadMap(DRAWING, {"abcd": {}})
@@ -151,7 +151,7 @@ def test_a_graph_of_several_chunks_is_loaded_unchanged(import_map, session, hels
 
     graph = load_graph(session, region_id, "walk")
 
-    assert session.query(RoadGraphChunk).filter_by(region_id=region_id, mode="walk").count() > 1
+    assert count_rows(session, RoadGraphChunk, region_id=region_id, mode="walk") > 1
     np.testing.assert_equal(asdict(graph), asdict(helsinki_graphs["walk"]))
 
 

@@ -3,7 +3,7 @@ import pytest
 from pinfolk.routing.profiles import parse_speed_limit_kmh
 from tests.routing.maps import RoadMap
 
-ONE_KILOMETRE = "a---------b---------c"
+ONE_KILOMETER = "a---------b---------c"
 
 
 @pytest.mark.parametrize(
@@ -19,13 +19,13 @@ ONE_KILOMETRE = "a---------b---------c"
     ],
 )
 def test_speed_depends_on_mode_class_and_limit(find_map_path, mode, tags, expected_speed_kmh):
-    path = find_map_path(RoadMap(ONE_KILOMETRE, {"abc": tags}), "a", "c", mode)
+    path = find_map_path(RoadMap(ONE_KILOMETER, {"abc": tags}), "a", "c", mode)
 
     assert path.duration_seconds == pytest.approx(3600 / expected_speed_kmh, abs=0.1)
 
 
 def test_a_traffic_signal_delays_a_car(find_map_path):
-    road_map = RoadMap(ONE_KILOMETRE, {"abc": {}}, {"b": {"highway": "traffic_signals"}})
+    road_map = RoadMap(ONE_KILOMETER, {"abc": {}}, {"b": {"highway": "traffic_signals"}})
 
     path = find_map_path(road_map, "a", "c")
 

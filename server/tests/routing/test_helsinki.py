@@ -29,11 +29,11 @@ def reference_pairs(helsinki_graphs):
     }
 
 
-@pytest.mark.parametrize(("mode", "min_share"), [("drive", 0.85), ("walk", 0.95)])
-def test_distances_are_within_20_percent_of_routino(reference_pairs, mode, min_share):
+@pytest.mark.parametrize(("mode", "min_fraction"), [("drive", 0.85), ("walk", 0.95)])
+def test_distances_are_within_20_percent_of_routino(reference_pairs, mode, min_fraction):
     ratios = np.array([path.distance_meters / meters for path, meters in reference_pairs[mode]])
 
-    assert np.mean(abs(ratios - 1) <= 0.2) >= min_share
+    assert np.mean(abs(ratios - 1) <= 0.2) >= min_fraction
 
 
 @pytest.mark.parametrize("mode", ["drive", "walk"])

@@ -77,7 +77,7 @@ def test_two_large_components_have_no_path_between_them(describe_route):
 
 
 @pytest.mark.parametrize(("row_count", "expected"), [(9, "ab"), (11, None)])
-def test_a_position_snaps_within_one_kilometre(describe_route, row_count, expected):
+def test_a_position_snaps_within_one_kilometer(describe_route, row_count, expected):
     road_map = RoadMap("a-b" + "\n" * row_count + "1", {"ab": {}})
 
     assert describe_route(road_map, "1", "b") == expected

@@ -3,7 +3,6 @@ from uuid import uuid4
 
 import httpx2
 import pytest
-from sqlalchemy import func, select
 
 from pinfolk.auth.dependencies import CurrentUserId
 from pinfolk.database import DatabaseSession, run_after_commit
@@ -12,7 +11,7 @@ from pinfolk.idempotency import IDEMPOTENT
 from pinfolk.images.processing import process_image
 from pinfolk.images.service import store_image
 from pinfolk.models.feedback import Feedback
-from tests.support import encode_image, get_error, list_stored_files
+from tests.support import count_rows, encode_image, get_error, list_stored_files
 
 
 @pytest.fixture
@@ -36,10 +35,6 @@ def app(app, services, commits):
     return app
 
 
-def count_rows(session):
-    return session.scalar(select(func.count()).select_from(Feedback))
-
-
 def test_failed_commit_is_not_answered_with_success(create_user, commits):
     response = create_user().post("/write?failure=commit")
 
@@ -50,7 +45,7 @@ def test_failed_commit_is_not_answered_with_success(create_user, commits):
 def test_refusal_leaves_no_row_file_or_callback(create_user, session, settings, commits):
     create_user().post("/write?failure=handler")
 
-    assert (count_rows(session), list_stored_files(settings), commits) == (0, [], [])
+    assert (count_rows(session, Feedback), list_stored_files(settings), commits) == (0, [], [])
 
 
 def test_failed_callback_affects_neither_the_response_nor_later_callbacks(create_user, commits):
@@ -67,7 +62,7 @@ def test_repeated_idempotency_key_changes_nothing(create_user, session):
     response = aino.post("/write", headers={"Idempotency-Key": "key"})
 
     assert get_error(response) == (409, "already_applied")
-    assert count_rows(session) == 1
+    assert count_rows(session, Feedback) == 1
 
 
 def test_refused_write_does_not_use_up_its_key(create_user):

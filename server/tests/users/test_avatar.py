@@ -19,7 +19,7 @@ def test_avatar_needs_a_token(client, create_user):
     assert client.get(url).status_code == 401
 
 
-def test_replacing_the_avatar_retires_the_previous_url_and_files(create_user, settings):
+def test_replacing_the_avatar_deletes_the_previous_one(create_user, settings):
     aino = create_user()
     previous_url = upload_avatar(aino).json()["avatarUrl"]
     previous_files = list_stored_files(settings)

@@ -49,7 +49,7 @@ def test_display_name_is_trimmed_and_counted_in_code_points(create_user):
     assert me["displayName"] == "🍕" * 40
 
 
-def test_typed_username_is_normalised(create_user):
+def test_typed_username_is_normalized(create_user):
     assert update_profile(create_user(), username=" @Aino.M ").json()["username"] == "aino.m"
 
 

@@ -2,7 +2,7 @@ import pytest
 
 
 @pytest.fixture
-def search(create_user):
+def search_users(create_user):
     viewer = create_user("Viewer", username="marcella")
 
     def search_usernames(query):
@@ -12,43 +12,43 @@ def search(create_user):
 
 
 @pytest.mark.parametrize("query", ["mar", "MAR", " @mar "])
-def test_username_prefix_matches_other_users(search, create_user, query):
+def test_username_prefix_matches_other_users(search_users, create_user, query):
     for username in ["marco", "mar", "omar"]:
         create_user(username=username)
 
-    assert search(query) == ["mar", "marco"]
+    assert search_users(query) == ["mar", "marco"]
 
 
 @pytest.mark.parametrize("query", ["%", "_", "m_r", "(", "'", "@", " "])
-def test_special_characters_match_literally(search, create_user, query):
+def test_special_characters_match_literally(search_users, create_user, query):
     create_user(username="marco")
 
-    assert search(query) == []
+    assert search_users(query) == []
 
 
-def test_whole_confirmed_address_matches(search, create_user):
+def test_whole_confirmed_address_matches(search_users, create_user):
     create_user(username="marco", email="rossi@example.com")
 
-    assert search("Rossi@Example.com ") == ["marco"]
+    assert search_users("Rossi@Example.com ") == ["marco"]
 
 
 @pytest.mark.parametrize("query", ["rossi", "rossi@", "rossi@example.co"])
-def test_part_of_an_address_does_not_match(search, create_user, query):
+def test_part_of_an_address_does_not_match(search_users, create_user, query):
     create_user(username="marco", email="rossi@example.com")
 
-    assert search(query) == []
+    assert search_users(query) == []
 
 
-def test_unconfirmed_address_does_not_match(search, create_user):
+def test_unconfirmed_address_does_not_match(search_users, create_user):
     create_user(email="rossi@example.com", is_email_confirmed=False)
 
-    assert search("rossi@example.com") == []
+    assert search_users("rossi@example.com") == []
 
 
-def test_user_who_has_not_finished_onboarding_is_not_listed(search, create_user):
+def test_user_who_has_not_finished_onboarding_is_not_listed(search_users, create_user):
     create_user(None, username="user123")
 
-    assert search("user") == []
+    assert search_users("user") == []
 
 
 def test_result_has_no_email_or_phone(create_user):
