@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import {
   AppText,
@@ -30,6 +30,7 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
   const noteHint = useNoteHint(venue);
   const confirm = useConfirm();
   const { saveNote } = useLikeInActions();
+  const inputRef = useRef<TextInput>(null);
   const [initialNote] = useState(venue?.viewerLikeIn?.note ?? '');
   const [note, setNote] = useState(initialNote);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -53,6 +54,7 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      onOpened={() => inputRef.current?.focus()}
       title="What should friends know?"
       hasUnsavedInput={hasUnsavedInput}
       footer={
@@ -91,6 +93,7 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
         <Banner variant="error" message="Your note wasn’t saved. Free some space and try again." />
       )}
       <TextField
+        ref={inputRef}
         label="Your note"
         isLabelHidden
         multiline

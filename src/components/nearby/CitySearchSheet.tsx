@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
 import {
@@ -32,14 +32,27 @@ export function CitySearchSheet({
   title = 'Choose a city',
   ...searchProps
 }: CitySearchProps & { isOpen: boolean; title?: string }): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+  const hasSuggestions = useCitiesWithPicks().length > 0;
   return (
-    <Sheet isOpen={isOpen} onClose={searchProps.onClose} title={title} isFullHeight>
-      <CitySearch {...searchProps} />
+    <Sheet
+      isOpen={isOpen}
+      onClose={searchProps.onClose}
+      onOpened={hasSuggestions ? undefined : () => inputRef.current?.focus()}
+      title={title}
+      isFullHeight
+    >
+      <CitySearch {...searchProps} inputRef={inputRef} />
     </Sheet>
   );
 }
 
-function CitySearch({ onClose, onSelect, onUseLocation }: CitySearchProps) {
+function CitySearch({
+  onClose,
+  onSelect,
+  onUseLocation,
+  inputRef,
+}: CitySearchProps & { inputRef: Ref<TextInput> }) {
   const [query, setQuery] = useState('');
   const citiesWithPicks = useCitiesWithPicks();
   const search = useCitySearch(query);
@@ -54,6 +67,7 @@ function CitySearch({ onClose, onSelect, onUseLocation }: CitySearchProps) {
   return (
     <>
       <SearchField
+        ref={inputRef}
         label="Search cities"
         placeholder="Any city in the world"
         value={query}

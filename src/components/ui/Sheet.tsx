@@ -21,6 +21,8 @@ interface SheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet. The caller must set `isOpen` to false. */
   onClose: () => void;
+  /** Called once the sheet has slid in. A field inside can take the focus only from then on. */
+  onOpened?: () => void;
   title: string;
   icon?: IconName;
   iconColor?: ColorName;
@@ -51,6 +53,7 @@ export function Sheet(props: SheetProps): ReactNode {
 function MountedSheet({
   isOpen,
   onClose,
+  onOpened,
   title,
   icon,
   iconColor = 'primary',
@@ -118,6 +121,7 @@ function MountedSheet({
           enableOverDrag={false}
           backgroundComponent={null}
           handleComponent={null}
+          onChange={(index) => index === 0 && onOpened?.()}
           onClose={isOpen ? onClose : undefined}
           style={[
             styles.sheet,

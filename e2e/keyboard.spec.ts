@@ -1,0 +1,88 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { createAccount, createPlace, makeFriends, sharePlace } from '@test/server/accounts';
+
+import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
+
+const MAX_TAB_COUNT = 40;
+
+/** Presses Tab until `target` has the focus. */
+async function focusWithTab(target: Locator) {
+  await expect(target).toBeVisible();
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
+    if (await target.evaluate((element) => element === document.activeElement)) return;
+    await target.page().keyboard.press('Tab');
+  }
+  throw new Error(`${MAX_TAB_COUNT} presses of Tab did not focus ${target}`);
+}
+
+async function pressKeyOn(target: Locator, key: 'Enter' | 'Space') {
+  await focusWithTab(target);
+  await target.page().keyboard.press(key);
+}
+
+async function typeInto(page: Page, label: string, text: string) {
+  await focusWithTab(getField(page, label));
+  await page.keyboard.type(text);
+}
+
+async function createFriends() {
+  const [aino, marco] = await Promise.all([createAccount('Aino'), createAccount('Marco')]);
+  await makeFriends(aino, marco);
+  return { aino, marco };
+}
+
+test('a place is saved and shared by keyboard alone, without location access', async ({
+  openApp,
+}) => {
+  const { aino } = await createFriends();
+  const page = await openApp({ position: null });
+
+  await test.step('sign in', async () => {
+    await typeInto(page, 'Email', aino.email);
+    await typeInto(page, 'Password', aino.password);
+    await page.keyboard.press('Enter');
+  });
+
+  await test.step('save a place', async () => {
+    await pressKeyOn(getButton(page, 'Add'), 'Enter');
+    await pressKeyOn(getButton(page, /^Pick from nearby results/), 'Enter');
+    await pressKeyOn(
+      page.getByRole('dialog').getByRole('button', { name: 'Choose a city' }),
+      'Enter',
+    );
+    await typeInto(page, 'Search cities', 'Helsinki');
+    await pressKeyOn(getButton(page, /^Helsinki/).first(), 'Enter');
+    await typeInto(page, 'Search in Helsinki', 'Ateneum');
+    await pressKeyOn(getButton(page, /^Ateneum, /).first(), 'Enter');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await pressKeyOn(getButton(page, 'Save place'), 'Enter');
+  });
+
+  await test.step('share it', async () => {
+    await pressKeyOn(getButton(page, 'Share'), 'Enter');
+    await pressKeyOn(page.getByRole('checkbox', { name: 'Marco' }), 'Space');
+    await pressKeyOn(getButton(page, 'Send'), 'Enter');
+  });
+
+  await expect(page.getByText(/Shared with 1 friend/).first()).toBeVisible();
+  await expect(getButton(page, 'Share')).toBeFocused();
+});
+
+test("a friend's pick is found, liked and given a note by keyboard alone", async ({ openApp }) => {
+  const { aino, marco } = await createFriends();
+  await sharePlace(marco, await createPlace(marco, { name: 'Trattoria Nova' }), aino);
+  const page = await openApp({ account: aino });
+
+  await pressKeyOn(page.getByRole('tab', { name: 'Nearby' }), 'Enter');
+  await pressKeyOn(getButton(page, /^Trattoria Nova, number 1/), 'Enter');
+  await expect(page.getByRole('heading', { name: 'What friends say' })).toBeVisible();
+  await pressKeyOn(page.getByRole('checkbox', { name: /^Like Trattoria Nova/ }), 'Space');
+  await expect(getField(page, 'Your note')).toBeFocused();
+  await page.keyboard.type('Ask for the tiramisu');
+  await pressKeyOn(getButton(page, 'Save note'), 'Enter');
+
+  await expect(getButton(page, 'Edit note')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Like Trattoria Nova/ })).toBeFocused();
+});
