@@ -4,6 +4,7 @@ import {
   type Account,
   createAccount,
   createPlace,
+  getApiUrl,
   likePlace,
   makeFriends,
   recommendPlace,
@@ -134,4 +135,26 @@ test('without friends', async ({ openApp }) => {
   await page.getByRole('radio', { name: '5 km' }).click();
   await expect(page.getByRole('progressbar', { name: 'Searching nearby' })).toBeVisible();
   await captureScreen(page, 'nearby-loading');
+});
+
+test('during and after a failed first load', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccount('Aino'), path: '/blank' });
+  const versionsUrl = `${getApiUrl()}/places/versions`;
+  await page.route(versionsUrl, (route) => route.abort());
+  await page.goto('/nearby');
+  await captureWithText(page, 'Couldn’t load the picks', 'load-error');
+
+  await page.route(versionsUrl, () => {});
+  await getButton(page, 'Try again').first().click();
+  await expect(page.getByRole('progressbar', { name: 'Loading friends’ picks' })).toBeVisible();
+  await captureScreen(page, 'nearby-first-load');
+});
+
+test('before the position is known', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccount('Aino'), path: '/blank' });
+  await page.addInitScript(() => {
+    navigator.geolocation.getCurrentPosition = () => {};
+  });
+  await page.goto('/nearby');
+  await captureWithText(page, 'Finding you…', 'locating');
 });

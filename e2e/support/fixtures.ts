@@ -13,6 +13,7 @@ interface OpenAppOptions {
   path?: string;
   /** Null leaves location access refused. */
   position?: Coordinates | null;
+  deviceScaleFactor?: number;
 }
 
 export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Promise<Page> }>({
@@ -21,10 +22,11 @@ export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Pro
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await use(async ({ account, path = '/', position = HELSINKI } = {}) => {
+    await use(async ({ account, path = '/', position = HELSINKI, deviceScaleFactor } = {}) => {
       const context = await browser.newContext({
         baseURL: process.env.TEST_WEB_URL,
         viewport: PHONE_VIEWPORT,
+        deviceScaleFactor,
         locale: 'en-FI',
         permissions: position ? ['geolocation'] : [],
         geolocation: position ? { latitude: position.lat, longitude: position.lng } : undefined,

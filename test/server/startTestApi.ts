@@ -20,10 +20,13 @@ async function findFreePort() {
 }
 
 /**
- * Starts the API on an empty database named after `suiteName`, publishes its address as
+ * Starts the API on a new database named after `suiteName`, publishes its address as
  * `TEST_API_URL`, and returns the function that stops it. A preset `TEST_API_URL` is reused.
  */
-export async function startTestApi(suiteName: string, port?: number) {
+export async function startTestApi(
+  suiteName: string,
+  { port, hasDemoData = false }: { port?: number; hasDemoData?: boolean } = {},
+) {
   if (process.env.TEST_API_URL) return async () => {};
 
   const logPath = path.join(REPOSITORY_ROOT, 'test-results', `${suiteName}-api.log`);
@@ -32,7 +35,7 @@ export async function startTestApi(suiteName: string, port?: number) {
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   const api = spawnApi(
     getDatabaseUrl(`_${suiteName}`),
-    ['--port', `${apiPort}`, '--reset', '--no-seed'],
+    ['--port', `${apiPort}`, '--reset', hasDemoData ? '--seed' : '--no-seed'],
     openSync(logPath, 'w'),
   );
   if (!(await waitUntilHealthy(api, apiUrl))) {
