@@ -12,7 +12,7 @@ from sqlalchemy import (
     UniqueConstraint,
     false,
     func,
-    text,
+    literal_column,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
@@ -21,7 +21,7 @@ from pinfolk.models.base import Base
 
 # A counter would repeat a value that a device has cached after a restore from a backup, and a
 # shared sequence would also reveal how many writes other users make to their private places.
-NEW_REVISION = text("floor(random() * 2 ^ 32)")
+NEW_REVISION = literal_column("floor(random() * 2 ^ 32)", BigInteger)
 
 
 class Category(Base):
