@@ -1,10 +1,20 @@
 import { clear, createStore, get, set } from 'idb-keyval';
-import { useEffect, useState } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { createAuthorizationHeader } from '@/api/client';
 
 import type * as Native from './imageCache';
 
+interface MemoryEntry {
+  objectUrl: string | null;
+  isLoading: boolean;
+  listeners: Set<() => void>;
+}
+
+const MAX_MEMORY_ENTRY_COUNT = 300;
+
+/** By URL, least recently used first. A recycled row finds its avatars here, with no storage read. */
+const memoryEntries = new Map<string, MemoryEntry>();
 const blobStore = createStore('pinfolk-images', 'blobs');
 
 /** Aborted by `clearImageCache`, so that a download in flight cannot repopulate the store. */
@@ -28,40 +38,61 @@ async function loadImageBlob(url: string, token: string): Promise<Blob> {
   return blob;
 }
 
+async function loadEntry(entry: MemoryEntry, url: string, token: string): Promise<void> {
+  if (entry.objectUrl || entry.isLoading) return;
+  entry.isLoading = true;
+  const blob = await loadImageBlob(url, token).catch(() => null);
+  entry.isLoading = false;
+  if (!blob || memoryEntries.get(url) !== entry) return;
+  entry.objectUrl = URL.createObjectURL(blob);
+  for (const listener of entry.listeners) listener();
+}
+
+function deleteEntry(url: string, { objectUrl }: MemoryEntry): void {
+  if (objectUrl) URL.revokeObjectURL(objectUrl);
+  memoryEntries.delete(url);
+}
+
+function evictUnusedEntries(): void {
+  for (const [url, entry] of memoryEntries) {
+    if (memoryEntries.size <= MAX_MEMORY_ENTRY_COUNT) return;
+    if (entry.listeners.size === 0) deleteEntry(url, entry);
+  }
+}
+
+/** Loads the image at `url`, and after a failure again whenever the browser goes online. */
+function subscribeToImage(url: string, token: string, listener: () => void): () => void {
+  const entry = memoryEntries.get(url) ?? {
+    objectUrl: null,
+    isLoading: false,
+    listeners: new Set(),
+  };
+  entry.listeners.add(listener);
+  memoryEntries.delete(url);
+  memoryEntries.set(url, entry);
+  evictUnusedEntries();
+
+  const loadImage = () => void loadEntry(entry, url, token);
+  loadImage();
+  window.addEventListener('online', loadImage);
+  return () => {
+    entry.listeners.delete(listener);
+    window.removeEventListener('online', loadImage);
+  };
+}
+
 export const useCachedImageSource: typeof Native.useCachedImageSource = (url, token) => {
-  const [loadedImage, setLoadedImage] = useState<{ url: string; objectUrl: string } | null>(null);
-
-  useEffect(() => {
-    let isActive = true;
-    let objectUrl: string | undefined;
-
-    function loadImage(): void {
-      loadImageBlob(url, token).then(
-        (blob) => {
-          if (!isActive) return;
-          objectUrl = URL.createObjectURL(blob);
-          setLoadedImage({ url, objectUrl });
-        },
-        () => {
-          if (isActive) window.addEventListener('online', loadImage, { once: true });
-        },
-      );
-    }
-
-    loadImage();
-    return () => {
-      isActive = false;
-      window.removeEventListener('online', loadImage);
-      if (objectUrl) URL.revokeObjectURL(objectUrl);
-      setLoadedImage(null);
-    };
-  }, [url, token]);
-
-  return loadedImage?.url === url ? { uri: loadedImage.objectUrl } : null;
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToImage(url, token, listener),
+    [url, token],
+  );
+  const uri = useSyncExternalStore(subscribe, () => memoryEntries.get(url)?.objectUrl);
+  return useMemo(() => (uri ? { uri } : null), [uri]);
 };
 
 export const clearImageCache: typeof Native.clearImageCache = async () => {
   downloadController.abort();
   downloadController = new AbortController();
+  for (const [url, entry] of memoryEntries) deleteEntry(url, entry);
   await clear(blobStore);
 };
