@@ -62,6 +62,16 @@ describe('sections', () => {
     );
   });
 
+  test("a recommended pick quotes the recommender's note before a newer one", async () => {
+    const likeIns = [
+      buildLikeIn({ userId: marco.id, note: 'Cacio e pepe', createdAt: '2020-01-01T12:00:00Z' }),
+      buildLikeIn({ userId: leila.id, note: 'Small room', createdAt: '2021-01-01T12:00:00Z' }),
+    ];
+    const recommendations = [buildRecommendation({ placeId: nova.id, sender: marco })];
+    await renderNearby({ places: [{ ...nova, likeIns }], signedIn: { recommendations } });
+    expect(await findButton(/^Nova/)).toHaveTextContent(/Cacio e pepe/);
+  });
+
   test('a recommended pick says so', async () => {
     const recommendations = [buildRecommendation({ placeId: nova.id, sender: marco })];
     await renderNearby({ signedIn: { recommendations } });

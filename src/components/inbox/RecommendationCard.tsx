@@ -34,7 +34,7 @@ export const RecommendationCard = memo(function RecommendationCard({
   // A readable place can be missing from the cache until the next pull. Place Detail fetches it.
   const missingPlace =
     placeId === null
-      ? { title: 'No longer shared', subtitle: 'You can’t open this place anymore.' }
+      ? { title: 'No longer shared', subtitle: 'You can’t open this place any more.' }
       : { title: 'A place for you', subtitle: 'Open it to see the details.' };
   const { title, subtitle } = place
     ? { title: place.name, subtitle: [category.name, place.city].filter(Boolean).join(' · ') }

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { Place } from '@/api/types';
 import { PlaceThumbnail } from '@/components/places/PlaceCover';
@@ -23,6 +29,8 @@ import { LikeInFriendsRow } from './LikeInFriendsRow';
 import { NoteQuote } from './NoteQuote';
 
 const NO_BREAK_SPACE = '\u00a0';
+/** On a narrower screen a full-size thumbnail would wrap the name and the distance. */
+const FULL_THUMBNAIL_MIN_WIDTH = 360;
 
 interface PickCardProps {
   venue: Venue;
@@ -33,7 +41,7 @@ interface PickCardProps {
   distanceMeters?: number;
   /** The words to highlight. They also select the quoted note. */
   terms?: QueryTerms;
-  /** These friends are named and quoted first. */
+  /** These friends are named and quoted first. Without any, the recommender is quoted first. */
   preferredFriendIds?: readonly string[];
   style?: StyleProp<ViewStyle>;
 }
@@ -62,11 +70,14 @@ export const PickCard = memo(function PickCard({
   style,
 }: PickCardProps): ReactNode {
   const navigation = useNavigation();
+  const thumbnailSize = useWindowDimensions().width < FULL_THUMBNAIL_MIN_WIDTH ? 48 : 64;
   const formatDistance = useDistanceFormatter();
   const category = useCategory(place.categoryId);
   const isPending = useIsPending(venue.places.map(({ id }) => id));
   const recommendation = useVenueRecommendation(venue);
-  const note = useFeaturedNote(venue, terms, preferredFriendIds);
+  const recommenderIds = recommendation ? [recommendation.sender.id] : [];
+  const quotedFriendIds = preferredFriendIds?.length ? preferredFriendIds : recommenderIds;
+  const note = useFeaturedNote(venue, terms, quotedFriendIds);
   const { summary } = useLikeInAuthors(venue, preferredFriendIds);
 
   const location = distanceMeters === undefined ? place.city : formatDistance(distanceMeters);
@@ -94,7 +105,11 @@ export const PickCard = memo(function PickCard({
     >
       <View style={styles.summary}>
         <View>
-          <PlaceThumbnail categoryId={place.categoryId} photoId={getCoverPhotoId(venue, place)} />
+          <PlaceThumbnail
+            categoryId={place.categoryId}
+            photoId={getCoverPhotoId(venue, place)}
+            size={thumbnailSize}
+          />
           {rank !== undefined && <RankBadge rank={rank} />}
         </View>
         <View style={styles.details}>

@@ -15,7 +15,9 @@ import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 
 const BAR_HEIGHT = 64;
 const BAR_FADE_DISTANCE = 48;
-const HERO_HEIGHTS = { artwork: 156, photo: 250, wideArtwork: 200, widePhoto: 340 };
+const HERO_HEIGHTS = { artwork: 156, photo: 250 };
+const WIDE_HERO_SIZE = 400;
+const WIDE_MAX_WIDTH = 1040;
 
 export interface HeroFrame {
   width: number;
@@ -36,18 +38,15 @@ interface DetailLayoutProps {
 function useHeroFrame(hasPhotos: boolean): HeroFrame {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  if (useIsWideLayout()) {
-    return {
-      width: layout.maxContentWidth - 2 * layout.screenMargin,
-      height: HERO_HEIGHTS[hasPhotos ? 'widePhoto' : 'wideArtwork'],
-      overlap: 0,
-    };
-  }
+  if (useIsWideLayout()) return { width: WIDE_HERO_SIZE, height: WIDE_HERO_SIZE, overlap: 0 };
   const height = insets.top + HERO_HEIGHTS[hasPhotos ? 'photo' : 'artwork'] + radii.sheet;
   return { width, height, overlap: radii.sheet };
 }
 
-/** A hero under the status bar, overlapped by the scrolling content, with a floating Back button. */
+/**
+ * A hero under the status bar, overlapped by the scrolling content, with a floating Back button.
+ * In a wide window the hero is beside the content, so that friends' notes need no scrolling.
+ */
 export function DetailLayout({
   title,
   hasPhotos = false,
@@ -74,10 +73,11 @@ export function DetailLayout({
     return { opacity, pointerEvents: opacity === 1 ? 'auto' : 'none' };
   });
 
+  const barRowStyle = [contentColumnStyle, styles.barRow, isWide && styles.wideBarRow];
   const topBar = (
     <View style={styles.topBar}>
       <Animated.View aria-hidden style={barStyle}>
-        <WaveBackground style={[contentColumnStyle, styles.barRow]}>
+        <WaveBackground style={barRowStyle}>
           <AppText
             variant="headline"
             color="onArtwork"
@@ -89,43 +89,62 @@ export function DetailLayout({
           </AppText>
         </WaveBackground>
       </Animated.View>
-      <View style={[contentColumnStyle, styles.barRow, styles.backRow, { top: insets.top }]}>
+      <View style={[barRowStyle, styles.backRow, { top: insets.top }]}>
         <IconButton variant="raised" icon="chevron-left" label="Back" onPress={navigation.goBack} />
       </View>
     </View>
   );
 
-  return (
-    <Screen header={topBar} footer={footer}>
-      <Animated.ScrollView
-        onScroll={scrollHandler}
-        scrollEventThrottle={16}
-        // Sheets render inside this view, which would otherwise take their first tap.
-        keyboardShouldPersistTaps="handled"
-        refreshControl={
-          <RefreshControl
-            {...refreshProps}
-            colors={[colors.primary]}
-            tintColor={colors.primary}
-            progressBackgroundColor={colors.surface}
-            progressViewOffset={insets.top}
-          />
-        }
+  const hero = (
+    <View style={[{ width: frame.width, height: frame.height }, isWide && styles.wideHero]}>
+      {renderHero(frame)}
+    </View>
+  );
+
+  const scrollView = (
+    <Animated.ScrollView
+      onScroll={scrollHandler}
+      scrollEventThrottle={16}
+      // Sheets render inside this view, which would otherwise take their first tap.
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          {...refreshProps}
+          colors={[colors.primary]}
+          tintColor={colors.primary}
+          progressBackgroundColor={colors.surface}
+          progressViewOffset={insets.top}
+        />
+      }
+    >
+      {!isWide && hero}
+      <View
+        style={[styles.panel, { marginTop: -frame.overlap, backgroundColor: colors.background }]}
       >
-        <View
-          style={[
-            { width: frame.width, height: frame.height },
-            isWide && [styles.wideHero, { marginTop: insets.top + BAR_HEIGHT + spacing.xl }],
-          ]}
-        >
-          {renderHero(frame)}
+        <View style={[contentColumnStyle, styles.content]}>{children}</View>
+      </View>
+    </Animated.ScrollView>
+  );
+
+  // Both layouts nest `scrollView` alike, so that an open sheet survives a resize.
+  return (
+    <Screen header={topBar} footer={isWide ? undefined : footer}>
+      <View
+        style={[
+          styles.fill,
+          isWide && [styles.columns, { marginTop: insets.top + BAR_HEIGHT + spacing.md }],
+        ]}
+      >
+        {isWide && hero}
+        <View style={styles.fill}>
+          {scrollView}
+          {isWide && (
+            <View style={[styles.wideFooter, { paddingBottom: insets.bottom + spacing.lg }]}>
+              {footer}
+            </View>
+          )}
         </View>
-        <View
-          style={[styles.panel, { marginTop: -frame.overlap, backgroundColor: colors.background }]}
-        >
-          <View style={[contentColumnStyle, styles.content]}>{children}</View>
-        </View>
-      </Animated.ScrollView>
+      </View>
     </Screen>
   );
 }
@@ -135,7 +154,18 @@ const styles = StyleSheet.create({
   barRow: { height: BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   barTitle: { flex: 1, marginLeft: layout.minTouchTarget + spacing.md },
   backRow: { position: 'absolute', pointerEvents: 'box-none' },
-  wideHero: { alignSelf: 'center', borderRadius: radii.card, overflow: 'hidden' },
+  wideBarRow: { maxWidth: WIDE_MAX_WIDTH },
+  fill: { flex: 1 },
+  columns: {
+    width: '100%',
+    maxWidth: WIDE_MAX_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingLeft: layout.screenMargin,
+  },
+  wideHero: { marginTop: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
+  wideFooter: { paddingHorizontal: layout.screenMargin, paddingTop: spacing.md },
   panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   content: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xl },
 });
