@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { NearbyOrder } from '@/domain/nearby';
 import { parseQuery, type QueryTerms } from '@/domain/search';
@@ -7,6 +7,7 @@ import { useCategoriesById, useFriendsById, usePreference } from '@/store';
 export interface NearbyFilterState {
   radiusMeters: number;
   query: string;
+  /** They lag `query`, so typing never waits for the list. */
   terms: QueryTerms;
   order: NearbyOrder;
   categoryId: string | null;
@@ -29,7 +30,8 @@ export function useNearbyFilters(): NearbyFilterState {
   const [order, setOrder] = useState<NearbyOrder>('mostLiked');
   const [categoryId, setCategoryId] = useState<string | null>(null);
   const [friendIds, setFriendIds] = useState<readonly string[]>([]);
-  const terms = useMemo(() => parseQuery(query), [query]);
+  const deferredQuery = useDeferredValue(query);
+  const terms = useMemo(() => parseQuery(deferredQuery), [deferredQuery]);
 
   // A removed friend or category must not go on filtering with no control to show it.
   if (categoryId !== null && !categoriesById.has(categoryId)) setCategoryId(null);
