@@ -4,5 +4,5 @@ import type { LocationService } from '@/services/location';
 export const demoLocation: LocationService = {
   getPermission: async () => 'granted',
   requestPermission: async () => 'granted',
-  getPosition: async () => ({ lat: 60.1699, lng: 24.9445 }),
+  getPosition: async () => ({ lat: 60.1712, lng: 24.9445 }),
 };

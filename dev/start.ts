@@ -27,7 +27,12 @@ async function main(): Promise<void> {
   }
 
   const expoArguments = [require.resolve('expo/bin/cli'), 'start', 'dev', '--go'];
-  const expo = spawn(process.execPath, expoArguments, { cwd: REPOSITORY_ROOT, stdio: 'inherit' });
+  const expo = spawn(process.execPath, expoArguments, {
+    cwd: REPOSITORY_ROOT,
+    // Metro cannot serve a lazy bundle from outside its project root, which is dev/.
+    env: { ...process.env, EXPO_NO_METRO_LAZY: '1' },
+    stdio: 'inherit',
+  });
   const [exitCode] = await Promise.race([once(api, 'exit'), once(expo, 'exit')]);
   await Promise.all([stopProcess(api), stopProcess(expo)]);
   process.exitCode = exitCode ?? 0;
