@@ -42,7 +42,10 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+  // A worker with a larger heap takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedOptions,
