@@ -10,6 +10,8 @@ const MAX_TAB_COUNT = 40;
 /** Presses Tab until `target` has the focus. */
 async function focusWithTab(target: Locator) {
   await expect(target).toBeVisible();
+  // A sheet that is sliding out moves the focus when it unmounts.
+  await expect(target.page().locator('[aria-modal]', { hasNot: target })).toHaveCount(0);
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
     if (await target.evaluate((element) => element === document.activeElement)) return;
     await target.page().keyboard.press('Tab');
@@ -48,15 +50,13 @@ test('a place is saved and shared by keyboard alone, without location access', a
   await test.step('save a place', async () => {
     await pressKeyOn(getButton(page, 'Add'), 'Enter');
     await pressKeyOn(getButton(page, /^Pick from nearby results/), 'Enter');
-    await pressKeyOn(
-      page.getByRole('dialog').getByRole('button', { name: 'Choose a city' }),
-      'Enter',
-    );
+    await expect(page.getByText('Where should we look?')).toBeVisible();
+    await pressKeyOn(getButton(page, 'Choose a city').last(), 'Enter');
+    await expect(getField(page, 'Search cities')).toBeFocused();
     await typeInto(page, 'Search cities', 'Helsinki');
     await pressKeyOn(getButton(page, /^Helsinki/).first(), 'Enter');
     await typeInto(page, 'Search in Helsinki', 'Ateneum');
     await pressKeyOn(getButton(page, /^Ateneum, /).first(), 'Enter');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
     await pressKeyOn(getButton(page, 'Save place'), 'Enter');
   });
 

@@ -145,7 +145,7 @@ test('during and after a failed first load', async ({ openApp }) => {
   await captureWithText(page, 'Couldn’t load the picks', 'load-error');
 
   await page.route(versionsUrl, () => {});
-  await getButton(page, 'Try again').first().click();
+  await getButton(page, 'Try again').last().click();
   await expect(page.getByRole('progressbar', { name: 'Loading friends’ picks' })).toBeVisible();
   await captureScreen(page, 'nearby-first-load');
 });

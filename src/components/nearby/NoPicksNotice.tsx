@@ -6,7 +6,7 @@ import { formatCount, formatDistance } from '@/domain/formatting';
 import type { WiderRadius } from '@/domain/nearby';
 import { useCitiesWithPicks } from '@/hooks/nearby/useCitiesWithPicks';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
-import { useActions, useFriends, useLoadStatus } from '@/store';
+import { useFriends, useLoadStatus, useRefreshControl } from '@/store';
 
 import { NoticeCard } from './NoticeCard';
 
@@ -24,19 +24,21 @@ export function NoPicksNotice({
 }: NoPicksNoticeProps): ReactNode {
   const navigation = useNavigation();
   const loadStatus = useLoadStatus();
-  const { refresh } = useActions();
+  const { refreshing, onRefresh } = useRefreshControl();
   const friends = useFriends();
   const cities = useCitiesWithPicks();
   const openFriends = () => navigation.navigate('Tabs', { screen: 'Friends' });
 
-  if (loadStatus === 'loading') return <SkeletonRows label="Loading friends’ picks" rowCount={2} />;
+  if (loadStatus === 'loading' || (loadStatus === 'error' && refreshing)) {
+    return <SkeletonRows label="Loading friends’ picks" rowCount={2} />;
+  }
   if (loadStatus === 'error') {
     return (
       <NoticeCard
         icon="cloud-alert-outline"
         title="Couldn’t load the picks"
         message="Your friends’ places haven’t reached this device yet."
-        action={{ label: 'Try again', icon: 'refresh', onPress: () => void refresh() }}
+        action={{ label: 'Try again', icon: 'refresh', onPress: onRefresh }}
       />
     );
   }
