@@ -1,7 +1,7 @@
 import type { Place } from '@/api/types';
 
 import { appendToGroup } from './collections';
-import type { Coordinates } from './distance';
+import { isWithinDistance, type Coordinates } from './distance';
 import { collapseWhitespace, compareStrings, foldText } from './text';
 import { getDisplayedPlace, type Venue } from './venues';
 
@@ -25,6 +25,9 @@ export interface CityWithPicks extends Coordinates {
   pickCount: number;
 }
 
+/** Tells a city from its namesake in another part of the country. */
+const SAME_CITY_RADIUS_METERS = 100_000;
+
 // A book has thousands of places but few distinct city spellings.
 const nameKeysByCity = new Map<string, string>();
 
@@ -39,11 +42,15 @@ function getCityNameKey(city: string | null): string {
 }
 
 /** Names compare without case and accents. A missing country matches any country. */
-export function isSameCity(first: CityFields, second: CityFields): boolean {
+export function isSameCity(
+  first: CityFields & Coordinates,
+  second: CityFields & Coordinates,
+): boolean {
   return (
     first.city !== null &&
     getCityNameKey(first.city) === getCityNameKey(second.city) &&
-    (!first.countryCode || !second.countryCode || first.countryCode === second.countryCode)
+    (!first.countryCode || !second.countryCode || first.countryCode === second.countryCode) &&
+    isWithinDistance(first, second, SAME_CITY_RADIUS_METERS)
   );
 }
 
@@ -97,17 +104,34 @@ function getMedian(values: number[]): number {
   return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
 }
 
+function separateNamesakes(places: readonly Place[]): Place[][] {
+  const groups: [Place, ...Place[]][] = [];
+  for (const place of places) {
+    const group = groups.find(([first]) => isWithinDistance(first, place, SAME_CITY_RADIUS_METERS));
+    if (group) group.push(place);
+    else groups.push([place]);
+  }
+  return groups;
+}
+
 /** The cities where friends like something, most picks first, each centred among its picks. */
 export function listCitiesWithPicks(venues: readonly Venue[]): CityWithPicks[] {
   const pickPlaces = venues
     .filter((venue) => venue.friendLikeIns.length > 0)
     .map((venue) => getDisplayedPlace(venue, 'nearby'));
 
-  return groupByCity(pickPlaces, (place) => place).flatMap(({ name, items, ...group }) => {
-    if (name === null) return [];
-    // Unlike a mean, a median is not displaced by one stray pin or by the antimeridian.
-    const lat = getMedian(items.map((place) => place.lat));
-    const lng = getMedian(items.map((place) => place.lng));
-    return [{ ...group, name, lat, lng, pickCount: items.length }];
-  });
+  return groupByCity(pickPlaces, (place) => place)
+    .flatMap(({ key, name, items, ...group }) => {
+      if (name === null) return [];
+      return separateNamesakes(items).map((places, index) => ({
+        ...group,
+        key: `${key}:${index}`,
+        name,
+        // Unlike a mean, a median is not displaced by one stray pin or by the antimeridian.
+        lat: getMedian(places.map((place) => place.lat)),
+        lng: getMedian(places.map((place) => place.lng)),
+        pickCount: places.length,
+      }));
+    })
+    .sort((a, b) => b.pickCount - a.pickCount);
 }

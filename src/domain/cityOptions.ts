@@ -1,12 +1,9 @@
 import type { City } from '@/api/types';
 
 import { isSameCity, type CityWithPicks } from './cities';
-import { isWithinDistance, type Coordinates } from './distance';
+import type { Coordinates } from './distance';
 import { formatCount } from './formatting';
 import { buildSearchText, matchesQuery, parseQuery } from './search';
-
-/** Tells a city from its namesake in another part of the country. */
-const SAME_CITY_RADIUS_METERS = 100_000;
 
 export interface CityOption extends Coordinates {
   key: string;
@@ -19,10 +16,7 @@ export interface CityOption extends Coordinates {
 }
 
 export function isSearchResultFor(city: CityWithPicks | CityOption, result: City): boolean {
-  return (
-    isSameCity({ ...city, city: city.name }, { ...result, city: result.name }) &&
-    isWithinDistance(city, result, SAME_CITY_RADIUS_METERS)
-  );
+  return isSameCity({ ...city, city: city.name }, { ...result, city: result.name });
 }
 
 /** The cities with picks that `query` or the server found, then the server's other `results`. */

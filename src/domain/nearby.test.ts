@@ -157,3 +157,17 @@ test('cities with picks are counted, largest first', () => {
     ['Turku', 1],
   ]);
 });
+
+describe('two distant cities with one name', () => {
+  const places = [buildSave('Near', 8000), buildSave('Far', 900_000)];
+
+  test('are listed separately', () => {
+    const cities = listCitiesWithPicks(buildVenues(places));
+    expect(cities.map(({ pickCount }) => pickCount)).toEqual([1, 1]);
+  });
+
+  test('do not share their picks', () => {
+    const located = locateVenues(buildVenues(places), { ...ORIGIN, city: 'Helsinki' });
+    expect(located.map(({ place }) => place.name)).toEqual(['Near']);
+  });
+});
