@@ -5,7 +5,7 @@ export interface Coordinates {
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
+export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 
 /** Great-circle distance by the haversine formula, which also holds across the antimeridian. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {

@@ -1,7 +1,7 @@
 import type { Place } from '@/api/types';
 
 import { appendToGroup } from './collections';
-import { isWithinDistance } from './distance';
+import { isWithinDistance, METERS_PER_LATITUDE_DEGREE } from './distance';
 import { compareStrings } from './text';
 import { getNameKeys, VENUE_RADIUS_METERS } from './venueNames';
 
@@ -87,14 +87,20 @@ export function hasSameClusterFields(first: Place, second: Place): boolean {
   );
 }
 
-/** Places can affect each other's cluster only through a chain of common link keys. */
-export function getLinkKeys(place: Place): readonly string[] {
-  const nameKeys = getNameKeys(place);
-  return place.providerRef === null ? nameKeys : [place.providerRef, ...nameKeys];
-}
+/**
+ * Places affect each other's cluster only through a chain of links: a common `providerRef`, or a
+ * matching name nearby. The returned test is true for every place with a link to one of `places`.
+ */
+export function createLinkTest(places: readonly Place[]): (place: Place) => boolean {
+  const providerRefs = new Set(places.map(({ providerRef }) => providerRef));
+  const nameKeys = new Set(places.flatMap(getNameKeys));
+  const margin = VENUE_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE;
+  const minLat = places.reduce((min, { lat }) => Math.min(min, lat), Infinity) - margin;
+  const maxLat = places.reduce((max, { lat }) => Math.max(max, lat), -Infinity) + margin;
 
-/** Whether `linkKeys` holds any of `getLinkKeys(place)`. It runs for every place in the book. */
-export function hasLinkKey(place: Place, linkKeys: ReadonlySet<string>): boolean {
-  if (place.providerRef !== null && linkKeys.has(place.providerRef)) return true;
-  return getNameKeys(place).some((key) => linkKeys.has(key));
+  return (place) =>
+    (place.providerRef !== null && providerRefs.has(place.providerRef)) ||
+    (place.lat >= minLat &&
+      place.lat <= maxLat &&
+      getNameKeys(place).some((key) => nameKeys.has(key)));
 }

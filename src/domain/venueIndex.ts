@@ -1,7 +1,7 @@
 import type { Place } from '@/api/types';
 
 import { haveSameItems } from './collections';
-import { clusterPlaces, getLinkKeys, hasLinkKey, hasSameClusterFields } from './placeClusters';
+import { clusterPlaces, createLinkTest, hasSameClusterFields } from './placeClusters';
 import { createVenue, groupPlacesByVenue, rankVenues, type Venue } from './venues';
 
 /** The viewer's venues, ranked, with a lookup by the id of any of their places. */
@@ -18,7 +18,7 @@ interface PlaceChange {
 }
 
 /** Beyond this many scans for linked venues, regrouping all of them is faster. */
-const MAX_SCAN_COUNT = 4;
+const MAX_SCAN_COUNT = 8;
 
 function findChanges(places: readonly Place[], previous: VenueIndex): PlaceChange[] {
   const changes: PlaceChange[] = [];
@@ -38,20 +38,18 @@ function findChanges(places: readonly Place[], previous: VenueIndex): PlaceChang
   return changes;
 }
 
-/** The `venues` that a chain of link keys connects to `places`, or a superset of them. */
+/** The `venues` that a chain of links connects to `places`, or a superset of them. */
 function findLinkedVenues(venues: readonly Venue[], places: readonly Place[]): Set<Venue> {
   const linkedVenues = new Set<Venue>();
-  const scannedKeys = new Set<string>();
-  let newKeys = new Set(places.flatMap(getLinkKeys));
-  const isLinked = (place: Place) => hasLinkKey(place, newKeys);
-
-  for (let scanCount = 0; newKeys.size > 0; scanCount += 1) {
+  let newPlaces = places;
+  for (let scanCount = 0; newPlaces.length > 0; scanCount += 1) {
     if (scanCount === MAX_SCAN_COUNT) return new Set(venues);
-    const matches = venues.filter((venue) => venue.places.some(isLinked));
+    const isLinked = createLinkTest(newPlaces);
+    const matches = venues.filter(
+      (venue) => venue.places.some(isLinked) && !linkedVenues.has(venue),
+    );
     for (const venue of matches) linkedVenues.add(venue);
-    for (const key of newKeys) scannedKeys.add(key);
-    const matchKeys = matches.flatMap((venue) => venue.places.flatMap(getLinkKeys));
-    newKeys = new Set(matchKeys.filter((key) => !scannedKeys.has(key)));
+    newPlaces = matches.flatMap((venue) => venue.places);
   }
   return linkedVenues;
 }

@@ -122,7 +122,7 @@ describe('buildVenueIndex', () => {
 
   test('a removal regroups a long chain of linked venues', () => {
     // The places are 56 m apart, so each can join only the previous one.
-    const places = Array.from({ length: 12 }, (_, index) =>
+    const places = Array.from({ length: 24 }, (_, index) =>
       buildPlace({
         id: `place-${10 + index}`,
         ownerId: index % 2 === 0 ? 'a' : 'b',
