@@ -87,6 +87,11 @@ export function MapLibreCanvas({
     return () => subscription.unsubscribe();
   }, [map]);
 
+  // MapLibre reads its `locale` option only once, and the label can change.
+  useEffect(() => {
+    map?.getCanvas().setAttribute('aria-label', accessibilityLabel);
+  }, [map, accessibilityLabel]);
+
   useEffect(() => {
     if (!map || camera === initialCamera) return;
     const { region, keepsZoom } = camera;
@@ -125,7 +130,6 @@ export function MapLibreCanvas({
         }}
         // Its own stacking context keeps the markers' z-index from reaching the attribution.
         style={{ isolation: 'isolate' }}
-        locale={{ 'Map.Title': accessibilityLabel }}
         interactive={interaction !== 'none'}
         cooperativeGestures={interaction === 'embedded'}
         maxZoom={MAX_ZOOM}
