@@ -102,7 +102,8 @@ test('a missing pin is scrolled into view', async ({ openApp }) => {
 test('the browser’s Back button asks before discarding input', async ({ openApp }) => {
   const page = await openApp({ account: await createAccount('Aino'), path: '/places' });
   await page.getByRole('button', { name: 'Add', exact: true }).click();
-  await getField(page, 'Name').fill('Trattoria Nova');
+  await expect(page).toHaveURL('/places/new');
+  await getField(page, 'Name').pressSequentially('Trattoria Nova');
 
   await page.goBack();
   await page.getByRole('button', { name: 'Keep editing' }).click();
