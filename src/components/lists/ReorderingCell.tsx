@@ -1,5 +1,6 @@
+import { useFlashListContext } from '@shopify/flash-list';
 import { createContext, use, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const DURATION_MS = 320;
@@ -20,8 +21,10 @@ export const RowIdentitiesContext = createContext<RowIdentities>({ keys: [], res
 export function ReorderingCell({
   index,
   children,
+  onLayout,
   ...viewProps
 }: ViewProps & { index: number; ref?: Ref<View> }): ReactNode {
+  const listContext = useFlashListContext();
   const { keys, resetKey } = use(RowIdentitiesContext);
   const identity = `${resetKey}/${keys[index]}`;
   const cellStyle = StyleSheet.flatten(viewProps.style);
@@ -49,8 +52,14 @@ export function ReorderingCell({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
   }));
 
+  // The web delivers layout events from a timer, so the list may have shrunk below `index`,
+  // for which FlashList's `onLayout` throws.
+  function forwardLayout(event: LayoutChangeEvent): void {
+    if (listContext?.getRef()?.getLayout(index)) onLayout?.(event);
+  }
+
   return (
-    <View {...viewProps}>
+    <View {...viewProps} onLayout={forwardLayout}>
       <Animated.View style={[styles.content, offsetStyle]}>{children}</Animated.View>
     </View>
   );
