@@ -180,6 +180,23 @@ test('Long text', async ({ openApp }) => {
   await captureScreen(page, 'detail-long-text-details');
 });
 
+test('A wide window, scrolled over the hero and over the margin', async ({ openApp }) => {
+  const { aino, marco, place, path } = await createFriendGroup();
+  await uploadPhotos(marco, place, ['pasta', 'wine']);
+  const page = await openApp({ account: aino, path });
+  await page.setViewportSize({ width: 1280, height: 640 });
+  const heading = page.getByRole('heading', { name: 'Trattoria Nova' });
+  await getButton(page, 'Next photo').click();
+
+  await page.mouse.wheel(0, 4000);
+  await expect(heading).not.toBeInViewport();
+  await expect(getButton(page, 'Photo 2 of 2')).toBeInViewport({ ratio: 0.9 });
+
+  await page.mouse.move(20, 400);
+  await page.mouse.wheel(0, -4000);
+  await expect(heading).toBeInViewport();
+});
+
 test('A link to a place that is not on the device', async ({ openApp }) => {
   const account = await createAccount('Aino');
   const page = await openApp({ account, path: `/places/${randomUUID()}` });

@@ -105,6 +105,8 @@ export function DetailLayout({
     <Animated.ScrollView
       onScroll={scrollHandler}
       scrollEventThrottle={16}
+      // The wide hero is sticky content, so that the full window width scrolls.
+      stickyHeaderIndices={isWide ? [0] : []}
       // Sheets render inside this view, which would otherwise take their first tap.
       keyboardShouldPersistTaps="handled"
       refreshControl={
@@ -117,9 +119,13 @@ export function DetailLayout({
         />
       }
     >
-      {!isWide && hero}
+      <View style={isWide && styles.wideRow}>{hero}</View>
       <View
-        style={[styles.panel, { marginTop: -frame.overlap, backgroundColor: colors.background }]}
+        style={[
+          styles.panel,
+          { marginTop: -frame.overlap, backgroundColor: colors.background },
+          isWide && [styles.wideRow, styles.besideHero, styles.widePanel],
+        ]}
       >
         <View style={[contentColumnStyle, styles.content]}>{children}</View>
       </View>
@@ -129,21 +135,13 @@ export function DetailLayout({
   // Both layouts nest `scrollView` alike, so that an open sheet survives a resize.
   return (
     <Screen header={topBar} footer={isWide ? undefined : footer}>
-      <View
-        style={[
-          styles.fill,
-          isWide && [styles.columns, { marginTop: insets.top + BAR_HEIGHT + spacing.md }],
-        ]}
-      >
-        {isWide && hero}
-        <View style={styles.fill}>
-          {scrollView}
-          {isWide && (
-            <View style={[styles.wideFooter, { paddingBottom: insets.bottom + spacing.lg }]}>
-              {footer}
-            </View>
-          )}
-        </View>
+      <View style={[styles.fill, isWide && { marginTop: insets.top + BAR_HEIGHT }]}>
+        {scrollView}
+        {isWide && (
+          <View style={[styles.wideRow, styles.besideHero, { paddingBottom: insets.bottom }]}>
+            <View style={[styles.wideFooter, { borderColor: colors.border }]}>{footer}</View>
+          </View>
+        )}
       </View>
     </Screen>
   );
@@ -156,16 +154,21 @@ const styles = StyleSheet.create({
   backRow: { position: 'absolute', pointerEvents: 'box-none' },
   wideBarRow: { maxWidth: WIDE_MAX_WIDTH },
   fill: { flex: 1 },
-  columns: {
-    width: '100%',
-    maxWidth: WIDE_MAX_WIDTH,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    gap: spacing.lg,
-    paddingLeft: layout.screenMargin,
+  wideRow: { width: '100%', maxWidth: WIDE_MAX_WIDTH, alignSelf: 'center' },
+  besideHero: { paddingLeft: layout.screenMargin + WIDE_HERO_SIZE + spacing.lg },
+  wideHero: {
+    position: 'absolute',
+    top: spacing.md + spacing.lg,
+    left: layout.screenMargin,
+    borderRadius: radii.card,
+    overflow: 'hidden',
   },
-  wideHero: { marginTop: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
-  wideFooter: { paddingHorizontal: layout.screenMargin, paddingTop: spacing.md },
+  widePanel: { minHeight: WIDE_HERO_SIZE + spacing.xxl, paddingTop: spacing.md },
+  wideFooter: {
+    marginHorizontal: layout.screenMargin,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
   panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   content: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xl },
 });

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,25 +10,24 @@ import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 
 import { getPhotoLabel, PhotoCaption } from './PhotoCaption';
 import { PhotoStepButtons } from './PhotoStepButtons';
-import { PhotoViewer } from './PhotoViewer';
 import { ProgressivePhoto } from './ProgressivePhoto';
 
 interface PhotoCarouselProps {
-  placeName: string;
   /** At least one photo. */
   photos: readonly VenuePhoto[];
   width: number;
   height: number;
   /** The height at the bottom that the content below covers. */
   overlap: number;
+  onOpenPhoto: (index: number) => void;
 }
 
 export function PhotoCarousel({
-  placeName,
   photos,
   width,
   height,
   overlap,
+  onOpenPhoto,
 }: PhotoCarouselProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -37,7 +36,6 @@ export function PhotoCarousel({
     photos.length,
     width,
   );
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const visiblePhoto = photos[index];
 
   return (
@@ -47,7 +45,7 @@ export function PhotoCarousel({
           <Touchable
             key={photo.id}
             aria-label={getPhotoLabel(photo, pageIndex, photos.length)}
-            onPress={() => setViewerIndex(pageIndex)}
+            onPress={() => onOpenPhoto(pageIndex)}
             style={[styles.page, { width, height }]}
           >
             {isPageActive(pageIndex) && <ProgressivePhoto photoId={photo.id} contentFit="cover" />}
@@ -79,14 +77,6 @@ export function PhotoCarousel({
           </View>
         )}
       </View>
-      {viewerIndex !== null && (
-        <PhotoViewer
-          placeName={placeName}
-          photos={photos}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
-        />
-      )}
     </View>
   );
 }

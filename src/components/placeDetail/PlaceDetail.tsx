@@ -19,6 +19,7 @@ import { MissingLikeInOffer } from './MissingLikeInOffer';
 import { NotesSection } from './NotesSection';
 import { OtherSavesSection } from './OtherSavesSection';
 import { PhotoCarousel } from './PhotoCarousel';
+import { PhotoViewer } from './PhotoViewer';
 import { PlaceActions } from './PlaceActions';
 import { PlaceHeading } from './PlaceHeading';
 import { PrivateNotesSection } from './PrivateNotesSection';
@@ -36,6 +37,9 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
   const openNoteSheet = useOpenNoteSheet();
   // `openCount` gives each opening a fresh form.
   const [shareSheet, setShareSheet] = useState({ isOpen: false, openCount: 0 });
+  // Held here, because the carousel remounts when the layout changes between narrow and wide.
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  if (viewerIndex !== null && photos.length === 0) setViewerIndex(null);
 
   const { ownPlace, viewerLikeIn } = venue;
   const otherPlaces = venue.places.filter(({ id }) => id !== place.id);
@@ -45,7 +49,9 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
   function renderHero(frame: HeroFrame): ReactNode {
     return (
       <CategoryCover category={category} emblemSize={70} style={styles.cover}>
-        {photos.length > 0 && <PhotoCarousel {...frame} placeName={place.name} photos={photos} />}
+        {photos.length > 0 && (
+          <PhotoCarousel {...frame} photos={photos} onOpenPhoto={setViewerIndex} />
+        )}
       </CategoryCover>
     );
   }
@@ -85,6 +91,14 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
         {ownPlace?.id === place.id && <SharedWithSection place={place} onShare={openShareSheet} />}
         {otherPlaces.length > 0 && <OtherSavesSection places={otherPlaces} />}
       </DetailLayout>
+      {viewerIndex !== null && (
+        <PhotoViewer
+          placeName={place.name}
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
+      )}
       <ShareSheet
         key={shareSheet.openCount}
         venue={venue}

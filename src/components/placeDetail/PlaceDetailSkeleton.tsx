@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/ui';
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 
 import { DetailLayout } from './DetailLayout';
 
 const ACTION_COUNT = 4;
 
 export function PlaceDetailSkeleton(): ReactNode {
-  const { headerGradient } = useTheme();
+  const { colors, headerGradient } = useTheme();
+  // The narrow hero is behind the light status bar.
+  const heroColor = useIsWideLayout() ? colors.skeleton : headerGradient[0];
   return (
     <DetailLayout
       title="Place"
-      renderHero={({ height }) => <View style={{ height, backgroundColor: headerGradient[0] }} />}
+      renderHero={({ height }) => <View style={{ height, backgroundColor: heroColor }} />}
     >
       <SkeletonGroup label="Loading the place">
         <Skeleton width="60%" height={26} />

@@ -9,20 +9,30 @@ import type { Venue } from '@/domain/venues';
 import { useLikeInAuthors } from '@/hooks/likeIns/useLikeInAuthors';
 import { usePlaceSubtitle } from '@/hooks/placeDetail/usePlaceSubtitle';
 import { useIsPending } from '@/store';
-import { layout, radii, spacing } from '@/theme';
+import { layout, radii, spacing, useIsWideLayout } from '@/theme';
 
 import { LikedBySheet } from './LikedBySheet';
+
+/** The width that the title leaves free for the Pending sync badge in the wide layout. */
+const PENDING_BADGE_WIDTH = 132;
 
 /** The place's name and subtitle, and who likes it. */
 export function PlaceHeading({ venue, place }: { venue: Venue; place: Place }): ReactNode {
   const subtitle = usePlaceSubtitle(place);
   const { summary } = useLikeInAuthors(venue);
   const isPending = useIsPending(venue.places.map(({ id }) => id));
+  const isWide = useIsWideLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <View>
-      <AppText role="heading" aria-level={1} variant="title" selectable>
+      <AppText
+        role="heading"
+        aria-level={1}
+        variant="title"
+        selectable
+        style={isWide && styles.wideTitle}
+      >
         {place.name}
       </AppText>
       <AppText variant="caption" color="textSecondary">
@@ -38,8 +48,10 @@ export function PlaceHeading({ venue, place }: { venue: Venue; place: Place }): 
           <Icon name="chevron-right" size={20} />
         </Touchable>
       )}
-      {/* Floats above the panel, so that a sync never shifts the content. */}
-      {isPending && <PendingSyncBadge style={styles.pendingBadge} />}
+      {/* Positioned absolutely, so that a sync never shifts the content. */}
+      {isPending && (
+        <PendingSyncBadge style={isWide ? styles.widePendingBadge : styles.pendingBadge} />
+      )}
       <LikedBySheet venue={venue} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
@@ -60,4 +72,6 @@ const styles = StyleSheet.create({
     bottom: '100%',
     marginBottom: spacing.xs,
   },
+  wideTitle: { marginRight: PENDING_BADGE_WIDTH },
+  widePendingBadge: { position: 'absolute', top: 0, right: 0 },
 });
