@@ -68,7 +68,7 @@ export interface Theme {
   colors: Colors;
   headerGradient: Gradient;
   /** Values for the `boxShadow` style. */
-  shadows: { card: string; floating: string };
+  shadows: { card: string; raised: string; floating: string };
 }
 
 export const lightTheme: Theme = {
@@ -77,6 +77,7 @@ export const lightTheme: Theme = {
   headerGradient: ['#2A72CF', '#1F5BB0'],
   shadows: {
     card: '0 3px 10px rgba(29, 70, 112, 0.12)',
+    raised: '0 2px 10px rgba(29, 70, 112, 0.2)',
     floating: '0 6px 16px rgba(20, 48, 84, 0.28)',
   },
 };
@@ -87,6 +88,8 @@ export const darkTheme: Theme = {
   headerGradient: ['#1E4C86', '#173A68'],
   shadows: {
     card: '0 3px 10px rgba(0, 0, 0, 0.24)',
+    // A shadow alone does not separate a dark control from the dark map.
+    raised: '0 0 0 1px rgba(157, 172, 189, 0.32), 0 3px 10px rgba(0, 0, 0, 0.4)',
     floating: '0 6px 16px rgba(0, 0, 0, 0.5)',
   },
 };

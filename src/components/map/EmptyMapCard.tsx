@@ -59,10 +59,11 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
   }
 
   if (loadStatus === 'loading') {
+    // The outer card is opaque, so that the map does not show through the pulsing skeleton.
     return (
-      <View style={styles.card}>
+      <Card style={styles.card} contentStyle={styles.skeleton}>
         <SkeletonRows label="Loading your places" rowCount={1} />
-      </View>
+      </Card>
     );
   }
 
@@ -87,6 +88,7 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: layout.screenMargin, marginVertical: spacing.md },
+  skeleton: { padding: 0 },
   content: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },

@@ -27,7 +27,7 @@ export function MapTopBar({ onShowNearest }: MapTopBarProps): ReactElement {
       </View>
       <View style={styles.chips}>
         {!isOnline && (
-          <View role="status">
+          <View role="status" style={styles.status}>
             <Badge tone="warning" icon="cloud-off-outline" label="Offline" />
           </View>
         )}
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   scope: { flex: 1, maxWidth: 388 },
+  status: { minHeight: layout.minTouchTarget, justifyContent: 'center' },
   chips: {
     minHeight: layout.minTouchTarget,
     flexDirection: 'row',

@@ -114,7 +114,7 @@ export function PinPicker({
             icon="map-marker"
             label="Put pin here"
             onPress={pickCenter}
-            style={[styles.setPinButton, { boxShadow: shadows.card }]}
+            style={[styles.setPinButton, { boxShadow: shadows.raised }]}
           />
         </>
       )}

@@ -25,7 +25,7 @@ interface PagerProps {
 function Pager({ index, pageCount, onChange }: PagerProps): ReactElement {
   const { colors, shadows } = useTheme();
   return (
-    <View style={[styles.pager, { backgroundColor: colors.surface, boxShadow: shadows.card }]}>
+    <View style={[styles.pager, { backgroundColor: colors.surface, boxShadow: shadows.raised }]}>
       <IconButton
         icon="chevron-left"
         label="Previous place"

@@ -35,7 +35,8 @@ interface AvatarProps {
 
 /** Decorative: the user's name must appear in adjacent text or the enclosing control's label. */
 export function Avatar({ user, size = 40, style }: AvatarProps): ReactNode {
-  const fontSize = Math.max(10, Math.round(size * 0.38));
+  const initials = getInitials(user.displayName ?? '', size >= TWO_INITIALS_MIN_SIZE ? 2 : 1);
+  const fontSize = Math.max(10, Math.round(size * (initials.length > 1 ? 0.34 : 0.38)));
   return (
     <View
       aria-hidden
@@ -50,7 +51,7 @@ export function Avatar({ user, size = 40, style }: AvatarProps): ReactNode {
         allowFontScaling={false}
         style={{ fontFamily: fonts.bold, fontSize, lineHeight: fontSize * 1.3 }}
       >
-        {getInitials(user.displayName ?? '', size >= TWO_INITIALS_MIN_SIZE ? 2 : 1)}
+        {initials}
       </AppText>
       {user.avatarUrl ? (
         <AuthenticatedImage path={user.avatarUrl} style={StyleSheet.absoluteFill} />
@@ -74,9 +75,12 @@ export function AvatarStack({
   ringColor = 'surface',
 }: AvatarStackProps): ReactNode {
   const { colors } = useTheme();
+  const visibleUsers = users.slice(0, maxCount);
+  // Moves the initial of an overlapped avatar clear of the next one.
+  const overlappedStyle = { paddingRight: size * 0.16 };
   return (
     <View aria-hidden style={styles.stack}>
-      {users.slice(0, maxCount).map((user, index) => (
+      {visibleUsers.map((user, index) => (
         <View
           key={user.id}
           style={[
@@ -87,7 +91,11 @@ export function AvatarStack({
             },
           ]}
         >
-          <Avatar user={user} size={size} />
+          <Avatar
+            user={user}
+            size={size}
+            style={index < visibleUsers.length - 1 && overlappedStyle}
+          />
         </View>
       ))}
     </View>

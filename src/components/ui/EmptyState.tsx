@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
 
@@ -8,6 +8,9 @@ import { Button } from './Button';
 import { CategoryTile } from './CategoryCover';
 import type { IconName } from './Icon';
 import type { Action } from './types';
+
+/** In a shorter window, the action of a full-size state would be under the floating button. */
+const FULL_SIZE_MIN_WINDOW_HEIGHT = 700;
 
 /** The left, centre and right tiles of each illustration, as category id and icon. */
 const ILLUSTRATIONS = {
@@ -99,13 +102,15 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }: EmptyStateProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const isSmall = isCompact || height < FULL_SIZE_MIN_WINDOW_HEIGHT;
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <Illustration name={illustration} tileSize={isCompact ? 54 : 90} />
+    <View style={[styles.container, isSmall && styles.compact]}>
+      <Illustration name={illustration} tileSize={isSmall ? 54 : 90} />
       <AppText
         role="heading"
         aria-level={2}
-        variant={isCompact ? 'sectionTitle' : 'headline'}
+        variant={isSmall ? 'sectionTitle' : 'headline'}
         color="textHeading"
         isCentered
       >

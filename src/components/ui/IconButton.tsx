@@ -46,7 +46,7 @@ export function IconButton({
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
-        variant === 'raised' && { boxShadow: shadows.card },
+        variant === 'raised' && { boxShadow: shadows.raised },
         variant === 'header' && { outlineColor: colors.onArtwork },
         isDisabled && styles.disabled,
         style,

@@ -94,7 +94,7 @@ export function SwitchRow({
           thumbColor={colors.onArtwork}
           style={styles.switch}
           // react-native-web colours the thumb of a checked switch through its own prop.
-          {...{ activeThumbColor: colors.onArtwork }}
+          {...{ activeThumbColor: colors.textHeading }}
         />
       }
     />

@@ -22,5 +22,5 @@ export function PinfolkMark({ size = 88 }: { size?: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { backgroundColor: lightTheme.colors.surface },
+  tile: { backgroundColor: lightTheme.colors.surface, boxShadow: lightTheme.shadows.card },
 });

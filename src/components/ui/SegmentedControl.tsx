@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, shadows } = useTheme();
   const trackStyle = isRaised
-    ? { backgroundColor: colors.surface, boxShadow: shadows.card }
+    ? { backgroundColor: colors.surface, boxShadow: shadows.raised }
     : { backgroundColor: colors.primaryContainer };
 
   return (

@@ -148,7 +148,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, paddingTop: spacing.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 104, paddingTop: spacing.md, lineHeight: 22, textAlignVertical: 'top' },
   footer: { flexDirection: 'row', gap: spacing.md },
   message: { flex: 1 },
   error: { flexDirection: 'row', gap: spacing.xs },

@@ -49,16 +49,13 @@ function ToastCard({
   action,
   hide,
 }: ToastOptions & { hide: () => void }) {
-  const { colors, shadows, isDark } = useTheme();
+  const { colors, shadows } = useTheme();
   return (
     <View style={styles.margin}>
       <View
         style={[
           styles.card,
-          {
-            backgroundColor: colors.surface,
-            borderColor: isDark ? colors.textSecondary : colors.border,
-          },
+          { backgroundColor: colors.surface, borderColor: colors.textSecondary },
           { boxShadow: shadows.floating },
         ]}
       >
