@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { PHONE_VIEWPORT } from './fixtures';
 
 const ANIMATION_DURATION_MS = 600;
+const STABLE_FRAME_COUNT = 12;
 
 const PHONE_VARIANTS = [
   { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
@@ -23,6 +24,22 @@ async function findSeriousViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
+/** After a resize, an open sheet animates its height and then its position. */
+async function waitForStableSheet(page: Page) {
+  const buttons = page.getByRole('dialog').getByRole('button');
+  if ((await buttons.count()) === 0) return;
+  const getPositions = () =>
+    buttons.evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().y));
+  await expect(async () => {
+    const previousPositions = await getPositions();
+    // Counts frames rather than time, because a map resize can stall rendering.
+    await page.evaluate(async (frameCount) => {
+      for (let index = 0; index < frameCount; index++) await new Promise(requestAnimationFrame);
+    }, STABLE_FRAME_COUNT);
+    expect(await getPositions()).toEqual(previousPositions);
+  }).toPass({ timeout: 20_000 });
+}
+
 /** Writes `screenshots/<name>.<variant>.png`, and checks both colour schemes with axe. */
 export async function captureScreen(page: Page, name: string) {
   const variants = [...PHONE_VARIANTS, ...(process.env.SCREENSHOT_ALL_SIZES ? OTHER_VARIANTS : [])];
@@ -30,6 +47,7 @@ export async function captureScreen(page: Page, name: string) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForStableSheet(page);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
     if (viewport === PHONE_VIEWPORT) {
       expect.soft(await findSeriousViolations(page), `axe: ${name}.${suffix}`).toEqual([]);
