@@ -88,5 +88,5 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
 }
 
 const styles = StyleSheet.create({
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md, marginRight: -spacing.sm },
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.lg, marginRight: -spacing.sm },
 });

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   back: { position: 'absolute', top: 10, left: layout.screenMargin },
   title: { marginTop: spacing.sm },
   subtitle: { maxWidth: '100%' },
-  form: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  form: { gap: spacing.lg, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
 });

@@ -27,6 +27,6 @@ export function StepIndicator({ stepNumber }: { stepNumber: number }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   bar: { flex: 1, height: 6, borderRadius: radii.round },
 });

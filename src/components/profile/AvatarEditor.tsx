@@ -76,5 +76,5 @@ export function AvatarEditor(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  editor: { alignItems: 'center', gap: spacing.md },
+  editor: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
 });
