@@ -62,7 +62,7 @@ export function FriendProfileHeader({
           icon="share-variant"
           label="Share places"
           onPress={onSharePlaces}
-          style={styles.action}
+          style={[styles.action, styles.shareAction]}
         />
         {phone !== null && (
           <Button
@@ -86,5 +86,7 @@ const styles = StyleSheet.create({
   name: { textAlign: 'left' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flex: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radii.tile },
-  action: { flexGrow: 1 },
+  // An equal basis aligns the buttons with the tiles above them.
+  action: { flexGrow: 1, flexBasis: 100, paddingHorizontal: spacing.sm },
+  shareAction: { minWidth: 144 },
 });

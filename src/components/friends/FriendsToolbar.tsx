@@ -33,5 +33,5 @@ export function FriendsToolbar({ inviteAction, enterCodeAction }: FriendsToolbar
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.md, paddingBottom: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -92,6 +92,7 @@ export function PlaceSelectionList({
               label={label}
               aria-label={`${label} in ${row.title}`}
               onPress={() => setSelected(row.unsharedIds, !isAllSelected)}
+              style={styles.selectAll}
             />
           )
         }
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
   content: { ...contentColumnStyle, paddingTop: spacing.xl, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   heading: { minHeight: layout.minTouchTarget + spacing.xs },
+  selectAll: { marginRight: -spacing.sm },
   card: { paddingBottom: spacing.sm },
   cardContent: { padding: 0 },
   option: { paddingHorizontal: spacing.md, paddingVertical: 10 },
