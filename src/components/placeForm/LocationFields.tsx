@@ -106,6 +106,6 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pinGroup: { gap: spacing.sm },
+  pinGroup: { gap: spacing.sm, paddingTop: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -28,7 +28,14 @@ function describeUpload({ status, progress }: PhotoUpload): string {
 function UploadOverlay({ upload: { status, progress } }: { upload: PhotoUpload }) {
   const { colors } = useTheme();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.centered, { backgroundColor: colors.scrim }]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.centered,
+        { backgroundColor: colors.scrim },
+        status === 'failed' && [styles.failed, { borderColor: colors.error }],
+      ]}
+    >
       {status === 'uploading' ? (
         <AppText variant="label" color="onArtwork" maxFontSizeMultiplier={1.4}>
           {`${Math.round(progress * 100)}%`}
@@ -81,5 +88,6 @@ export function PreparingTile(): ReactNode {
 const styles = StyleSheet.create({
   tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.input, overflow: 'hidden' },
   centered: { alignItems: 'center', justifyContent: 'center' },
+  failed: { borderWidth: 3, borderRadius: radii.input },
   coverLabel: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: spacing.xs / 2 },
 });
