@@ -115,3 +115,17 @@ test('the browser’s Back button asks before discarding input', async ({ openAp
   await expect(page).toHaveURL('/places');
   await expect(page.getByText('No places yet')).toBeVisible();
 });
+
+test('typing while the map is still loading loses no character', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccount('Aino'), path: '/places' });
+  const stylesheetUrl = /maplibre-gl\.css/;
+  // The handler never answers, so the stylesheet stays pending.
+  await page.route(stylesheetUrl, () => {});
+  const stylesheetRequest = page.waitForRequest(stylesheetUrl);
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await stylesheetRequest;
+
+  await getField(page, 'Name').pressSequentially('Nova');
+
+  await expect(getField(page, 'Name')).toHaveValue('Nova');
+});

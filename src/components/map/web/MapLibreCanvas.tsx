@@ -112,13 +112,11 @@ export function MapLibreCanvas({
     return () => clearTimeout(timer);
   }, [hasFailedTiles, isOnline, map]);
 
-  // scripts/copyMapLibreWorker.mjs writes these files. The version invalidates cached copies.
-  const stylesheetUrl = `/maplibre/maplibre-gl.css?v=${maplibre.getVersion()}`;
+  // scripts/copyMapLibreWorker.mjs writes this file. The version invalidates cached copies.
   const workerUrl = `/maplibre/worker.js?v=${maplibre.getVersion()}`;
 
   return (
     <View aria-busy={!isIdle} style={[StyleSheet.absoluteFill, getGridStyle(mapColors)]}>
-      <link rel="stylesheet" href={stylesheetUrl} precedence="default" />
       <MapLibreMap
         ref={setMapRef}
         mapLib={maplibre}
