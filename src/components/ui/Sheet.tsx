@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -70,6 +70,7 @@ function MountedSheet({
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [hasOpened, setHasOpened] = useState(false);
   // Runs from -1 when closed to 0 when open.
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 + animatedIndex.get() }));
@@ -82,6 +83,11 @@ function MountedSheet({
     if (isOpen) sheetRef.current?.snapToIndex(0);
     else sheetRef.current?.close();
   }, [isOpen]);
+
+  const notifyOpened = useEffectEvent(() => onOpened?.());
+  useEffect(() => {
+    if (hasOpened) notifyOpened();
+  }, [hasOpened]);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedInput || (await confirm(DISCARD_CHANGES_OPTIONS))) onClose();
@@ -121,7 +127,8 @@ function MountedSheet({
           enableOverDrag={false}
           backgroundComponent={null}
           handleComponent={null}
-          onChange={(index) => index === 0 && onOpened?.()}
+          // The timer orders this after the exit of a replaced sheet, which moves the focus.
+          onChange={(index) => setTimeout(() => setHasOpened(index === 0))}
           onClose={isOpen ? onClose : undefined}
           style={[
             styles.sheet,
