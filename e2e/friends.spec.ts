@@ -4,11 +4,15 @@ import { signIn } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { createInviteCode, getFriendCard, redeemInviteCode } from './support/friends';
 import { getButton } from './support/locators';
+import { readStoredValues } from './support/readStoredValues';
 
 test('an invite link survives sign-in and a reload, and asks first', async ({ openApp }) => {
   const [aino, marco] = await Promise.all(['Aino', 'Marco'].map(createAccount));
-  const page = await openApp({ path: `/invite/${await createInviteCode(aino)}` });
+  const code = await createInviteCode(aino);
+  const page = await openApp({ path: `/invite/${code}` });
   await expect(page).toHaveURL('/sign-in');
+  // A reload aborts an IndexedDB write that has not committed.
+  await expect.poll(() => readStoredValues(page)).toContain(code);
   await page.reload();
   await signIn(page, marco);
 
