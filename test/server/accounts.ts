@@ -1,7 +1,8 @@
 /** Sets up users and places through the real API, for Jest and Playwright tests. */
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { createApiClient, unwrapResponse } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
 import type { paths } from '@/api/schema.generated';
 import type { Place } from '@/api/types';
 
@@ -16,23 +17,33 @@ export function getApiUrl() {
   return apiUrl;
 }
 
-export function createEmail() {
-  return `${randomUUID()}@example.com`;
+/** A random address that is short enough for screenshots, such as `aino48213@example.com`. */
+export function createEmail(displayName = 'Helmi') {
+  const [firstName = 'user'] = /^[a-z]+/.exec(displayName.toLowerCase()) ?? [];
+  return `${firstName}${randomInt(10_000, 100_000)}@example.com`;
 }
 
 function createClient(token?: string) {
   return createApiClient({ baseUrl: getApiUrl(), fetch, token, timeoutMs: 60_000 });
 }
 
+async function signUpWithUnusedEmail(displayName: string) {
+  for (;;) {
+    const body = { email: createEmail(displayName), password: PASSWORD };
+    try {
+      return await unwrapResponse(createClient().POST('/auth/accounts', { body }));
+    } catch (error) {
+      if (!hasErrorCode(error, 'email_in_use')) throw error;
+    }
+  }
+}
+
 /** Signs up a user who has finished onboarding. */
 export async function createAccount(displayName: string) {
-  const credentials = { email: createEmail(), password: PASSWORD };
-  const { token } = await unwrapResponse(
-    createClient().POST('/auth/accounts', { body: credentials }),
-  );
+  const { token } = await signUpWithUnusedEmail(displayName);
   const api = createClient(token);
   const user = await unwrapResponse(api.PATCH('/me', { body: { displayName } }));
-  return { ...credentials, token, user, api };
+  return { email: user.email, password: PASSWORD, token, user, api };
 }
 
 export async function requestFriendship(requester: Account, addressee: Account) {
