@@ -110,6 +110,16 @@ def test_a_recommendation_follows_its_place(owner, friend, subscribe):
     ]
 
 
+def test_read_marks_send_one_event_to_the_recipient_only(owner, friend, place_id, subscribe):
+    ids = [get_json(recommend_place(owner, place_id, friend))["id"] for _ in range(2)]
+    list_owner_events, list_friend_events = subscribe(owner), subscribe(friend)
+
+    friend.patch("/recommendations", json={"ids": ids, "read": True})
+
+    assert list_friend_events() == [("inbox.changed", str(friend.id))]
+    assert list_owner_events() == []
+
+
 def test_an_edit_reaches_every_reader(owner, friend, place_id, subscribe):
     subscriptions = [subscribe(owner), subscribe(friend), subscribe(friend)]
 

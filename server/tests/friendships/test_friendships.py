@@ -71,9 +71,18 @@ def test_a_third_user_cannot_answer_or_delete_a_request(create_user, request_url
 
 
 def test_the_requester_cancels(requester, addressee, request_url):
-    requester.delete(request_url)
+    requester.delete(request_url, params={"status": "pending"})
 
     assert list_statuses(requester, addressee) == [[], []]
+
+
+def test_cancelling_an_accepted_request_keeps_the_friendship(requester, addressee, request_url):
+    addressee.patch(request_url, json={"status": "accepted"})
+
+    response = requester.delete(request_url, params={"status": "pending"})
+
+    assert get_error(response) == (409, "friend_request_not_pending")
+    assert list_statuses(requester, addressee) == [["accepted"], ["accepted"]]
 
 
 @pytest.mark.usefixtures("request_url")

@@ -7,6 +7,7 @@ from pinfolk.schemas import ApiModel
 
 EventType = Literal[
     "recommendation.created",
+    "inbox.changed",
     "place.updated",
     "like.changed",
     "place.removed",
@@ -16,10 +17,12 @@ EventType = Literal[
 
 
 class Event(ApiModel):
-    """A hint that a record changed. `friendship.changed` calls for a full pull."""
+    """A hint that a record changed. `friendship.changed` and `inbox.changed` call for a pull."""
 
     type: EventType
-    id: UUID = Field(description="The id of the recommendation, place, friendship or session")
+    id: UUID = Field(
+        description="The id of the recommendation, place, friendship, session or inbox owner"
+    )
 
 
 class SocketAuthentication(ApiModel):

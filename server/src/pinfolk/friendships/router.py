@@ -1,3 +1,4 @@
+from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -68,9 +69,19 @@ def answer_friend_request(
     return service.build_friendship_response(session, viewer_id, friendship)
 
 
-@router.delete("/friendships/{friendship_id}", status_code=204, responses=FRIENDSHIP_ERRORS)
+@router.delete(
+    "/friendships/{friendship_id}",
+    status_code=204,
+    responses=FRIENDSHIP_ERRORS | describe_errors({409: ["friend_request_not_pending"]}),
+)
 def delete_friendship(
-    friendship_id: UUID, viewer_id: CurrentUserId, session: DatabaseSession
+    friendship_id: UUID,
+    viewer_id: CurrentUserId,
+    session: DatabaseSession,
+    status: Literal["pending"] | None = None,
 ) -> None:
-    """Cancel a request, or unfriend and delete both users' shares to each other."""
-    service.delete_friendship(session, viewer_id, friendship_id)
+    """Cancel a request, or unfriend and delete both users' shares to each other.
+
+    With `status=pending`, a request that has been accepted is kept, and the answer is 409.
+    """
+    service.delete_friendship(session, viewer_id, friendship_id, expected_status=status)

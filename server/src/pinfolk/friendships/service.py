@@ -127,9 +127,18 @@ def accept_friendship(
     return friendship
 
 
-def delete_friendship(session: Session, viewer_id: UUID, friendship_id: UUID) -> None:
+def delete_friendship(
+    session: Session,
+    viewer_id: UUID,
+    friendship_id: UUID,
+    *,
+    expected_status: Literal["pending"] | None,
+) -> None:
     """Cancel a request or unfriend."""
     friendship = _lock_friendship(session, viewer_id, friendship_id)
+    if expected_status is not None and friendship.status != expected_status:
+        detail = f"The friendship's status is {friendship.status}, not {expected_status}"
+        raise ApiError(409, "friend_request_not_pending", detail)
     delete_mutual_shares(session, friendship.requester_id, friendship.addressee_id)
     session.delete(friendship)
     _publish_change(session, friendship)

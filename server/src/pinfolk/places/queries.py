@@ -119,7 +119,7 @@ _SELECT_PLACES = select(_aggregate_as_json(_PLACES.table_valued()))
 _PLACE_LIST = TypeAdapter(list[PlaceResponse])
 
 
-def get_versions_etag(session: Session, viewer_id: UUID) -> str:
+def fetch_versions_etag(session: Session, viewer_id: UUID) -> str:
     return session.connection().execute(_SELECT_ETAG, {"viewer_id": viewer_id}).scalar_one()
 
 

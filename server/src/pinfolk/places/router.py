@@ -1,11 +1,11 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Response
 
 from pinfolk.auth.dependencies import CurrentUserId
 from pinfolk.database import DatabaseSession
 from pinfolk.error_docs import describe_errors
+from pinfolk.etags import NOT_MODIFIED_RESPONSES, KnownEtag, build_conditional_response
 from pinfolk.idempotency import IDEMPOTENT
 from pinfolk.places import queries, service
 from pinfolk.places.error_docs import OWNER_ERRORS, READER_ERRORS
@@ -22,21 +22,18 @@ from pinfolk.services import ServicesDependency
 router = APIRouter(tags=["places"])
 
 
-@router.get(
-    "/places/versions",
-    response_model=list[PlaceVersion],
-    responses={304: {"description": "No readable place has changed"}},
-)
+@router.get("/places/versions", response_model=list[PlaceVersion], responses=NOT_MODIFIED_RESPONSES)
 def list_place_versions(
-    viewer_id: CurrentUserId,
-    session: DatabaseSession,
-    known_etag: Annotated[str | None, Header(alias="If-None-Match")] = None,
+    viewer_id: CurrentUserId, session: DatabaseSession, known_etag: KnownEtag = None
 ) -> Response:
     """The version of every place that the viewer can read, with an `ETag`."""
-    if known_etag and known_etag == queries.get_versions_etag(session, viewer_id):
-        return Response(status_code=304, headers={"ETag": known_etag})
-    etag, content = queries.fetch_versions_json(session, viewer_id)
-    return Response(content, headers={"ETag": etag}, media_type="application/json")
+    return build_conditional_response(
+        session,
+        viewer_id,
+        known_etag,
+        fetch_etag=queries.fetch_versions_etag,
+        fetch_content=queries.fetch_versions_json,
+    )
 
 
 @router.post("/places/batch-get", response_model=list[PlaceResponse])

@@ -1,14 +1,15 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from pinfolk.auth.dependencies import CurrentUserId
 from pinfolk.database import DatabaseSession
 from pinfolk.error_docs import RATE_LIMIT_ERRORS, describe_errors
+from pinfolk.etags import NOT_MODIFIED_RESPONSES, KnownEtag, build_conditional_response
 from pinfolk.idempotency import IDEMPOTENT
 from pinfolk.places.error_docs import OWNER_ERRORS
 from pinfolk.rate_limits.dependencies import limit_by_user
-from pinfolk.recommendations import service
+from pinfolk.recommendations import queries, service
 from pinfolk.recommendations.schemas import (
     RecommendationBatchUpdate,
     RecommendationCreate,
@@ -22,12 +23,22 @@ RECOMMENDATION_ERRORS = describe_errors({404: ["recommendation_not_found"]})
 router = APIRouter(tags=["recommendations"])
 
 
-@router.get("/recommendations")
+@router.get(
+    "/recommendations",
+    response_model=list[RecommendationResponse],
+    responses=NOT_MODIFIED_RESPONSES,
+)
 def list_recommendations(
-    viewer_id: CurrentUserId, session: DatabaseSession
-) -> list[RecommendationResponse]:
-    """The viewer's inbox, newest first."""
-    return service.list_recommendations(session, viewer_id)
+    viewer_id: CurrentUserId, session: DatabaseSession, known_etag: KnownEtag = None
+) -> Response:
+    """The viewer's inbox, newest first, with an `ETag`."""
+    return build_conditional_response(
+        session,
+        viewer_id,
+        known_etag,
+        fetch_etag=queries.fetch_inbox_etag,
+        fetch_content=queries.fetch_inbox_json,
+    )
 
 
 @router.post(
@@ -61,7 +72,7 @@ def update_recommendations(
 def get_recommendation(
     recommendation_id: UUID, viewer_id: CurrentUserId, session: DatabaseSession
 ) -> RecommendationResponse:
-    return service.get_recommendation(session, viewer_id, recommendation_id)
+    return queries.get_incoming_recommendation(session, viewer_id, recommendation_id)
 
 
 @router.patch(
@@ -76,4 +87,4 @@ def update_recommendation(
     session: DatabaseSession,
 ) -> RecommendationResponse:
     service.mark_recommendations(session, viewer_id, [recommendation_id], read=body.read)
-    return service.get_recommendation(session, viewer_id, recommendation_id)
+    return queries.get_incoming_recommendation(session, viewer_id, recommendation_id)

@@ -28,6 +28,10 @@ def build_avatar_url(user: User) -> str | None:
     return f"/users/{user.id}/avatar/{user.avatar_key}" if user.avatar_key else None
 
 
+PUBLIC_USER_COLUMNS = (User.id, User.display_name, User.username, User.avatar_key)
+"""The columns that `PublicUser.from_user` reads."""
+
+
 class PublicUser(ApiModel):
     id: UUID
     display_name: str = Field(description="The username, until the user finishes onboarding")
