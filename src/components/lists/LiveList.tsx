@@ -15,7 +15,7 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 /** The web treats every scroll as a drag, so the scroll to the top would blur a search field. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-interface LiveListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+export interface LiveListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> {
   /** Must be memoized, as must `getKey`. */
   data: readonly Item[];
   getKey: (item: Item) => string;

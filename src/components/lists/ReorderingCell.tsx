@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 const DURATION_MS = 320;
 
-export interface RowIdentities {
+interface RowIdentities {
   /** The row keys in display order. */
   keys: readonly string[];
   /** A row that moves while this changes is not animated. */

@@ -1,9 +1,8 @@
-import type { FlashListProps, ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getRowKey, getRowType } from '@/components/lists/listRows';
-import { LiveList } from '@/components/lists/LiveList';
+import { rowStyles, SectionedList, type ListContentProps } from '@/components/lists/SectionedList';
 import { SectionTitle } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import type { PlaceRow } from '@/hooks/places/usePlaceRows';
@@ -38,35 +37,21 @@ function renderRow({ item: row }: ListRenderItemInfo<PlaceRow>) {
   );
 }
 
-interface PlaceListProps extends Pick<FlashListProps<PlaceRow>, 'onScroll'> {
+interface PlaceListProps extends ListContentProps {
   rows: readonly PlaceRow[];
-  /** See `LiveList`. */
-  resetKey: string;
-  header: ReactNode;
-  emptyState: ReactNode;
 }
 
 /** Place cards under their headings: one column on a phone, a grid on wider screens. */
-export function PlaceList({
-  rows,
-  resetKey,
-  header,
-  emptyState,
-  onScroll,
-}: PlaceListProps): ReactNode {
+export function PlaceList({ header, emptyState, ...listProps }: PlaceListProps): ReactNode {
   const columnCount = usePlaceColumnCount();
   return (
-    <LiveList
-      data={rows}
-      getKey={getRowKey}
-      getItemType={getRowType}
-      resetKey={resetKey}
+    <SectionedList
+      {...listProps}
       renderItem={renderRow}
       numColumns={columnCount}
       overrideItemLayout={setRowSpan}
-      onScroll={onScroll}
-      ListHeaderComponent={<View style={styles.fullWidth}>{header}</View>}
-      ListEmptyComponent={<View style={styles.fullWidth}>{emptyState}</View>}
+      header={<View style={styles.cell}>{header}</View>}
+      emptyState={<View style={styles.cell}>{emptyState}</View>}
       contentContainerStyle={styles.content}
     />
   );
@@ -74,14 +59,12 @@ export function PlaceList({
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
     maxWidth: layout.maxGridWidth,
-    alignSelf: 'center',
     paddingHorizontal: layout.screenMargin - CELL_MARGIN,
     paddingTop: spacing.lg,
     paddingBottom: layout.floatingButtonClearance,
   },
-  fullWidth: { paddingHorizontal: CELL_MARGIN },
-  heading: { paddingHorizontal: CELL_MARGIN, paddingTop: spacing.xs, paddingBottom: 10 },
-  card: { flexGrow: 1, paddingHorizontal: CELL_MARGIN, paddingBottom: spacing.md },
+  cell: { paddingHorizontal: CELL_MARGIN },
+  heading: { ...rowStyles.heading, paddingHorizontal: CELL_MARGIN },
+  card: { ...rowStyles.card, flexGrow: 1, paddingHorizontal: CELL_MARGIN },
 });
