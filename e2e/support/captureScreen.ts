@@ -56,3 +56,13 @@ export async function captureScreen(page: Page, name: string) {
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(PHONE_VIEWPORT);
 }
+
+/** Waits until `expectedText` is visible, then captures the screen. */
+export async function captureScreenWithText(
+  page: Page,
+  name: string,
+  expectedText: string | RegExp,
+) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}

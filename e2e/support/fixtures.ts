@@ -14,15 +14,18 @@ interface OpenAppOptions {
   /** Null leaves location access refused. */
   position?: Coordinates | null;
   deviceScaleFactor?: number;
+  /** Runs before the app first loads, to add routes or init scripts. */
+  beforeLoad?: (page: Page) => Promise<unknown>;
 }
 
 export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Promise<Page> }>({
-  /** Opens the web client in a new browser context, which stands for one user's device. */
+  /** Opens the web client in a new browser context, which represents one user's device. */
   async openApp({ browser }, use) {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await use(async ({ account, path = '/', position = HELSINKI, deviceScaleFactor } = {}) => {
+    await use(async (options = {}) => {
+      const { account, path = '/', position = HELSINKI, deviceScaleFactor, beforeLoad } = options;
       const context = await browser.newContext({
         baseURL: process.env.TEST_WEB_URL,
         viewport: PHONE_VIEWPORT,
@@ -35,6 +38,7 @@ export const test = baseTest.extend<{ openApp: (options?: OpenAppOptions) => Pro
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
       const page = await context.newPage();
       if (account) await storeCredentials(page, { token: account.token, userId: account.user.id });
+      await beforeLoad?.(page);
       await page.goto(path);
       return page;
     });

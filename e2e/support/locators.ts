@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -13,7 +13,18 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) }).click();
 }
 
-/** A virtualised list positions its rows absolutely, so DOM order says nothing about their order. */
+export async function closeSheet(page: Page) {
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Scrolls the content at the centre of a phone viewport by `deltaY` pixels. */
+export async function scrollBy(page: Page, deltaY: number) {
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, deltaY);
+}
+
+/** A virtualized list positions its rows absolutely, so their DOM order is not their visual order. */
 export async function getTopOffset(locator: Locator) {
   return locator.evaluate((element) => element.getBoundingClientRect().top);
 }
