@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildFriendship, buildId, buildLikeIn, buildMe, buildPlace } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, findButton, pressButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
 import { buildRefusal, stubSession } from '@test/requests';
 import { startStore } from '@test/startStore';
@@ -15,6 +15,13 @@ const otherUser = buildMe({ id: buildId(), displayName: 'Leila Haddad', username
 async function expireSession(services) {
   await act(async () => services.network.sockets.at(-1).disconnect(4401));
   await screen.findByText('Your session has ended', { includeHiddenElements: true });
+}
+
+async function signIn(services, email) {
+  stubSession(services, 'POST /auth/session');
+  await fillField('Email', email);
+  await fillField('Password', 'correct horse');
+  await pressButton('Sign in');
 }
 
 function switchServerAccount({ serverData }) {
@@ -39,9 +46,8 @@ describe('an expired session', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
-  test('closes an edited form and its dialog', async () => {
+  test('closes an unedited form and its dialog', async () => {
     const { services } = await renderApp({ path: `/places/${place.id}/edit`, signedIn });
-    await fillField('Name', 'Nova');
     await pressButton('Delete place');
     await screen.findByText('Delete this place?');
 
@@ -70,6 +76,39 @@ describe('an expired session', () => {
   });
 });
 
+describe('a session that expires under an edited form', () => {
+  async function expireSessionWhileEditing() {
+    const { services } = await renderApp({ path: `/places/${place.id}/edit`, signedIn });
+    await fillField('Name', 'Hideout');
+    await expireSession(services);
+    return services;
+  }
+
+  test('keeps the typed text', async () => {
+    await expireSessionWhileEditing();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hideout');
+  });
+
+  test('returns to Sign-in when the text is discarded', async () => {
+    await expireSessionWhileEditing();
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await findButton('Sign in')).toBeOnTheScreen();
+  });
+
+  test('shows the saved text after the next sign-in', async () => {
+    const services = await expireSessionWhileEditing();
+
+    await pressButton('Save changes');
+    await signIn(services, 'aino@example.com');
+
+    expect(await findButton(/^Hideout/)).toBeOnTheScreen();
+  });
+});
+
 describe('the next account', () => {
   test('starts on Places without the previous search', async () => {
     const { services } = await renderApp({ signedIn });
@@ -77,11 +116,8 @@ describe('the next account', () => {
     await pressButton(/^Trattoria Nova/);
     await expireSession(services);
     switchServerAccount(services);
-    stubSession(services, 'POST /auth/session');
 
-    await fillField('Email', 'leila@example.com');
-    await fillField('Password', 'correct horse');
-    await pressButton('Sign in');
+    await signIn(services, 'leila@example.com');
 
     expect(await screen.findByText('No places yet')).toBeOnTheScreen();
     expect(screen.getByLabelText('Search names and tags')).toHaveDisplayValue('');

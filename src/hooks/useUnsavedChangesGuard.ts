@@ -3,17 +3,22 @@ import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { DISCARD_CHANGES_OPTIONS, useConfirm } from '@/components/ui';
+import { useDeferredSessionExpiry } from '@/hooks/useDeferredSessionExpiry';
 
 interface UnsavedChangesGuard {
   /** Lets the screen close without the question. Call it after a save, before navigating. */
   allowLeaving: () => void;
 }
 
-/** Asks before any navigation, a page reload or a tab close discards the screen's input. */
+/**
+ * Asks before any navigation, a page reload or a tab close discards the screen's input, and keeps
+ * the screen open when the session expires.
+ */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowedRef = useRef(false);
+  useDeferredSessionExpiry(hasUnsavedChanges);
 
   usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
     if (isLeavingAllowedRef.current || (await confirm(DISCARD_CHANGES_OPTIONS))) {

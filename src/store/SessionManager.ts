@@ -19,6 +19,9 @@ export class SessionManager {
 
   private isRunning = false;
   private subscriptions: Unsubscribe[] = [];
+  private readonly expiryDeferrals = new Set<{ onDeferred(): void }>();
+  /** The token that the server rejected while `expiryDeferrals` kept its session open. */
+  private rejectedToken: string | null = null;
 
   constructor(
     private readonly services: SyncServices,
@@ -89,6 +92,15 @@ export class SessionManager {
       await deleteUserData(this.services, me.id);
       tabCoordinator.broadcast({ type: 'signedOut', userId: me.id });
     });
+  }
+
+  deferExpiry(onDeferred: () => void): Unsubscribe {
+    const deferral = { onDeferred };
+    this.expiryDeferrals.add(deferral);
+    return () => {
+      this.expiryDeferrals.delete(deferral);
+      if (this.rejectedToken) void this.expireSession(this.rejectedToken);
+    };
   }
 
   private runTransition(transition: () => Promise<void>): Promise<void> {
@@ -169,6 +181,12 @@ export class SessionManager {
     const { tokenStorage } = this.services;
     return this.runTransition(async () => {
       if (this.engine?.credentials.token !== token) return;
+      const [deferral] = this.expiryDeferrals;
+      if (deferral) {
+        if (this.rejectedToken !== token) deferral.onDeferred();
+        this.rejectedToken = token;
+        return;
+      }
       this.closeSession({ isExpired: true });
       // Another tab may have stored a newer token.
       const stored = await tokenStorage.read().catch(() => null);

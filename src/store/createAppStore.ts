@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { createApiClient } from '@/api/client';
 import type { AuthSession, Me } from '@/api/types';
-import type { SyncServices } from '@/services/syncServices.types';
+import type { SyncServices, Unsubscribe } from '@/services/syncServices.types';
 import type { SyncNotice } from '@/sync/notices';
 
 import { addNotice, EMPTY_USER_STATE, type AppState, type AppStateStore } from './appState';
@@ -20,6 +20,11 @@ export interface AppActions extends OutboxActions {
   updateMe(me: Me): void;
   /** Revokes the token, and deletes the user's cache, outbox, preferences and cached images. */
   signOut(): Promise<void>;
+  /**
+   * Keeps the session open after its token is rejected, until the returned function is called.
+   * Writes still reach the outbox. `onDeferred` is called at the first rejection.
+   */
+  deferSessionExpiry(onDeferred: () => void): Unsubscribe;
   /** Replays the outbox and then pulls. Resolves with whether the pull succeeded. */
   refresh(): Promise<boolean>;
   setPreference<Key extends keyof Preferences>(key: Key, value: Preferences[Key]): void;
@@ -53,6 +58,7 @@ export function createAppStore(services: SyncServices): AppStore {
     startSession: (session) => sessions.startSession(session),
     updateMe: (me) => sessions.updateMe(me),
     signOut: () => sessions.signOut(),
+    deferSessionExpiry: (onDeferred) => sessions.deferExpiry(onDeferred),
     refresh: async () => (await sessions.engine?.refresh()) ?? false,
 
     setPreference(key, value) {

@@ -104,6 +104,68 @@ describe('an expired token', () => {
   });
 });
 
+describe('a deferred expiry', () => {
+  async function startWithDeferredExpiry() {
+    const app = await startSignedIn({ places: [place] });
+    const onDeferred = jest.fn();
+    const endDeferral = app.deferSessionExpiry(onDeferred);
+    app.services.network.stub('.*', () => buildRefusal(401, 'unauthenticated'));
+    await app.refresh();
+    await advanceTime();
+    return { ...app, onDeferred, endDeferral };
+  }
+
+  test('is reported once', async () => {
+    const app = await startWithDeferredExpiry();
+
+    await advanceTime(60_000);
+
+    expect(app.onDeferred).toHaveBeenCalledTimes(1);
+  });
+
+  test('takes effect when the deferral ends', async () => {
+    const app = await startWithDeferredExpiry();
+
+    app.endDeferral();
+    await advanceTime();
+
+    expect(app.getState().session).toEqual({ status: 'signedOut', isExpired: true });
+  });
+
+  test('waits for the last of several deferrals', async () => {
+    const app = await startWithDeferredExpiry();
+    app.deferSessionExpiry(() => {});
+
+    app.endDeferral();
+    await advanceTime();
+
+    expect(app.getState().session.status).toBe('signedIn');
+  });
+
+  test('keeps a write for the next sign-in', async () => {
+    const app = await startWithDeferredExpiry();
+    await app.editPlace(place.id, { notes: 'Book ahead' });
+    app.endDeferral();
+    await advanceTime();
+    app.services.network.setOnline(false);
+
+    await app.startSession({ token: 'new-token', user: me });
+
+    expect(app.getState().outboxEntries).toMatchObject([{ status: 'pending' }]);
+  });
+
+  test('does not end a later session', async () => {
+    const app = await startWithDeferredExpiry();
+    app.services.network.setOnline(false);
+    await app.startSession({ token: 'new-token', user: me });
+
+    app.endDeferral();
+    await advanceTime();
+
+    expect(app.getState().session).toMatchObject({ status: 'signedIn', token: 'new-token' });
+  });
+});
+
 describe('signing out', () => {
   test('deletes the token, cache, outbox, queued photos and cached images', async () => {
     const app = await startSignedIn({ places: [place] }, OFFLINE);
