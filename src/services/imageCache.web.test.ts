@@ -14,7 +14,7 @@ beforeEach(() => {
   window.removeEventListener = (_, listener) => onlineListeners.delete(listener);
   URL.createObjectURL = jest.fn(() => 'blob:image');
   URL.revokeObjectURL = jest.fn();
-  global.fetch = jest.fn(async () => ({ ok: true, blob: async () => 'content' }));
+  global.fetch = jest.fn(async () => ({ ok: true, blob: async () => ({ size: 1 }) }));
 });
 
 afterEach(clearImageCache);

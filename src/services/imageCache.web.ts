@@ -1,9 +1,9 @@
-import { clear, createStore, get, set } from 'idb-keyval';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { createAuthorizationHeader } from '@/api/client';
 
 import type * as Native from './imageCache';
+import { clearImages, readImage, writeImage } from './imageStorage.web';
 
 interface MemoryEntry {
   objectUrl: string | null;
@@ -15,14 +15,13 @@ const MAX_MEMORY_ENTRY_COUNT = 300;
 
 /** By URL, least recently used first. A recycled row finds its avatars here, with no storage read. */
 const memoryEntries = new Map<string, MemoryEntry>();
-const blobStore = createStore('pinfolk-images', 'blobs');
 
 /** Aborted by `clearImageCache`, so that a download in flight cannot repopulate the store. */
 let downloadController = new AbortController();
 
 async function loadImageBlob(url: string, token: string): Promise<Blob> {
   const { signal } = downloadController;
-  const cachedBlob = await get<Blob>(url, blobStore);
+  const cachedBlob = await readImage(url);
   if (cachedBlob) return cachedBlob;
 
   // `no-store` keeps private images out of the HTTP cache, which sign-out cannot clear.
@@ -34,7 +33,7 @@ async function loadImageBlob(url: string, token: string): Promise<Blob> {
   if (!response.ok) throw new Error(`GET ${url} failed with status ${response.status}`);
   const blob = await response.blob();
   // A full store only costs offline availability, so the write's failure is ignored.
-  if (!signal.aborted) set(url, blob, blobStore).catch(() => undefined);
+  if (!signal.aborted) void Promise.allSettled([writeImage(url, blob)]);
   return blob;
 }
 
@@ -94,5 +93,5 @@ export const clearImageCache: typeof Native.clearImageCache = async () => {
   downloadController.abort();
   downloadController = new AbortController();
   for (const [url, entry] of memoryEntries) deleteEntry(url, entry);
-  await clear(blobStore);
+  await clearImages();
 };
