@@ -6,7 +6,7 @@ import type { paths } from './schema.generated';
 export type ApiClient = Client<paths>;
 export type FetchRequest = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   fetch: FetchRequest;
   token?: string;
@@ -82,13 +82,35 @@ interface ApiResult<Data> {
   response: Response;
 }
 
-/** Resolves with the body of a 2xx response. Rejects with an `ApiError` in every other case. */
-export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
-  const { data, error, response } = await request.catch((cause: unknown) => {
+function awaitResult<Data>(request: Promise<ApiResult<Data>>): Promise<ApiResult<Data>> {
+  return request.catch((cause: unknown) => {
     throw convertToApiError(cause);
   });
+}
+
+function getBody<Data>({ data, error, response }: ApiResult<Data>): Data {
   if (!response.ok) {
     throw createResponseError(response.status, error, response.headers.get('Retry-After'));
   }
   return data as Data;
+}
+
+/** Resolves with the body of a 2xx response. Rejects with an `ApiError` in every other case. */
+export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+  return getBody(await awaitResult(request));
+}
+
+export interface TaggedBody<Data> {
+  body: Data;
+  etag: string | null;
+}
+
+/** Sends a GET with `etag` as `If-None-Match`. Resolves with null for 304 Not Modified. */
+export async function fetchIfModified<Data>(
+  etag: string | null,
+  sendRequest: (headers: Record<string, string>) => Promise<ApiResult<Data>>,
+): Promise<TaggedBody<Data> | null> {
+  const result = await awaitResult(sendRequest(etag ? { 'If-None-Match': etag } : {}));
+  const { status, headers } = result.response;
+  return status === 304 ? null : { body: getBody(result), etag: headers.get('ETag') };
 }

@@ -1,8 +1,8 @@
+import { splitIntoBatches } from '@/api/batches';
 import type { Category } from '@/api/types';
 import type { SyncServices } from '@/services/syncServices.types';
 import { discardDraft, resendDraft } from '@/sync/drafts';
 import type { Operation, PlaceFields } from '@/sync/operations';
-import { splitIntoBatches } from '@/sync/Puller';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
 type Ids = readonly string[];

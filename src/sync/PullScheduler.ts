@@ -23,6 +23,10 @@ export class PullScheduler {
         // It changes access to any number of places, and which like-ins they show.
         this.isFullPullDue = true;
         break;
+      case 'inbox.changed':
+        // It names no recommendation, because one request can mark 500.
+        this.isFullPullDue = true;
+        break;
       case 'session.ended':
         // The close code that follows ends the session.
         break;

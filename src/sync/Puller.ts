@@ -1,17 +1,11 @@
-import { unwrapResponse, type ApiClient } from '@/api/client';
+import { splitIntoBatches } from '@/api/batches';
+import { fetchIfModified, unwrapResponse, type ApiClient, type TaggedBody } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
-import type { Place } from '@/api/types';
+import type { Place, Recommendation } from '@/api/types';
 
 import type { ServerCache } from './ServerCache';
 
-/** The server's limit on the ids in one request. */
-const MAX_BATCH_SIZE = 500;
-
-export function splitIntoBatches(ids: readonly string[]): string[][] {
-  return Array.from({ length: Math.ceil(ids.length / MAX_BATCH_SIZE) }, (_, index) =>
-    ids.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
-  );
-}
+type PlaceVersion = Pick<Place, 'id' | 'version'>;
 
 export interface RecordIds {
   placeIds: string[];
@@ -20,8 +14,8 @@ export interface RecordIds {
 
 /** Copies the server's records into the cache. Every method rejects with an `ApiError`. */
 export class Puller {
-  /** The ETag of `/places/versions`, which is valid only for the cached places that it matched. */
-  private lastPull: { etag: string | null; placesById: ReadonlyMap<string, Place> } | null = null;
+  /** By the cached collection that each describes, so any change to the cache invalidates one. */
+  private readonly etags = new WeakMap<object, string | null>();
 
   constructor(
     private readonly api: ApiClient,
@@ -32,31 +26,14 @@ export class Puller {
     const [friendships, categories, recommendations, versions] = await Promise.all([
       unwrapResponse(this.api.GET('/friendships')),
       unwrapResponse(this.api.GET('/categories')),
-      unwrapResponse(this.api.GET('/recommendations')),
+      this.fetchRecommendations(),
       this.fetchVersions(),
     ]);
     this.cache.updateValue('friendships', friendships);
     this.cache.updateValue('categories', categories);
-
-    if (versions) {
-      const { placesById } = this.cache.state;
-      const readableIds = new Set(versions.items.map(({ id }) => id));
-      const removedIds = [...placesById.keys()].filter((id) => !readableIds.has(id));
-      const changedIds = versions.items
-        .filter(({ id, version }) => placesById.get(id)?.version !== version)
-        .map(({ id }) => id);
-      this.cache.updatePlaces([], removedIds);
-      await this.pullPlaces(changedIds);
-
-      // A place can change between the two requests, and then the ETag does not describe the cache.
-      const pulledPlaces = this.cache.state.placesById;
-      const isMatch = versions.items.every(
-        ({ id, version }) => pulledPlaces.get(id)?.version === version,
-      );
-      this.lastPull = isMatch ? { etag: versions.etag, placesById: pulledPlaces } : null;
-    }
+    if (versions) await this.pullChangedPlaces(versions);
     // After the places, so that a new recommendation never points to a place not yet cached.
-    this.cache.updateValue('recommendations', recommendations);
+    if (recommendations) this.storeRecommendations(recommendations);
     this.cache.updateValue('hasCompletedPull', true);
   }
 
@@ -65,6 +42,20 @@ export class Puller {
     await this.pullPlaces(placeIds);
     for (const id of recommendationIds) await this.pullRecommendation(id);
     await this.pullRecommendationsIfOutdated(hasGainedPlace);
+  }
+
+  private async pullChangedPlaces({
+    body: versions,
+    etag,
+  }: TaggedBody<PlaceVersion[]>): Promise<void> {
+    const isCached = ({ id, version }: PlaceVersion): boolean =>
+      this.cache.state.placesById.get(id)?.version === version;
+    const readableIds = new Set(versions.map(({ id }) => id));
+    const removedIds = [...this.cache.state.placesById.keys()].filter((id) => !readableIds.has(id));
+    this.cache.updatePlaces([], removedIds);
+    await this.pullPlaces(versions.filter((item) => !isCached(item)).map(({ id }) => id));
+    // A place can change between the two requests, and then `etag` does not describe the cache.
+    this.etags.set(this.cache.state.placesById, versions.every(isCached) ? etag : null);
   }
 
   /** Fetches `placeIds`, and removes those that are no longer readable. */
@@ -103,8 +94,8 @@ export class Puller {
       placeId === null ? hasGainedPlace : !placesById.has(placeId),
     );
     if (!isOutdated) return;
-    const fetched = await unwrapResponse(this.api.GET('/recommendations'));
-    this.cache.updateValue('recommendations', fetched);
+    const fetched = await this.fetchRecommendations();
+    if (fetched) this.storeRecommendations(fetched);
   }
 
   private async pullMissingCategories(places: readonly Place[]): Promise<void> {
@@ -113,17 +104,18 @@ export class Puller {
     this.cache.updateValue('categories', await unwrapResponse(this.api.GET('/categories')));
   }
 
-  /** Resolves with null when the cached places are current. */
-  private async fetchVersions() {
-    const etag = this.lastPull?.placesById === this.cache.state.placesById && this.lastPull.etag;
-    const request = this.api.GET('/places/versions', {
-      headers: etag ? { 'If-None-Match': etag } : {},
-    });
-    const response = await request.then(
-      (result) => result.response,
-      () => null,
-    );
-    if (response?.status === 304) return null;
-    return { items: await unwrapResponse(request), etag: response?.headers.get('ETag') ?? null };
+  private fetchVersions(): Promise<TaggedBody<PlaceVersion[]> | null> {
+    const etag = this.etags.get(this.cache.state.placesById) ?? null;
+    return fetchIfModified(etag, (headers) => this.api.GET('/places/versions', { headers }));
+  }
+
+  private fetchRecommendations(): Promise<TaggedBody<Recommendation[]> | null> {
+    const etag = this.etags.get(this.cache.state.recommendations) ?? null;
+    return fetchIfModified(etag, (headers) => this.api.GET('/recommendations', { headers }));
+  }
+
+  private storeRecommendations({ body, etag }: TaggedBody<Recommendation[]>): void {
+    this.cache.updateValue('recommendations', body);
+    this.etags.set(this.cache.state.recommendations, etag);
   }
 }

@@ -1,4 +1,4 @@
-import { buildCategory, buildPlace, buildRecommendation } from '@test/factories';
+import { buildCategory, buildPlace, buildRecommendation, VIEWER_ID } from '@test/factories';
 import { startSignedIn, startStore } from '@test/startStore';
 import { advanceTime, installFakeTimers } from '@test/timers';
 
@@ -6,6 +6,7 @@ installFakeTimers();
 
 const place = buildPlace();
 const otherPlace = buildPlace();
+const recommendation = buildRecommendation();
 
 function listRequests({ services }, path) {
   return services.network.requests.filter((request) => request.path === path);
@@ -18,6 +19,19 @@ async function startWithSocket(signedIn = {}) {
   await advanceTime();
   app.services.network.requests.length = 0;
   return { ...app, socket };
+}
+
+function stubUnchangedList({ services }, route, body) {
+  services.network.stub(route, ({ headers }) =>
+    headers['if-none-match'] ? { status: 304 } : { body, headers: { ETag: '"1"' } },
+  );
+}
+
+async function startWithTaggedRecommendations(recommendations) {
+  const app = await startWithSocket();
+  stubUnchangedList(app, 'GET /recommendations', recommendations);
+  await app.refresh();
+  return app;
 }
 
 describe('pull', () => {
@@ -82,11 +96,29 @@ describe('pull', () => {
     expect(app.getState().places).toHaveLength(500);
   });
 
-  test('keeps the cache on a 304', async () => {
+  test('keeps the cached recommendations on a 304', async () => {
+    const app = await startWithTaggedRecommendations([recommendation]);
+
+    await expect(app.refresh()).resolves.toBe(true);
+
+    expect(listRequests(app, '/recommendations').at(-1).headers['if-none-match']).toBe('"1"');
+    expect(app.getState().recommendations).toEqual([recommendation]);
+  });
+
+  test('sends no ETag for recommendations that an event has changed', async () => {
+    const app = await startWithTaggedRecommendations([]);
+    app.services.serverData.recommendations = [recommendation];
+    app.socket.receive({ type: 'recommendation.created', id: recommendation.id });
+    await advanceTime();
+
+    await app.refresh();
+
+    expect(listRequests(app, '/recommendations').at(-1).headers['if-none-match']).toBeUndefined();
+  });
+
+  test('keeps the cached places on a 304', async () => {
     const app = await startSignedIn({ places: [place] });
-    app.services.network.stub('GET /places/versions', ({ headers }) =>
-      headers['if-none-match'] ? { status: 304 } : { body: [place], headers: { ETag: '"1"' } },
-    );
+    stubUnchangedList(app, 'GET /places/versions', [place]);
     await app.refresh();
 
     await expect(app.refresh()).resolves.toBe(true);
@@ -154,9 +186,9 @@ describe('events', () => {
   });
 
   test('update the recommendation of a removed place', async () => {
-    const recommendation = buildRecommendation({ placeId: place.id });
-    const app = await startWithSocket({ places: [place], recommendations: [recommendation] });
-    const recommendations = [{ ...recommendation, placeId: null }];
+    const placeRecommendation = buildRecommendation({ placeId: place.id });
+    const app = await startWithSocket({ places: [place], recommendations: [placeRecommendation] });
+    const recommendations = [{ ...placeRecommendation, placeId: null }];
     Object.assign(app.services.serverData, { places: [], recommendations });
 
     app.socket.receive({ type: 'place.removed', id: place.id });
@@ -165,16 +197,29 @@ describe('events', () => {
     expect(app.getState()).toMatchObject({ places: [], recommendations });
   });
 
+  test('fetch a read mark from another device', async () => {
+    const app = await startWithSocket({ recommendations: [recommendation] });
+    app.services.serverData.recommendations = [{ ...recommendation, read: true }];
+
+    app.socket.receive({ type: 'inbox.changed', id: VIEWER_ID });
+    await advanceTime();
+
+    expect(app.getState().recommendations).toMatchObject([{ read: true }]);
+  });
+
   test('announce a new recommendation with its place', async () => {
     const app = await startWithSocket();
-    const recommendation = buildRecommendation({ placeId: place.id });
-    Object.assign(app.services.serverData, { places: [place], recommendations: [recommendation] });
+    const placeRecommendation = buildRecommendation({ placeId: place.id });
+    Object.assign(app.services.serverData, {
+      places: [place],
+      recommendations: [placeRecommendation],
+    });
 
-    app.socket.receive({ type: 'recommendation.created', id: recommendation.id });
+    app.socket.receive({ type: 'recommendation.created', id: placeRecommendation.id });
     await advanceTime();
 
     expect(app.getState().notices).toEqual([
-      { type: 'recommendation', recommendation, placeName: place.name },
+      { type: 'recommendation', recommendation: placeRecommendation, placeName: place.name },
     ]);
   });
 });
