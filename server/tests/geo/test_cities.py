@@ -23,6 +23,9 @@ def test_returns_a_city_with_its_state_and_country(viewer):
     ("query", "expected_name", "expected_country_code"),
     [
         ("München", "Munich", "DE"),
+        ("münch", "Munich", "DE"),
+        ("Lisboa", "Lisbon", "PT"),
+        ("Helsingfors", "Helsinki", "FI"),
         ("Cologne", "Köln", "DE"),
         ("Roma", "Rome", "IT"),
         ("Wien", "Vienna", "AT"),
@@ -38,6 +41,10 @@ def test_returns_a_city_with_its_state_and_country(viewer):
         ("Paris, USA", "Paris", "US"),
         ("Portland, Maine, United States", "Portland", "US"),
         ("paris texas", "Paris", "US"),
+        ("san jose costa rica", "San José", "CR"),
+        ("Austin, TX", "Austin", "US"),
+        ("austin tx", "Austin", "US"),
+        ("san fransisco", "San Francisco", "US"),
         ("Barcleona", "Barcelona", "ES"),
     ],
 )
@@ -45,6 +52,13 @@ def test_ranks_the_expected_city_first(session, query, expected_name, expected_c
     city = search_cities(session, query)[0]
 
     assert (city.name, city.country_code) == (expected_name, expected_country_code)
+
+
+@pytest.mark.parametrize("query", ["Lis", "Pra", "San Fran"])
+def test_primary_names_outrank_the_prefix_of_an_alternate_name(session, query):
+    names = [city.name for city in search_cities(session, query)[:5]]
+
+    assert all(name.startswith(query) for name in names), names
 
 
 def test_a_short_prefix_lists_the_largest_cities(session):

@@ -1,5 +1,7 @@
 """Worldwide city search."""
 
+from collections.abc import Iterator
+
 from sqlalchemy import ColumnElement, Text, any_, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
@@ -16,6 +18,7 @@ MAX_SHORT_KEY_LENGTH = 3
 MIN_LARGE_CITY_POPULATION = 100_000
 MIN_TYPO_KEY_LENGTH = 4
 MAX_TYPO_KEY_LENGTH = 24
+MAX_AREA_WORD_COUNT = 3
 # Factors on population, which is the base rank.
 EXACT_MATCH_WEIGHT = 50
 PRIMARY_NAME_WEIGHT = 30
@@ -34,27 +37,57 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
     configure_planner(session)
     area = area.split(",")[0]
     if len(key) <= MAX_SHORT_KEY_LENGTH:
-        cities = _find_cities(session, key, area, _starts_with(key) & _is_exact_or_large(key))
+        condition = _starts_with(key) & _is_strong_match(key) & _is_exact_or_large(key)
+        cities = _find_cities(session, key, area, condition)
         if len(cities) == MAX_RESULT_COUNT:
             return cities
-    cities = _find_cities(session, key, area, _starts_with(key))
+    for interpretation in _generate_interpretations(key, area):
+        if cities := _find_cities(session, *interpretation):
+            return cities
+    return []
 
-    if not cities and not area and " " in key:
-        leading_key, _, last_word = key.rpartition(" ")
-        cities = _find_cities(session, leading_key, last_word, _starts_with(leading_key))
 
+def _generate_interpretations(
+    key: str, area: str
+) -> Iterator[tuple[str, str, ColumnElement[bool]]]:
+    """Yield the key, area and name condition of each way to parse a query, the likeliest first."""
+    yield key, area, _starts_with(key)
+
+    splits = [] if area else _split_trailing_words(key)
+    for leading_key, trailing_words in splits:
+        yield leading_key, trailing_words, _starts_with(leading_key)
     # An unknown area, such as the state code in "Austin, TX", must not hide the city.
-    if not cities and area:
-        cities = _find_cities(session, key, "", _starts_with(key))
+    if area:
+        yield key, "", _starts_with(key)
 
-    if not cities and MIN_TYPO_KEY_LENGTH <= len(key) <= MAX_TYPO_KEY_LENGTH:
+    if MIN_TYPO_KEY_LENGTH <= len(key) <= MAX_TYPO_KEY_LENGTH:
         variants = literal(generate_typo_variants(key), ARRAY(Text))
-        cities = _find_cities(session, key, area, CityName.search_key == any_(variants))
-    return cities
+        yield key, area, CityName.search_key == any_(variants)
+    # "Austin TX". This follows the typos, so that "san fransisco" is not the town of San.
+    for leading_key, _ in splits:
+        yield leading_key, "", CityName.search_key == leading_key
+
+
+def _split_trailing_words(key: str) -> list[tuple[str, str]]:
+    """Split "a b c" into ("a b", "c") and ("a", "b c")."""
+    words = key.split()
+    return [
+        (" ".join(words[:-word_count]), " ".join(words[-word_count:]))
+        for word_count in range(1, min(len(words) - 1, MAX_AREA_WORD_COUNT) + 1)
+    ]
 
 
 def _starts_with(key: str) -> ColumnElement[bool]:
     return CityName.search_key.startswith(key, autoescape=True)
+
+
+def _is_strong_match(key: str) -> ColumnElement[bool]:
+    """Match a primary name, or an alternate name that `key` spells entirely or mostly.
+
+    A large city has hundreds of alternate names, so most short prefixes start one by chance.
+    """
+    max_name_length = len(key) if len(key) <= MAX_SHORT_KEY_LENGTH else 2 * len(key) - 1
+    return CityName.is_primary | (func.length(CityName.search_key) <= max_name_length)
 
 
 def _is_exact_or_large(key: str) -> ColumnElement[bool]:
@@ -69,7 +102,11 @@ def _find_cities(
     exact_weight = case((CityName.search_key == key, EXACT_MATCH_WEIGHT), else_=1)
     primary_weight = case((CityName.is_primary, PRIMARY_NAME_WEIGHT), else_=1)
     matches = (
-        select(CityName.city_id, func.max(exact_weight * primary_weight).label("weight"))
+        select(
+            CityName.city_id,
+            func.bool_or(_is_strong_match(key)).label("is_strong"),
+            func.max(exact_weight * primary_weight).label("weight"),
+        )
         .where(name_condition)
         .group_by(CityName.city_id)
         .subquery()
@@ -86,7 +123,9 @@ def _find_cities(
         )
         .join(matches, matches.c.city_id == City.id)
         .join(Country, Country.code == City.country_code)
-        .order_by((matches.c.weight * (City.population + 1.0)).desc(), City.id)
+        .order_by(
+            matches.c.is_strong.desc(), (matches.c.weight * (City.population + 1.0)).desc(), City.id
+        )
         .limit(MAX_RESULT_COUNT)
     )
     if area_prefix := normalize_text(area).replace(".", ""):
