@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { FirstLoadState } from '@/components/lists/ListStates';
 import { PlaceCardSkeletons } from '@/components/places/PlaceCardSkeletons';
-import { PlaceList, usePlaceColumnCount } from '@/components/places/PlaceList';
+import { PlaceList } from '@/components/places/PlaceList';
 import { PlaceSearchField } from '@/components/places/PlaceSearchField';
 import { PlacesEmptyState } from '@/components/places/PlacesEmptyState';
 import { PlacesToolbar } from '@/components/places/PlacesToolbar';
@@ -21,17 +21,13 @@ export function PlacesScreen(): ReactNode {
   const { venues, scope, query, unfilteredCount } = useFilteredVenues();
   const { groupingMode } = usePlaceFilters();
   const rows = usePlaceRows(venues, scope, groupingMode);
-  const columnCount = usePlaceColumnCount();
   const { collapseProgress, onScroll } = useCollapsingHeader();
 
   const emptyState =
     loadStatus === 'ready' ? (
       <PlacesEmptyState isSearching={query !== '' && unfilteredCount > 0} />
     ) : (
-      <FirstLoadState
-        subject="your places"
-        skeleton={<PlaceCardSkeletons columnCount={columnCount} />}
-      />
+      <FirstLoadState subject="your places" skeleton={<PlaceCardSkeletons />} />
     );
   // An empty state has its own action, which the floating button would cover on a small phone.
   const isEmpty = loadStatus === 'ready' && rows.length === 0;

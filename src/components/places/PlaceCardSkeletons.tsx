@@ -1,38 +1,27 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Skeleton, SkeletonGroup } from '@/components/ui';
+import { useGridColumnCount } from '@/components/lists/cardGrid';
+import { Skeleton, SkeletonGrid } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import { PLACE_COVER_HEIGHT } from './PlaceCard';
 
-const ROW_COUNT = 3;
-
-export function PlaceCardSkeletons({ columnCount }: { columnCount: number }): ReactNode {
+export function PlaceCardSkeletons(): ReactNode {
+  const columnCount = useGridColumnCount();
   return (
-    <SkeletonGroup label="Loading places" style={styles.group}>
-      {Array.from({ length: ROW_COUNT }, (_row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {Array.from({ length: columnCount }, (_column, columnIndex) => (
-            <Card key={columnIndex} style={styles.card} contentStyle={styles.content}>
-              <Skeleton height={PLACE_COVER_HEIGHT} radius={0} />
-              <View style={styles.lines}>
-                <Skeleton width="60%" height={18} />
-                <Skeleton width="30%" height={12} />
-                <Skeleton width="45%" height={16} />
-              </View>
-            </Card>
-          ))}
-        </View>
-      ))}
-    </SkeletonGroup>
+    <SkeletonGrid label="Loading places" rowCount={3} columnCount={columnCount} style={styles.grid}>
+      <Skeleton height={PLACE_COVER_HEIGHT} radius={0} />
+      <View style={styles.lines}>
+        <Skeleton width="60%" height={18} />
+        <Skeleton width="30%" height={12} />
+        <Skeleton width="45%" height={16} />
+      </View>
+    </SkeletonGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { paddingTop: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.lg },
-  card: { flex: 1 },
-  content: { padding: 0 },
+  grid: { paddingTop: spacing.sm },
   lines: { gap: 10, padding: 14 },
 });

@@ -60,30 +60,62 @@ export function SkeletonGroup({ label, style, children }: SkeletonGroupProps): R
   );
 }
 
-export function SkeletonRows({
-  label,
-  rowCount = 4,
-}: {
-  label: string;
-  rowCount?: number;
-}): ReactNode {
+interface SkeletonGridProps extends SkeletonGroupProps {
+  rowCount: number;
+  columnCount: number;
+}
+
+/** A grid of cards that each hold `children`. */
+export function SkeletonGrid({
+  rowCount,
+  columnCount,
+  children,
+  ...groupProps
+}: SkeletonGridProps): ReactNode {
   return (
-    <SkeletonGroup label={label}>
-      {Array.from({ length: rowCount }, (_row, index) => (
-        <Card key={index} contentStyle={styles.row}>
-          <Skeleton width={56} height={56} radius={radii.tile} />
-          <View style={styles.lines}>
-            <Skeleton width="70%" height={16} />
-            <Skeleton width="45%" height={12} />
-          </View>
-        </Card>
+    <SkeletonGroup {...groupProps}>
+      {Array.from({ length: rowCount }, (_row, rowIndex) => (
+        <View key={rowIndex} style={styles.gridRow}>
+          {Array.from({ length: columnCount }, (_column, columnIndex) => (
+            <Card key={columnIndex} style={styles.card} contentStyle={styles.cardContent}>
+              {children}
+            </Card>
+          ))}
+        </View>
       ))}
     </SkeletonGroup>
   );
 }
 
+interface SkeletonRowsProps {
+  label: string;
+  rowCount?: number;
+  columnCount?: number;
+}
+
+export function SkeletonRows({
+  label,
+  rowCount = 4,
+  columnCount = 1,
+}: SkeletonRowsProps): ReactNode {
+  return (
+    <SkeletonGrid label={label} rowCount={rowCount} columnCount={columnCount}>
+      <View style={styles.row}>
+        <Skeleton width={56} height={56} radius={radii.tile} />
+        <View style={styles.lines}>
+          <Skeleton width="70%" height={16} />
+          <Skeleton width="45%" height={12} />
+        </View>
+      </View>
+    </SkeletonGrid>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { gap: spacing.md },
+  gridRow: { flexDirection: 'row', gap: spacing.lg },
+  card: { flex: 1 },
+  cardContent: { padding: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, gap: 10 },
 });
