@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { NoteSheetProvider } from '@/components/likeIns/NoteSheetProvider';
 import { UiProvider } from '@/components/ui';
 import { useInviteLinkCapture } from '@/hooks/invites/useInviteLinkCapture';
+import { useNotificationCleanup } from '@/hooks/notifications/useNotificationCleanup';
 import { VenuesProvider } from '@/hooks/venues/useVenues';
 import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -32,6 +33,7 @@ function useNavigationTheme(): Theme {
 export function AppNavigation(): ReactElement {
   const session = useSession();
   useInviteLinkCapture();
+  useNotificationCleanup();
   return (
     <NavigationContainer
       linking={linking}
