@@ -40,6 +40,11 @@ async function waitForStableSheet(page: Page) {
   }).toPass({ timeout: 20_000 });
 }
 
+async function waitForMapRedraw(page: Page) {
+  const busyMaps = page.locator('[aria-busy="true"]:has(canvas)').filter({ visible: true });
+  await expect(busyMaps).toHaveCount(0, { timeout: 30_000 });
+}
+
 /** Writes `screenshots/<name>.<variant>.png`, and checks both colour schemes with axe. */
 export async function captureScreen(page: Page, name: string) {
   const variants = [...PHONE_VARIANTS, ...(process.env.SCREENSHOT_ALL_SIZES ? OTHER_VARIANTS : [])];
@@ -48,6 +53,7 @@ export async function captureScreen(page: Page, name: string) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await waitForStableSheet(page);
+    await waitForMapRedraw(page);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
     if (viewport === PHONE_VIEWPORT) {
       expect.soft(await findSeriousViolations(page), `axe: ${name}.${suffix}`).toEqual([]);
