@@ -153,11 +153,14 @@ def test_a_share_and_the_recipients_account_deletion_do_not_deadlock(
     assert get_place(owner, private_place_id)["visibility"] == "private"
 
 
+@pytest.mark.parametrize(
+    "fields", [{"name": "Nova"}, {"city": None, "lat": 60.45}], ids=["name", "geocoded city"]
+)
 def test_an_edit_and_the_owners_account_deletion_do_not_deadlock(
-    owner, private_place_id, run_overlapping
+    owner, private_place_id, run_overlapping, fields
 ):
     requests = [
-        lambda: edit_place(owner, private_place_id, name="Nova"),
+        lambda: edit_place(owner, private_place_id, **fields),
         lambda: owner.delete("/me"),
     ]
 

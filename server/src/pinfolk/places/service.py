@@ -66,14 +66,15 @@ def update_place(session: Session, viewer_id: UUID, place_id: UUID, body: PlaceU
     if body.category_id is not None:
         require_assignable_category(session, viewer_id, body.category_id)
 
-    previous_position = (place.lat, place.lng)
+    position = (changes.get("lat", place.lat), changes.get("lng", place.lng))
+    if changes.get("city", place.city) is None and position != (place.lat, place.lng):
+        changes["city"], changes["country_code"] = _find_city(session, *position)
+
+    # These must flush as one UPDATE: a second one would recheck the foreign keys, and so lock the
+    # owner's row after the place's.
     for name, value in changes.items():
         setattr(place, name, value)
-    if place.city is None and (place.lat, place.lng) != previous_position:
-        place.city, place.country_code = _find_city(session, place.lat, place.lng)
     place.updated_at = max(place.updated_at, _clamp_client_time(body.updated_at))
-    # In the same UPDATE: a second one would recheck the foreign keys, and so lock the owner's row
-    # after the place's.
     place.revision = NEW_REVISION
     session.flush()
     publish_event(session, "place.updated", place_id, locked_place.reader_ids)
