@@ -6,6 +6,7 @@ import {
   getEnclosingRegion,
   getRegionAround,
   isInRegion,
+  padRegion,
   scaleRegion,
   WORLD_REGION,
 } from './mapRegions';
@@ -55,6 +56,14 @@ test('a scaled region never extends past a pole', () => {
   const region = scaleRegion({ ...HELSINKI, latDelta: 40, lngDelta: 40 }, 10);
 
   expect(region.lat + region.latDelta / 2).toBeLessThan(90);
+});
+
+test('a padded region has the requested fraction of its height above the original', () => {
+  const region = { lat: 60, lng: 25, latDelta: 2, lngDelta: 4 };
+
+  const padded = padRegion(region, { top: 0.375, bottom: 0.125, horizontal: 0.25 });
+
+  expect(padded).toEqual({ lat: 60.5, lng: 25, latDelta: 4, lngDelta: 8 });
 });
 
 test('neighbouring regions coarsen to the same centre', () => {

@@ -1,4 +1,4 @@
-import { wrapLongitude, type Coordinates } from './distance';
+import { type Coordinates, METERS_PER_LATITUDE_DEGREE, wrapLongitude } from './distance';
 
 /** A rectangle of the map: its centre and its full height and width in degrees. */
 export interface MapRegion extends Coordinates {
@@ -6,7 +6,6 @@ export interface MapRegion extends Coordinates {
   lngDelta: number;
 }
 
-const METERS_PER_DEGREE = 111_195;
 /** Web Mercator ends at this latitude. */
 const MAX_LATITUDE = 85;
 /** Google Maps cannot express bounds that span the whole circle. */
@@ -29,7 +28,7 @@ function clampRegion({ lat, lng, latDelta, lngDelta }: MapRegion): MapRegion {
 
 /** The square of `sideMeters` around `center`. */
 export function getRegionAround(center: Coordinates, sideMeters: number): MapRegion {
-  const latDelta = sideMeters / METERS_PER_DEGREE;
+  const latDelta = sideMeters / METERS_PER_LATITUDE_DEGREE;
   const lngDelta = latDelta / Math.cos((center.lat * Math.PI) / 180);
   return clampRegion({ lat: center.lat, lng: center.lng, latDelta, lngDelta });
 }
@@ -68,6 +67,27 @@ export function getEnclosingRegion(
     ...center,
     latDelta: Math.max(minRegion.latDelta, (north - south) * scale),
     lngDelta: Math.max(minRegion.lngDelta, (eastOffset - westOffset) * scale),
+  });
+}
+
+/** The fractions of a map's height (`top`, `bottom`) and width (`horizontal`, for each side). */
+interface RegionPadding {
+  top: number;
+  bottom: number;
+  horizontal: number;
+}
+
+/** The larger region that, fitted to a map, keeps `region` inside `padding`. */
+export function padRegion(
+  region: MapRegion,
+  { top, bottom, horizontal }: RegionPadding,
+): MapRegion {
+  const latDelta = region.latDelta / (1 - top - bottom);
+  return clampRegion({
+    lat: region.lat + (latDelta * (top - bottom)) / 2,
+    lng: region.lng,
+    latDelta,
+    lngDelta: region.lngDelta / (1 - 2 * horizontal),
   });
 }
 

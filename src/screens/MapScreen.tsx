@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyMapCard } from '@/components/map/EmptyMapCard';
 import { LocateButton } from '@/components/map/LocateButton';
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { MapCardScrollView } from '@/components/map/MapCardScrollView';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { VenuePreview } from '@/components/map/VenuePreview';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
@@ -54,8 +55,7 @@ export function MapScreen(): ReactElement {
         selectedPinId={firstSelectedVenue?.id}
         viewerPosition={position}
         onPress={selection.clearSelection}
-        onPinPress={selection.selectPin}
-        onClusterPress={selection.openCluster}
+        onMarkerPress={selection.openMarker}
         onRegionChange={viewport.setVisibleRegion}
       />
       <View style={[styles.bottomBar, isWide && styles.wideBottomBar]}>
@@ -66,7 +66,11 @@ export function MapScreen(): ReactElement {
           <LocateButton onLocate={viewport.showNeighbourhood} />
         </View>
         <View style={[styles.cardColumn, { width: cardColumnWidth }]}>
-          {pins.length === 0 && <EmptyMapCard hasPlaces={unfilteredCount > 0} />}
+          {pins.length === 0 && (
+            <MapCardScrollView>
+              <EmptyMapCard hasPlaces={unfilteredCount > 0} />
+            </MapCardScrollView>
+          )}
           {firstSelectedVenue && (
             <VenuePreview
               key={firstSelectedVenue.id}

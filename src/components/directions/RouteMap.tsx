@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Place, Route } from '@/api/types';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { Coordinates } from '@/domain/distance';
-import { getEnclosingRegion } from '@/domain/mapRegions';
+import { getEnclosingRegion, padRegion } from '@/domain/mapRegions';
 import { getRouteCoordinates } from '@/domain/routes';
 import { usePlacePins } from '@/hooks/map/usePlacePins';
 
-const MIN_SIDE_METERS = 400;
-/** Points kept free at each edge of the map, so that a pin at an end of the route shows whole. */
-const EDGE_MARGIN = 64;
-const MAX_FIT_SCALE = 2;
+const FIT_OPTIONS = { scale: 1, minSideMeters: 300 };
+/** In points. A pin extends upwards from its position, and the header's wave overlaps the map. */
+const PADDING = { top: 76, bottom: 44, horizontal: 48 };
+/** The padding shrinks on a map smaller than this, and before the first layout. */
+const MIN_MAP_SIDE = 140;
 
 interface RouteMapProps {
   place: Place;
@@ -24,23 +25,22 @@ interface RouteMapProps {
 export function RouteMap({ place, origin, route, bottomInset }: RouteMapProps): ReactElement {
   const { lat, lng } = place;
   const pins = usePlacePins(place);
-  const [shortSide, setShortSide] = useState(0);
+  const [mapSize, setMapSize] = useState({ width: 0, height: 0 });
   const line = useMemo(() => (route ? getRouteCoordinates(route) : undefined), [route]);
 
   const camera = useMemo(() => {
     const positions = [{ lat, lng }, ...(origin ? [origin] : []), ...(line ?? [])];
-    const freeSide = shortSide - 2 * EDGE_MARGIN;
-    const scale = freeSide > 0 ? Math.min(MAX_FIT_SCALE, shortSide / freeSide) : MAX_FIT_SCALE;
-    return { region: getEnclosingRegion(positions, { scale, minSideMeters: MIN_SIDE_METERS }) };
-  }, [lat, line, lng, origin, shortSide]);
+    const height = Math.max(MIN_MAP_SIDE, mapSize.height - bottomInset);
+    const region = padRegion(getEnclosingRegion(positions, FIT_OPTIONS), {
+      top: PADDING.top / height,
+      bottom: PADDING.bottom / height,
+      horizontal: PADDING.horizontal / Math.max(MIN_MAP_SIDE, mapSize.width),
+    });
+    return { region };
+  }, [bottomInset, lat, line, lng, mapSize.height, mapSize.width, origin]);
 
   return (
-    <View
-      style={styles.container}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setShortSide(Math.min(layout.width, layout.height - bottomInset))
-      }
-    >
+    <View style={styles.container} onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}>
       <MapCanvas
         accessibilityLabel={`Map of the ${route ? 'route to' : 'area around'} ${place.name}`}
         camera={camera}

@@ -2,13 +2,16 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
-import { formatCount } from '@/domain/formatting';
 import { radii, useTheme } from '@/theme';
 
 const HALO_WIDTH = 6;
 
-export function getClusterLabel(pinCount: number): string {
-  return `Group of ${formatCount(pinCount, 'place')}`;
+function getDiameter(pinCount: number): number {
+  return 32 + 5 * String(pinCount).length;
+}
+
+export function getClusterHeight(pinCount: number): number {
+  return getDiameter(pinCount) + 2 * HALO_WIDTH;
 }
 
 export const ClusterGlyph = memo(function ClusterGlyph({
@@ -17,7 +20,7 @@ export const ClusterGlyph = memo(function ClusterGlyph({
   pinCount: number;
 }): ReactElement {
   const { colors } = useTheme();
-  const diameter = 32 + 5 * String(pinCount).length;
+  const diameter = getDiameter(pinCount);
   const fill = { backgroundColor: colors.textHeading };
 
   return (

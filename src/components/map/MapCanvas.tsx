@@ -1,12 +1,10 @@
-import type { Feature, Point } from 'geojson';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
-import { Polyline, type Region } from 'react-native-maps';
+import { Polyline } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapRegion } from '@/domain/mapRegions';
 import { usePinIndex } from '@/hooks/map/usePinIndex';
 import { useTheme } from '@/theme';
 import { getMapColors } from '@/theme/mapColors';
@@ -14,28 +12,8 @@ import { getMapColors } from '@/theme/mapColors';
 import { buildGoogleMapStyle } from './googleMapStyle';
 import { CAMERA_ANIMATION_MS, CLUSTER_RADIUS, ROUTE_CASING_WIDTH, ROUTE_WIDTH } from './mapMetrics';
 import type { MapCamera, MapCanvasProps } from './mapTypes';
-import {
-  ClusterMarker,
-  PinMarker,
-  PinStateContext,
-  toCoordinates,
-  toLatLng,
-} from './NativeMarkers';
-
-// The clustering library's declarations mistype these values, which are GeoJSON features.
-type ClusterFeature = Feature<Point, { point_count: number }> & { onPress: () => void };
-type PinFeature = Feature<Point, { pinId: string }>;
-
-function toNativeRegion(region: MapRegion): Region {
-  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lngDelta };
-}
-
-function toMapRegion(region: Region): MapRegion {
-  const { latitudeDelta, longitudeDelta } = region;
-  // Android reports a negative `longitudeDelta` for a region across the antimeridian.
-  const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
-  return { ...toCoordinates(region), latDelta: latitudeDelta, lngDelta };
-}
+import { toCoordinates, toLatLng, toMapRegion, toNativeRegion } from './nativeCoordinates';
+import { type ClusterIndex, ClusterMarker, MarkerStateContext, PinMarker } from './NativeMarkers';
 
 function moveCamera(map: MapView, { region, keepsZoom }: MapCamera, durationMs: number): void {
   const center = toLatLng(region);
@@ -43,18 +21,6 @@ function moveCamera(map: MapView, { region, keepsZoom }: MapCamera, durationMs: 
   // `animateCamera` replaces a duration of 0 with its default.
   else if (durationMs === 0) map.setCamera({ center });
   else map.animateCamera({ center }, { duration: durationMs });
-}
-
-function renderCluster({ id, geometry, properties, onPress }: ClusterFeature): ReactElement {
-  const [longitude = 0, latitude = 0] = geometry.coordinates;
-  return (
-    <ClusterMarker
-      key={`cluster-${id}`}
-      coordinate={{ latitude, longitude }}
-      pinCount={properties.point_count}
-      onPress={onPress}
-    />
-  );
 }
 
 /** The phone's map: Apple Maps on iOS and Google Maps on Android. It fills its parent. */
@@ -68,15 +34,15 @@ export function MapCanvas({
   viewerPosition,
   route,
   onPress,
-  onPinPress,
+  onMarkerPress,
   onPinDragEnd,
-  onClusterPress,
   onRegionChange,
 }: MapCanvasProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const { pinsById, locations } = usePinIndex(pins);
+  const { locations, buildMarker } = usePinIndex(pins, selectedPinId);
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
+  const clusterIndexRef = useRef<ClusterIndex>(null);
   const [initialCamera] = useState(camera);
   const [isReady, setIsReady] = useState(false);
 
@@ -110,10 +76,15 @@ export function MapCanvas({
     ];
   }, [colors, locations, route]);
 
+  function renderCluster({ id }: { id: number }): ReactElement | null {
+    const clusterIndex = clusterIndexRef.current;
+    return clusterIndex && <ClusterMarker key={id} clusterIndex={clusterIndex} clusterId={id} />;
+  }
+
   const isInteractive = interaction !== 'none';
 
   return (
-    <PinStateContext value={{ pinsById, selectedPinId, onPinPress, onPinDragEnd }}>
+    <MarkerStateContext value={{ buildMarker, onMarkerPress, onPinDragEnd }}>
       <ClusteredMapView
         ref={mapRef}
         accessibilityLabel={accessibilityLabel}
@@ -133,19 +104,14 @@ export function MapCanvas({
         pitchEnabled={false}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
-        clusteringEnabled={Boolean(onClusterPress)}
+        clusteringEnabled={Boolean(onMarkerPress)}
         radius={CLUSTER_RADIUS}
         // The library's layout animation would apply to every view of the next commit.
         animationEnabled={false}
-        // Its spiral omits pins when two clusters are in view; `onClusterPress` reaches them all.
+        // Its spiral omits pins when two clusters are in view; `onMarkerPress` reaches them all.
         spiralEnabled={false}
-        preserveClusterPressBehavior
+        superClusterRef={clusterIndexRef}
         renderCluster={renderCluster}
-        onClusterPress={(_cluster, features) =>
-          onClusterPress?.(
-            (features as unknown as PinFeature[]).map(({ properties }) => properties.pinId),
-          )
-        }
         onMapReady={() => setIsReady(true)}
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== 'marker-press') {
@@ -156,6 +122,6 @@ export function MapCanvas({
       >
         {overlays}
       </ClusteredMapView>
-    </PinStateContext>
+    </MarkerStateContext>
   );
 }

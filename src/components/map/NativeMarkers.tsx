@@ -1,92 +1,89 @@
-import { createContext, use, type ReactElement } from 'react';
+import { createContext, type ReactElement, use, useMemo } from 'react';
 import { View } from 'react-native';
 import { type LatLng, Marker } from 'react-native-maps';
+import type Supercluster from 'supercluster';
 
-import { type Coordinates, wrapLongitude } from '@/domain/distance';
+import type { PinIndex } from '@/hooks/map/usePinIndex';
+import { useTheme } from '@/theme';
 
-import { ClusterGlyph, getClusterLabel } from './ClusterGlyph';
-import { getPinZIndex } from './mapMetrics';
-import type { MapCanvasProps, MapPin } from './mapTypes';
-import { measurePin, PinGlyph } from './PinGlyph';
+import { getMarkerZIndex } from './mapMetrics';
+import type { MapCanvasProps } from './mapTypes';
+import { getMarkerHeight, getMarkerLabel, MarkerGlyph } from './MarkerGlyph';
+import { toCoordinates, toLatLng } from './nativeCoordinates';
 
-interface PinState extends Pick<MapCanvasProps, 'selectedPinId' | 'onPinPress' | 'onPinDragEnd'> {
-  pinsById: ReadonlyMap<string, MapPin>;
-}
+export type ClusterIndex = Supercluster<PinMarkerProps>;
+
+type MarkerState = Pick<PinIndex, 'buildMarker'> &
+  Pick<MapCanvasProps, 'onMarkerPress' | 'onPinDragEnd'>;
 
 /**
  * The clustering library rebuilds its index whenever a marker element changes, so everything but
  * a marker's id and coordinate reaches it through this context.
  */
-export const PinStateContext = createContext<PinState>({ pinsById: new Map() });
+export const MarkerStateContext = createContext<MarkerState>({ buildMarker: () => null });
 
-export function toLatLng({ lat, lng }: Coordinates): LatLng {
-  return { latitude: lat, longitude: lng };
-}
+function NativeMarker({ pinIds }: { pinIds: readonly string[] }): ReactElement | null {
+  const { isDark } = useTheme();
+  const { buildMarker, onMarkerPress, onPinDragEnd } = use(MarkerStateContext);
+  const marker = buildMarker(pinIds);
+  if (!marker) return null;
 
-export function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
-  return { lat: latitude, lng: wrapLongitude(longitude) };
-}
-
-interface PinMarkerProps {
-  pinId: string;
-  /** The clustering library recognises a marker by this prop. */
-  coordinate: LatLng;
-}
-
-export function PinMarker({ pinId, coordinate }: PinMarkerProps): ReactElement | null {
-  const { pinsById, selectedPinId, onPinPress, onPinDragEnd } = use(PinStateContext);
-  const pin = pinsById.get(pinId);
-  if (!pin) return null;
-
-  const { icon, owner, likeInCount } = pin;
-  const isSelected = pinId === selectedPinId;
+  const { leadPin, isSelected } = marker;
+  const { icon, owner, likeInCount } = leadPin;
 
   return (
     <Marker
       // A mounted marker keeps its z-index and bitmap on Android, and never shrinks on iOS.
-      key={`${icon} ${owner} ${likeInCount} ${isSelected}`}
-      coordinate={coordinate}
+      key={[icon, owner, likeInCount, pinIds.length, isSelected, isDark].join()}
+      coordinate={toLatLng(leadPin)}
       // Google Maps anchors the bottom centre by default; Apple Maps anchors the middle.
-      centerOffset={{ x: 0, y: -measurePin(likeInCount, isSelected).height / 2 }}
-      zIndex={getPinZIndex(likeInCount, isSelected)}
+      centerOffset={{ x: 0, y: -getMarkerHeight(marker) / 2 }}
+      zIndex={getMarkerZIndex(marker)}
       draggable={Boolean(onPinDragEnd)}
       isPreselected={Boolean(onPinDragEnd)}
       stopPropagation
-      onPress={() => onPinPress?.(pinId)}
+      onPress={() => onMarkerPress?.(marker)}
       onDragEnd={({ nativeEvent }) => onPinDragEnd?.(toCoordinates(nativeEvent.coordinate))}
     >
       {/* Neither map passes a marker's own accessibility props to the view that it displays. */}
       <View
         accessible
-        role={onPinPress ? 'button' : 'img'}
-        aria-label={pin.accessibilityLabel}
+        role={onMarkerPress ? 'button' : 'img'}
+        aria-label={getMarkerLabel(marker)}
         aria-selected={isSelected}
         collapsable={false}
       >
-        <PinGlyph {...{ icon, owner, likeInCount, isSelected }} />
+        <MarkerGlyph marker={marker} />
       </View>
     </Marker>
   );
+}
+
+interface PinMarkerProps {
+  pinId: string;
+  /** Read by the clustering library, which recognises a marker by this prop. */
+  coordinate: LatLng;
+}
+
+export function PinMarker({ pinId }: PinMarkerProps): ReactElement {
+  return <NativeMarker pinIds={[pinId]} />;
 }
 
 interface ClusterMarkerProps {
-  coordinate: LatLng;
-  pinCount: number;
-  onPress: () => void;
+  clusterIndex: ClusterIndex;
+  clusterId: number;
 }
 
-export function ClusterMarker({ coordinate, pinCount, onPress }: ClusterMarkerProps): ReactElement {
-  return (
-    <Marker
-      key={pinCount}
-      coordinate={coordinate}
-      anchor={{ x: 0.5, y: 0.5 }}
-      stopPropagation
-      onPress={onPress}
-    >
-      <View accessible role="button" aria-label={getClusterLabel(pinCount)} collapsable={false}>
-        <ClusterGlyph pinCount={pinCount} />
-      </View>
-    </Marker>
-  );
+function listPinIds({ clusterIndex, clusterId }: ClusterMarkerProps): string[] {
+  try {
+    return clusterIndex.getLeaves(clusterId, Infinity).map(({ properties }) => properties.pinId);
+  } catch {
+    // A region change during a rebuild makes the library render ids of its previous index.
+    return [];
+  }
+}
+
+export function ClusterMarker({ clusterIndex, clusterId }: ClusterMarkerProps): ReactElement {
+  const pinIds = useMemo(() => listPinIds({ clusterIndex, clusterId }), [clusterIndex, clusterId]);
+  return <NativeMarker pinIds={pinIds} />;
 }

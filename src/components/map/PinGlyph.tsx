@@ -14,22 +14,25 @@ const SELECTED_SCALE = 1.2;
 /** The artwork is 40 units wide and 50 high, with the tip at the bottom centre. */
 const ASPECT_RATIO = 50 / 40;
 const OUTLINE_PATH = 'M20 2a18 18 0 0 1 13.4 30L22 46.4a2.6 2.6 0 0 1-4 0L6.6 32A18 18 0 0 1 20 2z';
-/** Android crops a marker to its bounds, so they include the count on both sides of the tip. */
+/** Android crops a marker to its bounds, so they include the counts on both sides of the tip. */
 const COUNT_OVERHANG = { x: 14, y: 8 };
 
-interface PinGlyphProps extends PinAppearance {
+export interface PinGlyphProps extends PinAppearance {
   isSelected: boolean;
+  /** The number of other pins in this pin's cluster. */
+  hiddenPinCount: number;
 }
 
 /** A pin's dimensions in points. More like-ins make a larger pin. */
-export function measurePin(
-  likeInCount: number,
-  isSelected: boolean,
-): { diameter: number; width: number; height: number } {
+export function measurePin({ likeInCount, isSelected, hiddenPinCount }: PinGlyphProps): {
+  diameter: number;
+  width: number;
+  height: number;
+} {
   const growth = Math.max(0, likeInCount - 1) * DIAMETER_PER_LIKE_IN;
   const restingDiameter = Math.min(MAX_DIAMETER, MIN_DIAMETER + growth);
   const diameter = Math.round(restingDiameter * (isSelected ? SELECTED_SCALE : 1));
-  const overhang = likeInCount > 1 ? COUNT_OVERHANG : { x: 0, y: 0 };
+  const overhang = likeInCount > 1 || hiddenPinCount > 0 ? COUNT_OVERHANG : { x: 0, y: 0 };
   return {
     diameter,
     width: Math.max(layout.minTouchTarget, diameter + 2 * overhang.x),
@@ -37,14 +40,10 @@ export function measurePin(
   };
 }
 
-export const PinGlyph = memo(function PinGlyph({
-  icon,
-  owner,
-  likeInCount,
-  isSelected,
-}: PinGlyphProps): ReactElement {
+export const PinGlyph = memo(function PinGlyph(props: PinGlyphProps): ReactElement {
+  const { icon, owner, likeInCount, isSelected, hiddenPinCount } = props;
   const { colors } = useTheme();
-  const { diameter, width, height } = measurePin(likeInCount, isSelected);
+  const { diameter, width, height } = measurePin(props);
   // A friend's pin has a white centre, so that colour is not the only signal.
   const isFriendPin = owner === 'friend';
 
@@ -72,11 +71,28 @@ export const PinGlyph = memo(function PinGlyph({
       </View>
       {likeInCount > 1 && (
         <View
-          style={[styles.count, { backgroundColor: colors.surface, borderColor: colors.border }]}
+          style={[
+            styles.count,
+            styles.likeInCount,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+          ]}
         >
           <Icon name="heart" size={11} color="likeIn" />
           <AppText allowFontScaling={false} style={styles.countText}>
             {likeInCount}
+          </AppText>
+        </View>
+      )}
+      {hiddenPinCount > 0 && (
+        <View
+          style={[
+            styles.count,
+            styles.hiddenPinCount,
+            { backgroundColor: colors.textHeading, borderColor: colors.surface },
+          ]}
+        >
+          <AppText color="surface" allowFontScaling={false} style={styles.countText}>
+            {`+${hiddenPinCount}`}
           </AppText>
         </View>
       )}
@@ -89,8 +105,6 @@ const styles = StyleSheet.create({
   icon: { position: 'absolute', width: '100%', alignItems: 'center', justifyContent: 'center' },
   count: {
     position: 'absolute',
-    top: 0,
-    right: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
@@ -98,5 +112,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.round,
   },
+  likeInCount: { top: 0, right: 0 },
+  hiddenPinCount: { bottom: '22%', right: 2 },
   countText: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 17 },
 });

@@ -7,6 +7,8 @@ import { type Coordinates, getDistanceMeters } from '@/domain/distance';
 import { getDisplayedPlace, type PlaceScope, type Venue } from '@/domain/venues';
 import { layout, radii, spacing, useTheme } from '@/theme';
 
+import { MapCardScrollView } from './MapCardScrollView';
+
 interface VenuePreviewProps {
   /** One venue, or all the venues at one position. */
   venues: readonly Venue[];
@@ -87,21 +89,23 @@ export function VenuePreview({
           />
         )}
       </View>
-      <FlatList
-        ref={listRef}
-        horizontal
-        pagingEnabled
-        scrollEnabled={venues.length > 1}
-        showsHorizontalScrollIndicator={false}
-        data={venues}
-        renderItem={renderCard}
-        getItemLayout={(_venues, index) => ({ length: width, offset: width * index, index })}
-        initialNumToRender={3}
-        windowSize={5}
-        onScroll={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
-        }
-      />
+      <MapCardScrollView>
+        <FlatList
+          ref={listRef}
+          horizontal
+          pagingEnabled
+          scrollEnabled={venues.length > 1}
+          showsHorizontalScrollIndicator={false}
+          data={venues}
+          renderItem={renderCard}
+          getItemLayout={(_venues, index) => ({ length: width, offset: width * index, index })}
+          initialNumToRender={3}
+          windowSize={5}
+          onScroll={({ nativeEvent }) =>
+            setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+          }
+        />
+      </MapCardScrollView>
     </View>
   );
 }

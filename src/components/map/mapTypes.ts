@@ -13,6 +13,16 @@ export interface MapPin extends Coordinates, PinAppearance {
   accessibilityLabel: string;
 }
 
+/** What the map draws at one position: a single pin, or a cluster of pins. */
+export interface MapMarker {
+  pinIds: readonly string[];
+  /** The selected pin among `pinIds`, or else the highest ranked. The marker is at its position. */
+  leadPin: MapPin;
+  isSelected: boolean;
+  /** False for a cluster that is drawn as a count only. */
+  showsLeadPin: boolean;
+}
+
 export interface MapCamera {
   region: MapRegion;
   /** Pans to the centre of `region` and ignores its size. */
@@ -26,22 +36,20 @@ export interface MapCanvasProps {
   camera: MapCamera;
   /** `embedded` leaves the web page's scroll gestures to the page. */
   interaction: 'full' | 'embedded' | 'none';
-  /** Memoise the array. Overlapping pins merge into clusters. */
+  /** Highest ranked first. Memoise the array. Overlapping pins merge into clusters. */
   pins: readonly MapPin[];
   /** The points of the map's bottom edge that other content covers. */
   bottomInset?: number;
-  selectedPinId?: string | null;
+  selectedPinId?: string;
   viewerPosition?: Coordinates | null;
   /** Memoise the array. */
   route?: readonly Coordinates[];
   /** Longitudes are within [-180, 180] in every callback. */
   onPress?: (position: Coordinates) => void;
-  /** Makes the pins buttons. */
-  onPinPress?: (pinId: string) => void;
+  /** Makes the markers buttons. Required for a map with more than one pin. */
+  onMarkerPress?: (marker: MapMarker) => void;
   /** Makes the pins draggable. */
   onPinDragEnd?: (position: Coordinates) => void;
-  /** Required for a map with more than one pin. */
-  onClusterPress?: (pinIds: string[]) => void;
   /** Called when the map comes to rest. */
   onRegionChange?: (region: MapRegion) => void;
 }

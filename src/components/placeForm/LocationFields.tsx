@@ -16,7 +16,9 @@ import { spacing } from '@/theme';
 function LocationProblem() {
   const { permission, hasFailed } = useLocation();
   if (hasFailed) {
-    return <Banner variant="warning" message="We couldn’t find you. Place the pin by hand." />;
+    return (
+      <Banner variant="warning" message="Couldn’t find where you are. Place the pin by hand." />
+    );
   }
   if (permission !== 'denied' && permission !== 'blocked') return null;
   return (
@@ -70,7 +72,12 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
           hasError={fieldState.invalid}
         />
         <View style={styles.actions}>
-          <Chip icon="crosshairs-gps" label="Use my location" onPress={pin.movePinToDevice} />
+          <Chip
+            icon="crosshairs-gps"
+            label="My location"
+            aria-label="Use my location"
+            onPress={pin.movePinToDevice}
+          />
           <Chip icon="magnify" label="Choose a city" onPress={() => setIsCitySearchOpen(true)} />
         </View>
         {pin.hasRequestedLocation && <LocationProblem />}

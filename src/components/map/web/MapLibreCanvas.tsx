@@ -11,12 +11,13 @@ import { getMapColors } from '@/theme/mapColors';
 import { CAMERA_ANIMATION_MS } from '@/components/map/mapMetrics';
 import type { MapCanvasProps } from '@/components/map/mapTypes';
 import { buildBaseMapStyle, TILE_SOURCE_ID } from './baseMapStyle';
+import { ClusteredMarkers, MAX_ZOOM, type Viewport } from './ClusteredMarkers';
 import { getCoverageCaption } from './coverageCaption';
 import { drawGridImage, getGridStyle } from './grid';
 import { MapFootnotes } from './MapFootnotes';
 import { toBoundingBox, toMapRegion } from './regionBounds';
-import { RouteLine } from './RouteLine';
-import { ClusteredMarkers, MAX_ZOOM, ViewerMarker, type Viewport } from './WebMarkers';
+import { addRouteToStyle } from './routeStyle';
+import { ViewerMarker } from './ViewerMarker';
 
 const TILE_RETRY_DELAY_MS = 2000;
 
@@ -43,7 +44,7 @@ export function MapLibreCanvas({
   onUnsupported,
   ...markerProps
 }: MapLibreCanvasProps): ReactElement {
-  const { isDark } = useTheme();
+  const { colors, isDark } = useTheme();
   const mapColors = getMapColors(isDark);
   const apiUrl = useApiUrl();
   const isOnline = useIsOnline();
@@ -55,15 +56,15 @@ export function MapLibreCanvas({
   const [caption, setCaption] = useState<string | null>(null);
   const [hasFailedTiles, setHasFailedTiles] = useState(false);
 
-  const mapStyle = useMemo(
-    () =>
-      buildBaseMapStyle({
-        apiUrl,
-        colors: mapColors,
-        fonts: { regular: fonts.medium, bold: fonts.semiBold },
-      }),
-    [apiUrl, mapColors],
-  );
+  const mapStyle = useMemo(() => {
+    const baseStyle = buildBaseMapStyle({
+      apiUrl,
+      colors: mapColors,
+      fonts: { regular: fonts.medium, bold: fonts.semiBold },
+    });
+    const routeColors = { line: colors.primary, casing: colors.surface };
+    return route ? addRouteToStyle(baseStyle, route, routeColors) : baseStyle;
+  }, [apiUrl, colors, mapColors, route]);
 
   const reportViewport = useEffectEvent((source: MapLibre.Map) => {
     // A screen that is hidden has no size, and MapLibre then reports an arbitrary viewport.
@@ -150,7 +151,6 @@ export function MapLibreCanvas({
           else console.error(error);
         }}
       >
-        {route && <RouteLine route={route} />}
         {viewerPosition && <ViewerMarker position={viewerPosition} />}
         {viewport && <ClusteredMarkers viewport={viewport} {...markerProps} />}
       </MapLibreMap>
