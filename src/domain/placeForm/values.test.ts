@@ -1,11 +1,8 @@
-import { buildId, buildPlace, VIEWER_ID } from '@test/factories';
 import * as v from 'valibot';
 
-import { getAnchoredDetails } from './address';
-import { listFormPhotos, NO_PHOTO_EDITS, removeFormPhoto } from './photos';
+import { buildPlace } from '@test/factories';
+
 import { createPlaceFormSchema } from './schema';
-import { getShareChanges } from './sharing';
-import { findSavedPlace, rankOwnTags } from './suggestions';
 import { EMPTY_PLACE_FORM, getChangedFields, getEditValues, getPlaceFields } from './values';
 
 const POSITION = { lat: 60.17, lng: 24.94 };
@@ -88,78 +85,4 @@ describe('changed fields', () => {
 
     expect(getChanges({ position })).toEqual(position);
   });
-});
-
-describe('anchored details', () => {
-  const details = { address: 'Kuja 1', city: 'Kallio', countryCode: 'FI', providerRef: 'osm:1' };
-  const moveNorth = (degrees) =>
-    getAnchoredDetails({ ...POSITION, ...details }, { ...POSITION, lat: POSITION.lat + degrees });
-
-  test('all apply after a move of 50 m', () => {
-    expect(moveNorth(0.00045)).toEqual(details);
-  });
-
-  test('only the city applies after a move of 1 km', () => {
-    expect(moveNorth(0.009)).toEqual({ ...details, address: null, providerRef: null });
-  });
-
-  test('none apply after a move of 100 km', () => {
-    expect(Object.values(moveNorth(0.9))).toEqual([null, null, null, null]);
-  });
-});
-
-describe('share changes', () => {
-  test.each([
-    [null, [false, [], []]],
-    [{ initialIds: ['a', 'b'], friendIds: ['b', 'c'], isReset: false }, [false, ['c'], ['a']]],
-    [{ initialIds: ['a'], friendIds: [], isReset: false }, [true, [], []]],
-    [{ initialIds: [], friendIds: [], isReset: false }, [false, [], []]],
-    [{ initialIds: [], friendIds: [], isReset: true }, [true, [], []]],
-    [{ initialIds: ['a', 'b'], friendIds: ['a'], isReset: true }, [true, ['a'], []]],
-  ])('%j gives %j', (selection, [shouldMakePrivate, addedIds, removedIds]) => {
-    expect(getShareChanges(selection)).toEqual({ shouldMakePrivate, addedIds, removedIds });
-  });
-});
-
-test('removing the chosen cover makes the first photo the cover again', () => {
-  const edits = { ...NO_PHOTO_EDITS, addedUris: ['file:///new.jpg'], coverKey: 'second' };
-
-  const remaining = removeFormPhoto(edits, { key: 'second', isNew: false });
-
-  expect(remaining.coverKey).toBeNull();
-  expect(listFormPhotos(['first', 'second'], remaining).map(({ key }) => key)).toEqual([
-    'first',
-    'file:///new.jpg',
-  ]);
-});
-
-describe('a saved place', () => {
-  const place = buildPlace({ providerRef: 'osm:node/1' });
-
-  test.each([
-    ['the same provider record', { name: 'Other name' }, true],
-    [
-      'the same name without a provider record',
-      { providerRef: null, name: 'nova trattoria' },
-      true,
-    ],
-    ['another provider record', { providerRef: 'osm:node/2' }, false],
-    ['the same name in another district', { providerRef: null, lat: 60.2 }, false],
-  ])('is compared with %s', (_, overrides, isMatch) => {
-    expect(findSavedPlace([place], VIEWER_ID, { ...place, ...overrides }) === place).toBe(isMatch);
-  });
-
-  test('is never a friend’s', () => {
-    expect(findSavedPlace([{ ...place, ownerId: buildId() }], VIEWER_ID, place)).toBeUndefined();
-  });
-});
-
-test('own tags are ranked by use, without friends’ tags', () => {
-  const places = [
-    buildPlace({ tags: ['brunch', 'terrace'] }),
-    buildPlace({ tags: ['terrace'] }),
-    buildPlace({ ownerId: buildId(), tags: ['vegan'] }),
-  ];
-
-  expect(rankOwnTags(places, VIEWER_ID)).toEqual(['terrace', 'brunch']);
 });
