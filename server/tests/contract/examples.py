@@ -94,6 +94,7 @@ EXAMPLES = [
     Example("request_friendship", body={"addresseeId": "$stranger_id"}, status_code=201),
     Example("answer_friend_request", path=FRIENDSHIP, body={"status": "accepted"}),
     Example("delete_friendship", path={"friendship_id": "$friendship_id"}, status_code=204),
+    Example("delete_friendship", path=FRIENDSHIP, query={"status": "pending"}, status_code=204),
     Example("create_invite", status_code=201),
     Example("preview_invite", path={"code": "$invite_code"}),
     Example("redeem_invite", path={"code": "$invite_code"}),

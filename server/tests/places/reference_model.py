@@ -45,6 +45,11 @@ class ReferenceModel:
         self.declined_requests.add((other_id, user_id))
         return 200
 
+    def cancel_request(self, user_id, other_id):
+        if self.are_friends(user_id, other_id):
+            return 409
+        return self.delete_friendship(user_id, other_id)
+
     def add_friendship(self, user_id, other_id):
         self._delete_requests(user_id, other_id)
         self.friend_pairs.add(frozenset((user_id, other_id)))

@@ -39,14 +39,16 @@ def test_each_list_takes_one_query_however_long_it_is(owner, create_friend, coun
         like_place(owner, place_id, note="Good")
         create_place(owner, shared_with=[friend])
     ids = list(get_versions(owner))
-    headers = {"If-None-Match": owner.get("/places/versions").headers["ETag"]}
+    versions_headers = {"If-None-Match": owner.get("/places/versions").headers["ETag"]}
+    inbox_headers = {"If-None-Match": owner.get("/recommendations").headers["ETag"]}
     requests = {
         "versions": lambda: owner.get("/places/versions"),
-        "unchanged versions": lambda: owner.get("/places/versions", headers=headers),
+        "unchanged versions": lambda: owner.get("/places/versions", headers=versions_headers),
         "batch-get": lambda: owner.post("/places/batch-get", json={"ids": ids}),
         "friendships": lambda: owner.get("/friendships"),
         "categories": lambda: owner.get("/categories"),
         "recommendations": lambda: owner.get("/recommendations"),
+        "unchanged recommendations": lambda: owner.get("/recommendations", headers=inbox_headers),
         "export": lambda: owner.get("/me/export"),
     }
 

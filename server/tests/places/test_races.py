@@ -66,6 +66,19 @@ def test_crossing_friend_requests_make_one_friendship(owner, stranger, run_overl
     assert [item["status"] for item in get_json(owner.get("/friendships"))] == ["accepted"]
 
 
+@in_both_orders
+def test_a_cancel_never_removes_an_accepted_friend(owner, stranger, run_overlapping, is_reversed):
+    url = f"/friendships/{get_json(request_friendship(owner, stranger))['id']}"
+    requests = [
+        lambda: stranger.patch(url, json={"status": "accepted"}),
+        lambda: owner.delete(url, params={"status": "pending"}),
+    ]
+
+    statuses = run_overlapping("friendships", requests, is_reversed)
+
+    assert statuses == ([404, 204] if is_reversed else [200, 409])
+
+
 def test_one_invite_redeemed_twice_makes_one_friend(owner, create_user, run_overlapping):
     url = f"/invites/{get_json(owner.post('/invites'))['code']}/redemption"
     requests = [partial(create_user().post, url) for _ in range(2)]

@@ -23,6 +23,7 @@ COMPARED_FIELDS = ("name", "notes", "visibility", "sharedWith", "likeInCount")
 ACTION_WEIGHTS = {
     "request friendship": 16,
     "decline request": 3,
+    "cancel request": 3,
     "redeem invite": 4,
     "delete friendship": 5,
     "create": 10,
@@ -41,22 +42,27 @@ ACTION_WEIGHTS = {
 
 @dataclass
 class Device:
-    """Pulls as the app does, so a change that leaves a version or the ETag alone is detected."""
+    """Pulls as the app does, so a change that keeps a version or an ETag is detected."""
 
     account: Account
-    etag: str = ""
+    etag_by_url: dict = field(default_factory=dict)
     places: dict = field(default_factory=dict)
+    inbox: list = field(default_factory=list)
 
     @property
     def user_id(self):
         return str(self.account.id)
 
+    def fetch_if_changed(self, url):
+        """Return the list at `url`, or None if its ETag is unchanged."""
+        response = self.account.get(url, headers={"If-None-Match": self.etag_by_url.get(url, "")})
+        self.etag_by_url[url] = response.headers["ETag"]
+        return None if response.status_code == 304 else get_json(response)
+
     def pull_places(self):
-        response = self.account.get("/places/versions", headers={"If-None-Match": self.etag})
-        if response.status_code == 304:
+        if (items := self.fetch_if_changed("/places/versions")) is None:
             return
-        self.etag = response.headers["ETag"]
-        versions = {item["id"]: item["version"] for item in get_json(response)}
+        versions = {item["id"]: item["version"] for item in items}
         self.places = {
             place_id: place
             for place_id, place in self.places.items()
@@ -79,9 +85,9 @@ class Device:
     def get_friendship_url(self, other_id):
         return f"/friendships/{self.get_friendships().get(other_id, {'id': uuid4()})['id']}"
 
-    def get_inbox(self):
-        items = get_json(self.account.get("/recommendations"))
-        return [(item["fromId"], item["placeId"]) for item in items]
+    def pull_inbox(self):
+        if (items := self.fetch_if_changed("/recommendations")) is not None:
+            self.inbox = [(item["fromId"], item["placeId"]) for item in items]
 
 
 def choose_place_id(random, model, action, user_id):
@@ -111,6 +117,9 @@ def run_action(action, random, model, actor, other):
         case "decline request":
             response = api.patch(actor.get_friendship_url(other_id), json={"status": "declined"})
             return response, model.decline_request(user_id, other_id)
+        case "cancel request":
+            response = api.delete(actor.get_friendship_url(other_id), params={"status": "pending"})
+            return response, model.cancel_request(user_id, other_id)
         case "redeem invite":
             code = get_json(other.account.post("/invites"))["code"]
             return api.post(f"/invites/{code}/redemption"), model.add_friendship(user_id, other_id)
@@ -158,7 +167,8 @@ def assert_places_match(device, model, context):
 def assert_lists_match(device, model, context):
     statuses = {user_id: item["status"] for user_id, item in device.get_friendships().items()}
     assert statuses == model.get_friendship_statuses(device.user_id), context
-    assert device.get_inbox() == model.get_inbox(device.user_id), context
+    device.pull_inbox()
+    assert device.inbox == model.get_inbox(device.user_id), context
 
 
 def test_every_user_sees_what_the_model_predicts(create_user):
