@@ -53,6 +53,6 @@ export function listRequestBodies({ network }: FakeSyncServices, route: string) 
 /** The persisted outbox. Without a server, every write stays in it. */
 export async function listQueuedOperations(services) {
   const outbox = new Outbox(services, services.serverData.me.id, () => {});
-  await outbox.reload();
+  await outbox.reloadEntries();
   return outbox.entries.map(({ operation }) => operation);
 }

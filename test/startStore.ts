@@ -6,15 +6,15 @@ import { createFakeSyncServices, type SignedInData } from './fakes/syncServices'
 const runningStores: AppStore[] = [];
 
 afterEach(() => {
-  for (const store of runningStores.splice(0)) store.stop();
+  for (const store of runningStores.splice(0)) store.stopSync();
 });
 
 /** Starts the data layer without any screen. It stops when the test ends. */
 export async function startStore<Services extends SyncServices>(services: Services) {
   const store = createAppStore(services);
   runningStores.push(store);
-  await store.start();
-  return { ...store.actions, services, getState: store.state.getState, stop: store.stop };
+  await store.startSync();
+  return { ...store.actions, services, getState: store.state.getState, stop: store.stopSync };
 }
 
 /** Starts signed in with `signedIn` cached, once the first pull has finished or failed. */

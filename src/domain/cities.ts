@@ -7,7 +7,7 @@ import { getDisplayedPlace, type Venue } from './venues';
 
 type CityFields = Pick<Place, 'city' | 'countryCode'>;
 
-export interface CityGroup<Item> {
+interface CityGroup<Item> {
   key: string;
   /** Null for the items without a city. */
   name: string | null;
@@ -25,10 +25,10 @@ export interface CityWithPicks extends Coordinates {
   pickCount: number;
 }
 
-/** Tells a city from its namesake in another part of the country. */
+/** Distinguishes cities of the same name within one country. */
 const SAME_CITY_RADIUS_METERS = 100_000;
 
-// A book has thousands of places but few distinct city spellings.
+// The cache has thousands of places but few distinct city spellings.
 const nameKeysByCity = new Map<string, string>();
 
 function getCityNameKey(city: string | null): string {
@@ -104,7 +104,7 @@ function getMedian(values: number[]): number {
   return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
 }
 
-function separateNamesakes(places: readonly Place[]): Place[][] {
+function splitByDistance(places: readonly Place[]): Place[][] {
   const groups: [Place, ...Place[]][] = [];
   for (const place of places) {
     const group = groups.find(([first]) => isWithinDistance(first, place, SAME_CITY_RADIUS_METERS));
@@ -123,11 +123,11 @@ export function listCitiesWithPicks(venues: readonly Venue[]): CityWithPicks[] {
   return groupByCity(pickPlaces, (place) => place)
     .flatMap(({ key, name, items, ...group }) => {
       if (name === null) return [];
-      return separateNamesakes(items).map((places, index) => ({
+      return splitByDistance(items).map((places, index) => ({
         ...group,
         key: `${key}:${index}`,
         name,
-        // Unlike a mean, a median is not displaced by one stray pin or by the antimeridian.
+        // Unlike a mean, a median is not displaced by an outlier or by the antimeridian.
         lat: getMedian(places.map((place) => place.lat)),
         lng: getMedian(places.map((place) => place.lng)),
         pickCount: places.length,

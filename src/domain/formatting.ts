@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-export type MeasurementSystem = 'metric' | 'imperial';
+type MeasurementSystem = 'metric' | 'imperial';
 
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;

@@ -1,4 +1,4 @@
-/** Returns undefined for malformed `json`, so that one damaged value cannot stop the app. */
+/** Returns undefined for malformed `json`, so that one corrupt value cannot crash the app. */
 export function parseJson<Value>(json: string | null | undefined): Value | undefined {
   try {
     return json ? (JSON.parse(json) as Value) : undefined;

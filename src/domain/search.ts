@@ -5,7 +5,7 @@ import type { Venue } from './venues';
 export type QueryTerms = readonly string[];
 
 /** UTF-16 offsets into the original text; `end` is exclusive. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }
@@ -88,10 +88,10 @@ export function createExcerpt(text: string, terms: QueryTerms, maxLength: number
   if (paragraph.length <= maxLength) return paragraph;
 
   const [match] = findHighlightRanges(paragraph, terms);
-  const isMatchNearCut = match !== undefined && match.end > maxLength - EXCERPT_LEAD_LENGTH;
-  const start = isMatchNearCut ? Math.max(0, match.start - EXCERPT_LEAD_LENGTH) : 0;
+  const isMatchNearEnd = match !== undefined && match.end > maxLength - EXCERPT_LEAD_LENGTH;
+  const start = isMatchNearEnd ? Math.max(0, match.start - EXCERPT_LEAD_LENGTH) : 0;
   const end = start + maxLength;
-  // Each cut drops the partial word, or half of a surrogate pair in text without spaces.
+  // Each truncation drops the partial word, or half of a surrogate pair in text without spaces.
   let excerpt = paragraph.slice(start, end);
   if (start > 0) excerpt = `…${excerpt.replace(/^\S{0,20} |^[\udc00-\udfff]/, '')}`;
   if (end < paragraph.length) {

@@ -12,7 +12,7 @@ function getPhotoFile({ userId, photoId }: PhotoKey): File {
 }
 
 export const photoStorage: PhotoStorage = {
-  async save(key, sourceUri) {
+  async savePhoto(key, sourceUri) {
     getUserDirectory(key.userId).create({ intermediates: true, idempotent: true });
     await new File(sourceUri).copy(getPhotoFile(key));
   },
@@ -20,7 +20,7 @@ export const photoStorage: PhotoStorage = {
     const file = getPhotoFile(key);
     return file.exists ? file.uri : null;
   },
-  upload: (key, { url, headers, signal, onProgress }) =>
+  uploadPhoto: (key, { url, headers, signal, onProgress }) =>
     getPhotoFile(key).upload(url, {
       httpMethod: 'PUT',
       uploadType: UploadType.MULTIPART,
@@ -32,11 +32,11 @@ export const photoStorage: PhotoStorage = {
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     }),
-  async remove(key) {
+  async removePhoto(key) {
     const file = getPhotoFile(key);
     if (file.exists) file.delete();
   },
-  async removeAll(userId) {
+  async removeUserPhotos(userId) {
     const directory = getUserDirectory(userId);
     if (directory.exists) directory.delete();
   },

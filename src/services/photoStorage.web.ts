@@ -25,7 +25,7 @@ async function removePhotos(storageKeys: string[]): Promise<void> {
 }
 
 export const photoStorage: PhotoStorage = {
-  async save(key, sourceUri) {
+  async savePhoto(key, sourceUri) {
     const response = await fetch(sourceUri);
     await idb.set(formatKey(key), await response.arrayBuffer(), store);
   },
@@ -36,7 +36,7 @@ export const photoStorage: PhotoStorage = {
     objectUrls.set(formatKey(key), objectUrl);
     return objectUrl;
   },
-  async upload(key, { url, headers, signal, onProgress }) {
+  async uploadPhoto(key, { url, headers, signal, onProgress }) {
     const photo = await readPhoto(key);
     if (!photo) throw new Error(`No stored photo has photoId ${key.photoId}`);
     signal.throwIfAborted();
@@ -55,8 +55,8 @@ export const photoStorage: PhotoStorage = {
       request.send(form);
     });
   },
-  remove: (key) => removePhotos([formatKey(key)]),
-  async removeAll(userId) {
+  removePhoto: (key) => removePhotos([formatKey(key)]),
+  async removeUserPhotos(userId) {
     const storageKeys = await idb.keys<string>(store);
     await removePhotos(storageKeys.filter((storageKey) => storageKey.startsWith(`${userId}:`)));
   },

@@ -8,7 +8,7 @@ import type { LocationService } from '@/services/location';
 import type { NotificationService } from '@/services/notifications';
 import type { PhotoPicker } from '@/services/photoPicker';
 import type { Routing } from '@/services/routing';
-import type { SyncServices } from '@/services/syncServices';
+import type { SyncServices } from '@/services/syncServices.types';
 
 /** Everything that the app needs from outside itself. An entry point builds it. */
 export interface Services extends SyncServices {

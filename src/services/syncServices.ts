@@ -9,8 +9,6 @@ import type { SyncServices } from './syncServices.types';
 import { tabCoordinator } from './tabCoordinator';
 import { tokenStorage } from './tokenStorage';
 
-export type { SyncServices };
-
 export function createSyncServices(apiUrl: string): SyncServices {
   // Otherwise NetInfo polls a Google host on iOS, for a value that the app does not read.
   NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -19,9 +19,9 @@ export interface Credentials {
 }
 
 export interface TokenStorage {
-  read(): Promise<Credentials | null>;
-  write(credentials: Credentials): Promise<void>;
-  clear(): Promise<void>;
+  readCredentials(): Promise<Credentials | null>;
+  writeCredentials(credentials: Credentials): Promise<void>;
+  clearCredentials(): Promise<void>;
   /** The tokens of signed-out sessions that the server has not yet been told to end. */
   readSignedOutTokens(): Promise<string[]>;
   writeSignedOutTokens(tokens: string[]): Promise<void>;
@@ -41,13 +41,16 @@ export interface PhotoUploadRequest {
 
 /** Holds queued photos where the system does not evict them, as it may a picker's files. */
 export interface PhotoStorage {
-  save(key: PhotoKey, sourceUri: string): Promise<void>;
+  savePhoto(key: PhotoKey, sourceUri: string): Promise<void>;
   /** Returns null when no photo is stored under `key`. */
   getUri(key: PhotoKey): Promise<string | null>;
   /** Sends the photo as the multipart field `file` of a PUT. Rejects when no response arrives. */
-  upload(key: PhotoKey, request: PhotoUploadRequest): Promise<{ status: number; body: string }>;
-  remove(key: PhotoKey): Promise<void>;
-  removeAll(userId: string): Promise<void>;
+  uploadPhoto(
+    key: PhotoKey,
+    request: PhotoUploadRequest,
+  ): Promise<{ status: number; body: string }>;
+  removePhoto(key: PhotoKey): Promise<void>;
+  removeUserPhotos(userId: string): Promise<void>;
 }
 
 export type TabMessage =
@@ -57,8 +60,8 @@ export type TabMessage =
 export interface TabCoordinator {
   runExclusive<Result>(lockName: string, task: () => Promise<Result>): Promise<Result>;
   /** Delivers `message` to every other instance. */
-  broadcast(message: TabMessage): void;
-  subscribe(listener: (message: TabMessage) => void): Unsubscribe;
+  broadcastMessage(message: TabMessage): void;
+  subscribeToMessages(listener: (message: TabMessage) => void): Unsubscribe;
 }
 
 export type Socket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;

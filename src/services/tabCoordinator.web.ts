@@ -4,8 +4,8 @@ const channel = new BroadcastChannel('pinfolk');
 
 export const tabCoordinator: TabCoordinator = {
   runExclusive: async (lockName, task) => navigator.locks.request(`pinfolk:${lockName}`, task),
-  broadcast: (message) => channel.postMessage(message),
-  subscribe(listener) {
+  broadcastMessage: (message) => channel.postMessage(message),
+  subscribeToMessages(listener) {
     const handleMessage = (event: MessageEvent<TabMessage>): void => listener(event.data);
     channel.addEventListener('message', handleMessage);
     return () => channel.removeEventListener('message', handleMessage);

@@ -6,12 +6,13 @@ const CREDENTIALS_KEY = 'pinfolk.credentials.v1';
 const SIGNED_OUT_TOKENS_KEY = 'pinfolk.signedOutTokens.v1';
 
 export const tokenStorage: TokenStorage = {
-  async read() {
+  async readCredentials() {
     const json = await SecureStore.getItemAsync(CREDENTIALS_KEY);
     return json ? (JSON.parse(json) as Credentials) : null;
   },
-  write: (credentials) => SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials)),
-  clear: () => SecureStore.deleteItemAsync(CREDENTIALS_KEY),
+  writeCredentials: (credentials) =>
+    SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials)),
+  clearCredentials: () => SecureStore.deleteItemAsync(CREDENTIALS_KEY),
   async readSignedOutTokens() {
     const json = await SecureStore.getItemAsync(SIGNED_OUT_TOKENS_KEY);
     return json ? (JSON.parse(json) as string[]) : [];

@@ -9,9 +9,9 @@ const SIGNED_OUT_TOKENS_KEY = 'signedOutTokens.v1';
 const store = idb.createStore('pinfolk-session', 'values');
 
 export const tokenStorage: TokenStorage = {
-  read: async () => (await idb.get<Credentials>(CREDENTIALS_KEY, store)) ?? null,
-  write: (credentials) => idb.set(CREDENTIALS_KEY, credentials, store),
-  clear: () => idb.del(CREDENTIALS_KEY, store),
+  readCredentials: async () => (await idb.get<Credentials>(CREDENTIALS_KEY, store)) ?? null,
+  writeCredentials: (credentials) => idb.set(CREDENTIALS_KEY, credentials, store),
+  clearCredentials: () => idb.del(CREDENTIALS_KEY, store),
   readSignedOutTokens: async () => (await idb.get<string[]>(SIGNED_OUT_TOKENS_KEY, store)) ?? [],
   writeSignedOutTokens: (tokens) => idb.set(SIGNED_OUT_TOKENS_KEY, tokens, store),
 };

@@ -29,11 +29,11 @@ export class SessionManager {
   ) {}
 
   /** Restores the stored session. Resolves when the session status is known. */
-  start(): Promise<void> {
+  startSync(): Promise<void> {
     const { services } = this;
     this.isRunning = true;
     this.subscriptions = [
-      services.tabCoordinator.subscribe((message) => void this.handleTabMessage(message)),
+      services.tabCoordinator.subscribeToMessages((message) => void this.handleTabMessage(message)),
       services.subscribeToForeground(() => void retryRevocations(services)),
       services.subscribeToConnectivity((isConnected) => {
         if (isConnected) void retryRevocations(services);
@@ -46,7 +46,7 @@ export class SessionManager {
     });
   }
 
-  stop(): void {
+  stopSync(): void {
     this.isRunning = false;
     for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     this.stopEngine();
@@ -60,13 +60,13 @@ export class SessionManager {
       if (previousUser?.id !== user.id) await Promise.allSettled([this.services.clearImageCache()]);
       const results = await Promise.allSettled([
         writeMe(keyValueStorage, user),
-        tokenStorage.write({ token, userId: user.id }),
+        tokenStorage.writeCredentials({ token, userId: user.id }),
       ]);
       await this.openSession(token, user);
       if (results.some(({ status }) => status === 'rejected')) {
         addNotice(this.store, { type: 'storageFull' });
       }
-      tabCoordinator.broadcast({ type: 'sessionChanged' });
+      tabCoordinator.broadcastMessage({ type: 'sessionChanged' });
     });
   }
 
@@ -88,9 +88,9 @@ export class SessionManager {
       if (!me) return;
       this.closeSession({ isExpired: false });
       if (session.status === 'signedIn') await revokeToken(this.services, session.token);
-      await Promise.allSettled([tokenStorage.clear()]);
+      await Promise.allSettled([tokenStorage.clearCredentials()]);
       await deleteUserData(this.services, me.id);
-      tabCoordinator.broadcast({ type: 'signedOut', userId: me.id });
+      tabCoordinator.broadcastMessage({ type: 'signedOut', userId: me.id });
     });
   }
 
@@ -109,7 +109,7 @@ export class SessionManager {
 
   /** Unreadable storage counts as signed out, and deletes nothing. */
   private async restoreSession(): Promise<void> {
-    const credentials = await this.services.tokenStorage.read().catch(() => null);
+    const credentials = await this.services.tokenStorage.readCredentials().catch(() => null);
     if (credentials && credentials.token === this.engine?.credentials.token) return;
     const me = credentials && (await this.restoreMe(credentials).catch(() => null));
     if (me) await this.openSession(credentials.token, me);
@@ -152,7 +152,7 @@ export class SessionManager {
       this.closeSession({ isExpired: false });
     }
     this.stopEngine();
-    await Promise.all([engine.load(), this.loadPreferences(me.id)]);
+    await Promise.all([engine.loadStoredState(), this.loadPreferences(me.id)]);
     if (!this.isRunning) return;
 
     this.engine = engine;
@@ -163,7 +163,7 @@ export class SessionManager {
       api: this.createApi(token, onUnauthorized),
       notices: [],
     });
-    engine.start();
+    engine.startSync();
   }
 
   private closeSession({ isExpired }: { isExpired: boolean }): void {
@@ -189,8 +189,8 @@ export class SessionManager {
       }
       this.closeSession({ isExpired: true });
       // Another tab may have stored a newer token.
-      const stored = await tokenStorage.read().catch(() => null);
-      if (stored?.token === token) await Promise.allSettled([tokenStorage.clear()]);
+      const stored = await tokenStorage.readCredentials().catch(() => null);
+      if (stored?.token === token) await Promise.allSettled([tokenStorage.clearCredentials()]);
     });
   }
 
@@ -218,7 +218,7 @@ export class SessionManager {
   }
 
   private stopEngine(): void {
-    this.engine?.stop();
+    this.engine?.stopSync();
     this.engine = null;
   }
 }

@@ -18,8 +18,8 @@ export function StoreProvider({ services, children }: StoreProviderProps): React
   const [store] = useState(() => createAppStore(services));
 
   useEffect(() => {
-    void store.start();
-    return store.stop;
+    void store.startSync();
+    return store.stopSync;
   }, [store]);
 
   return <StoreContext value={store}>{children}</StoreContext>;

@@ -36,11 +36,11 @@ export interface AppStore {
   state: AppStateStore;
   actions: AppActions;
   /** Restores the stored session and starts syncing. Resolves when the session status is known. */
-  start(): Promise<void>;
-  stop(): void;
+  startSync(): Promise<void>;
+  stopSync(): void;
 }
 
-/** Creates the state of one app instance. Nothing is read or sent before `start`. */
+/** Creates the state of one app instance. Nothing is read or sent before `startSync`. */
 export function createAppStore(services: SyncServices): AppStore {
   const state = createStore<AppState>(() => ({
     ...EMPTY_USER_STATE,
@@ -59,7 +59,7 @@ export function createAppStore(services: SyncServices): AppStore {
     updateMe: (me) => sessions.updateMe(me),
     signOut: () => sessions.signOut(),
     deferSessionExpiry: (onDeferred) => sessions.deferExpiry(onDeferred),
-    refresh: async () => (await sessions.engine?.refresh()) ?? false,
+    refresh: async () => (await sessions.engine?.refreshData()) ?? false,
 
     setPreference(key, value) {
       const { session, preferences } = state.getState();
@@ -73,5 +73,11 @@ export function createAppStore(services: SyncServices): AppStore {
       state.setState(({ notices }) => ({ notices: notices.filter((other) => other !== notice) })),
   };
 
-  return { services, state, actions, start: () => sessions.start(), stop: () => sessions.stop() };
+  return {
+    services,
+    state,
+    actions,
+    startSync: () => sessions.startSync(),
+    stopSync: () => sessions.stopSync(),
+  };
 }

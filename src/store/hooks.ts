@@ -55,7 +55,7 @@ export function useIsPending(placeIds: readonly string[]): boolean {
   return useAppState((state) => placeIds.some((id) => state.pendingPlaceIds.has(id)));
 }
 
-export type LoadStatus = 'loading' | 'error' | 'ready';
+type LoadStatus = 'loading' | 'error' | 'ready';
 
 /** `ready` as soon as there is anything to show, from the cache or from the server. */
 export function useLoadStatus(): LoadStatus {

@@ -69,11 +69,11 @@ export function createOutboxActions(
   getEngine: () => SyncEngine | null,
   onStorageFailure: () => void,
 ): OutboxActions {
-  async function persistWrite(write: (engine: SyncEngine) => Promise<void>): Promise<boolean> {
+  async function persistWrite(applyWrite: (engine: SyncEngine) => Promise<void>): Promise<boolean> {
     const engine = getEngine();
     if (!engine) return false;
     try {
-      await write(engine);
+      await applyWrite(engine);
       return true;
     } catch {
       if (engine === getEngine()) onStorageFailure();
@@ -82,7 +82,7 @@ export function createOutboxActions(
   }
 
   function enqueueOperations(operations: Operation[]): Promise<boolean> {
-    return persistWrite(({ outbox }) => outbox.enqueue(() => operations));
+    return persistWrite(({ outbox }) => outbox.enqueueOperations(() => operations));
   }
 
   /** Copies the photos first, so an upload is never queued without its file. */
@@ -99,10 +99,13 @@ export function createOutboxActions(
     }));
     const isSaved = await persistWrite(async ({ outbox, credentials: { userId } }) => {
       try {
-        for (const { uri, photoId } of photos) await photoStorage.save({ userId, photoId }, uri);
-        await outbox.enqueue(() => [...before, ...uploads, ...after]);
+        for (const { uri, photoId } of photos)
+          await photoStorage.savePhoto({ userId, photoId }, uri);
+        await outbox.enqueueOperations(() => [...before, ...uploads, ...after]);
       } catch (error) {
-        await Promise.all(photos.map(({ photoId }) => photoStorage.remove({ userId, photoId })));
+        await Promise.all(
+          photos.map(({ photoId }) => photoStorage.removePhoto({ userId, photoId })),
+        );
         throw error;
       }
     });
@@ -125,7 +128,7 @@ export function createOutboxActions(
 
   function resendDraftById(draftId: string): Promise<boolean> {
     return persistWrite((engine) =>
-      engine.outbox.update((entries) =>
+      engine.outbox.updateEntries((entries) =>
         resendDraft(entries, draftId, (placeId) => getEditTime(engine, placeId)),
       ),
     );
@@ -146,7 +149,7 @@ export function createOutboxActions(
       const fields = omitUndefined(changes);
       if (Object.keys(fields).length === 0) return true;
       return persistWrite((engine) =>
-        engine.outbox.enqueue(() => {
+        engine.outbox.enqueueOperations(() => {
           const updatedAt = new Date(getEditTime(engine, placeId)).toISOString();
           return [{ type: 'editPlace', placeId, fields, updatedAt }];
         }),
@@ -174,7 +177,7 @@ export function createOutboxActions(
         ?.getState()
         .drafts.find(({ operation }) => 'photoId' in operation && operation.photoId === photoId);
       if (draft) return resendDraftById(draft.id);
-      void getEngine()?.refresh();
+      void getEngine()?.refreshData();
       return true;
     },
 
@@ -221,6 +224,8 @@ export function createOutboxActions(
     resendDraft: resendDraftById,
 
     discardDraft: (draftId) =>
-      persistWrite(({ outbox }) => outbox.update((entries) => discardDraft(entries, draftId))),
+      persistWrite(({ outbox }) =>
+        outbox.updateEntries((entries) => discardDraft(entries, draftId)),
+      ),
   };
 }

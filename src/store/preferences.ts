@@ -50,7 +50,7 @@ export async function readPreferences(
   storage: KeyValueStorage,
   userId: string | null,
 ): Promise<Partial<Preferences>> {
-  const pairs = [...(await openPreferences(storage, userId).readAll())];
+  const pairs = [...(await openPreferences(storage, userId).readAllValues())];
   return Object.fromEntries(
     pairs.map(([key, json]) => [key, parseJson(json)]).filter(([, value]) => value !== undefined),
   );
@@ -66,5 +66,5 @@ export async function writePreference<Key extends keyof Preferences>(
   const isDevicePreference = key in DEFAULT_DEVICE_PREFERENCES;
   if (!isDevicePreference && userId === null) return;
   const preferences = openPreferences(storage, isDevicePreference ? null : userId);
-  await preferences.write([[key, JSON.stringify(value)]]);
+  await preferences.writeValues([[key, JSON.stringify(value)]]);
 }

@@ -7,7 +7,7 @@ import { useAppState } from './StoreProvider';
 
 type MissingPlaceStatus = 'loading' | 'unavailable' | 'error';
 
-export type RequestedPlace = { retry: () => void } & (
+type RequestedPlace = { retry: () => void } & (
   { place: Place; status: 'available' } | { place: undefined; status: MissingPlaceStatus }
 );
 

@@ -8,18 +8,18 @@ function openProfile(storage: KeyValueStorage, userId: string): NamespacedStorag
 }
 
 export async function readMe(storage: KeyValueStorage, userId: string): Promise<Me | undefined> {
-  return parseJson<Me>((await openProfile(storage, userId).readAll()).get('me'));
+  return parseJson<Me>((await openProfile(storage, userId).readAllValues()).get('me'));
 }
 
 export function writeMe(storage: KeyValueStorage, me: Me): Promise<void> {
-  return openProfile(storage, me.id).write([['me', JSON.stringify(me)]]);
+  return openProfile(storage, me.id).writeValues([['me', JSON.stringify(me)]]);
 }
 
 /** Deletes everything that the device holds for `userId`. A failing step does not stop the rest. */
 export async function deleteUserData(services: SyncServices, userId: string): Promise<void> {
   await Promise.allSettled([
-    new NamespacedStorage(services.keyValueStorage, getUserPrefix(userId)).removeAll(),
-    services.photoStorage.removeAll(userId),
+    new NamespacedStorage(services.keyValueStorage, getUserPrefix(userId)).removeAllValues(),
+    services.photoStorage.removeUserPhotos(userId),
     services.clearImageCache(),
   ]);
 }

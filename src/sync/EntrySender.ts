@@ -23,7 +23,7 @@ export class EntrySender {
   ) {}
 
   /** Rejects with an `ApiError` unless the server accepts `entry`. */
-  async send(entry: OutboxEntry, entries: readonly OutboxEntry[]): Promise<void> {
+  async sendEntry(entry: OutboxEntry, entries: readonly OutboxEntry[]): Promise<void> {
     const { operation } = entry;
     const headers = { 'Idempotency-Key': entry.id };
     if (operation.type !== 'uploadPhoto') {

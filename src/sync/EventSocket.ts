@@ -30,32 +30,32 @@ export class EventSocket {
   ) {}
 
   /** Connects at once, unless a socket is already open or opening. */
-  connect(): void {
+  openConnection(): void {
     if (this.socket) return;
     clearTimeout(this.timer);
     const url = `${this.services.apiUrl.replace(/^http/, 'ws')}/events`;
     const socket = this.services.openSocket(url);
     this.socket = socket;
-    this.timer = setTimeout(() => this.reconnectLater(), HANDSHAKE_TIMEOUT_MS);
+    this.timer = setTimeout(() => this.scheduleReconnect(), HANDSHAKE_TIMEOUT_MS);
     socket.onopen = () => socket.send(JSON.stringify({ token: this.token }));
     socket.onmessage = ({ data }) => this.handleMessage(String(data));
     socket.onclose = ({ code }) => {
-      if (code !== UNAUTHORIZED_CLOSE_CODE) return this.reconnectLater();
-      this.close();
+      if (code !== UNAUTHORIZED_CLOSE_CODE) return this.scheduleReconnect();
+      this.closeConnection();
       this.listener.onUnauthorized();
     };
   }
 
-  /** Also for a connection that died without a close event, as when the network changes. */
-  reconnectLater(): void {
+  /** Also for a connection that was lost without a close event, as when the network changes. */
+  scheduleReconnect(): void {
     const wasReady = this.isReady;
-    this.close();
+    this.closeConnection();
     this.failureCount += 1;
-    this.timer = setTimeout(() => this.connect(), getBackoffDelay(this.failureCount));
+    this.timer = setTimeout(() => this.openConnection(), getBackoffDelay(this.failureCount));
     if (wasReady) this.listener.onDisconnect();
   }
 
-  close(): void {
+  closeConnection(): void {
     clearTimeout(this.timer);
     this.isReady = false;
     if (!this.socket) return;

@@ -21,7 +21,7 @@ export class NamespacedStorage {
     private readonly prefix: string,
   ) {}
 
-  readAll(): Promise<Map<string, string>> {
+  readAllValues(): Promise<Map<string, string>> {
     return this.runAccess('read', async () => {
       const keys = await this.getKeys();
       const values = await this.storage.getMany(keys);
@@ -34,27 +34,27 @@ export class NamespacedStorage {
     });
   }
 
-  async write(pairs: KeyValuePair[]): Promise<void> {
+  async writeValues(pairs: KeyValuePair[]): Promise<void> {
     if (pairs.length === 0) return;
     await this.runAccess('write', () =>
       this.storage.setMany(pairs.map(([name, value]) => [this.prefix + name, value])),
     );
   }
 
-  async remove(names: string[]): Promise<void> {
+  async removeValues(names: string[]): Promise<void> {
     if (names.length === 0) return;
     await this.runAccess('remove', () =>
       this.storage.removeMany(names.map((name) => this.prefix + name)),
     );
   }
 
-  async removeAll(): Promise<void> {
+  async removeAllValues(): Promise<void> {
     const keys = await this.runAccess('read', () => this.getKeys());
-    await this.remove(keys.map((key) => key.slice(this.prefix.length)));
+    await this.removeValues(keys.map((key) => key.slice(this.prefix.length)));
   }
 
   /** Refuses all further access, so that a late response cannot write after sign-out. */
-  close(): void {
+  closeStorage(): void {
     this.isClosed = true;
   }
 
@@ -62,10 +62,14 @@ export class NamespacedStorage {
     return (await this.storage.getKeys()).filter((key) => key.startsWith(this.prefix));
   }
 
-  private async runAccess<Result>(action: string, access: () => Promise<Result>): Promise<Result> {
-    if (this.isClosed) throw new StorageError(`Cannot ${action} ${this.prefix}* after close()`);
+  private async runAccess<Result>(
+    action: string,
+    accessStorage: () => Promise<Result>,
+  ): Promise<Result> {
+    if (this.isClosed)
+      throw new StorageError(`Cannot ${action} ${this.prefix}* after closeStorage()`);
     try {
-      return await access();
+      return await accessStorage();
     } catch (error) {
       throw new StorageError(`Failed to ${action} ${this.prefix}*`, error);
     }

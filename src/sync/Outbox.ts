@@ -28,13 +28,13 @@ export class Outbox {
   }
 
   /** Picks up the changes of other tabs. */
-  reload(): Promise<void> {
-    return this.update((entries) => entries);
+  reloadEntries(): Promise<void> {
+    return this.updateEntries((entries) => entries);
   }
 
   /** `buildOperations` runs under the lock, when `entries` includes every earlier operation. */
-  enqueue(buildOperations: () => Operation[]): Promise<void> {
-    return this.update((entries) => {
+  enqueueOperations(buildOperations: () => Operation[]): Promise<void> {
+    return this.updateEntries((entries) => {
       const lastSequence = entries.at(-1)?.sequence ?? 0;
       const addedEntries = buildOperations().map((operation, index): OutboxEntry => ({
         id: this.services.createId(),
@@ -49,7 +49,7 @@ export class Outbox {
   }
 
   /** Persists the result of `transform` and then shows it. Rejects with a `StorageError`. */
-  update(transform: (entries: Entries) => Entries): Promise<void> {
+  updateEntries(transform: (entries: Entries) => Entries): Promise<void> {
     return this.runLocked(async () => {
       this.setEntries(await this.readEntries());
       const previous = this.entries;
@@ -60,9 +60,9 @@ export class Outbox {
       const nextIds = new Set(next.map(({ id }) => id));
       const removedEntries = previous.filter(({ id }) => !nextIds.has(id));
       await this.writeEntries(next.filter((entry) => !unchangedEntries.has(entry)));
-      await this.storage.remove(removedEntries.map(({ id }) => id));
+      await this.storage.removeValues(removedEntries.map(({ id }) => id));
       this.setEntries(next);
-      this.services.tabCoordinator.broadcast({ type: 'outboxChanged' });
+      this.services.tabCoordinator.broadcastMessage({ type: 'outboxChanged' });
       await this.removePhotoFiles(removedEntries);
     });
   }
@@ -78,12 +78,12 @@ export class Outbox {
       const accepted: OutboxEntry = { ...entry, status: 'accepted' };
       await Promise.allSettled([this.writeEntries([accepted])]);
       this.setEntries(this.entries.map((other) => (other === entry ? accepted : other)));
-      this.services.tabCoordinator.broadcast({ type: 'outboxChanged' });
+      this.services.tabCoordinator.broadcastMessage({ type: 'outboxChanged' });
     });
   }
 
-  close(): void {
-    this.storage.close();
+  closeStorage(): void {
+    this.storage.closeStorage();
   }
 
   private runLocked(task: () => Promise<void>): Promise<void> {
@@ -94,7 +94,7 @@ export class Outbox {
     const knownEntries = new Map(this.entries.map((entry) => [entry.id, entry]));
     // Another tab removes an accepted entry after its own pull, which this tab has yet to make.
     const entries = this.entries.filter(({ status }) => status === 'accepted');
-    for (const [id, json] of await this.storage.readAll()) {
+    for (const [id, json] of await this.storage.readAllValues()) {
       const known = knownEntries.get(id);
       if (known?.status === 'accepted') continue;
       const entry = JSON.stringify(known) === json ? known : parseJson<OutboxEntry>(json);
@@ -104,7 +104,7 @@ export class Outbox {
   }
 
   private writeEntries(entries: Entries): Promise<void> {
-    return this.storage.write(entries.map((entry) => [entry.id, JSON.stringify(entry)]));
+    return this.storage.writeValues(entries.map((entry) => [entry.id, JSON.stringify(entry)]));
   }
 
   /** A file that cannot be removed now is removed at sign-out. */
@@ -114,7 +114,7 @@ export class Outbox {
     );
     const { photoStorage } = this.services;
     await Promise.allSettled(
-      photoIds.map((photoId) => photoStorage.remove({ userId: this.userId, photoId })),
+      photoIds.map((photoId) => photoStorage.removePhoto({ userId: this.userId, photoId })),
     );
   }
 

@@ -8,7 +8,7 @@ import type { Outbox } from './Outbox';
 import { classifyFailure, countServerError, rejectEntry, type Rejection } from './outcomes';
 import { findNextEntry, resolveHeldEntries, type QueueName } from './scheduling';
 
-export interface OutboxQueueOptions {
+interface OutboxQueueOptions {
   services: SyncServices;
   userId: string;
   outbox: Outbox;
@@ -32,7 +32,7 @@ export class OutboxQueue {
   ) {}
 
   /** Sends entries until none is left or a request fails. Rejects with a `StorageError`. */
-  async replay(): Promise<void> {
+  async replayEntries(): Promise<void> {
     const { services, userId, outbox } = this.options;
     if (!outbox.entries.some(({ status }) => status === 'pending') || !this.canSend()) return;
 
@@ -50,7 +50,7 @@ export class OutboxQueue {
     this.backoffTimer = null;
   }
 
-  stop(): void {
+  stopReplay(): void {
     this.isStopped = true;
     this.cancelBackoff();
   }
@@ -62,7 +62,7 @@ export class OutboxQueue {
   private async selectNextEntry(): Promise<OutboxEntry | undefined> {
     const { services, outbox } = this.options;
     let nextEntry: OutboxEntry | undefined;
-    await outbox.update((entries) => {
+    await outbox.updateEntries((entries) => {
       const resolvedEntries = resolveHeldEntries(entries, services.createId);
       nextEntry = findNextEntry(resolvedEntries, this.name);
       return resolvedEntries;
@@ -85,7 +85,7 @@ export class OutboxQueue {
     this.failureCount = 0;
     await outbox.markAccepted(entry.id);
     if (outbox.entries.some(({ status }) => status === 'draft')) {
-      await outbox.update((entries) => removeOverwrittenFields(entries, entry));
+      await outbox.updateEntries((entries) => removeOverwrittenFields(entries, entry));
     }
   }
 
@@ -99,14 +99,14 @@ export class OutboxQueue {
         return this.startBackoff(error.retryAfterSeconds);
       case 'serverError':
         this.startBackoff(null);
-        return outbox.update((entries) => countServerError(entries, entry.id));
+        return outbox.updateEntries((entries) => countServerError(entries, entry.id));
       case 'unauthorized':
-        this.stop();
+        this.stopReplay();
         return onUnauthorized();
       default:
         this.failureCount = 0;
         onRejected(entry, outcome, error);
-        return outbox.update((entries) => rejectEntry(entries, entry, outcome, error.code));
+        return outbox.updateEntries((entries) => rejectEntry(entries, entry, outcome, error.code));
     }
   }
 

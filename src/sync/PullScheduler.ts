@@ -33,7 +33,7 @@ export class PullScheduler {
     }
   }
 
-  /** Returns what is due, and forgets it: after a failure, the next poll fetches everything. */
+  /** Returns what is due, and clears it: after a failure, the next poll fetches everything. */
   takeDueWork(): 'fullPull' | RecordIds | null {
     const { isFullPullDue } = this;
     const records = {

@@ -32,7 +32,7 @@ function getBucketName(placeId: string): string {
   return BUCKET_PREFIX + placeId.slice(-2);
 }
 
-/** The server's records as last fetched: in memory at once, and in storage after `flush`. */
+/** The server's records as last fetched: in memory at once, and in storage after `flushChanges`. */
 export class ServerCache {
   state = EMPTY_SERVER_STATE;
 
@@ -48,11 +48,11 @@ export class ServerCache {
     this.storage = new NamespacedStorage(keyValueStorage, `${getUserPrefix(userId)}cache.v1:`);
   }
 
-  /** Skips damaged values, which the next pull fetches again. */
-  async load(): Promise<void> {
+  /** Skips corrupt values, which the next pull fetches again. */
+  async loadState(): Promise<void> {
     const placesById = new Map<string, Place>();
     const values: Record<string, unknown> = {};
-    for (const [name, json] of await this.storage.readAll()) {
+    for (const [name, json] of await this.storage.readAllValues()) {
       const value = parseJson(json);
       if (value === undefined) continue;
       if (name.startsWith(BUCKET_PREFIX)) {
@@ -93,13 +93,13 @@ export class ServerCache {
   }
 
   /** Writes the changed buckets and values. After a failure they stay due for the next call. */
-  async flush(): Promise<void> {
+  async flushChanges(): Promise<void> {
     const bucketNames = [...this.dirtyBuckets];
     const valueNames = [...this.dirtyValues];
     this.dirtyBuckets.clear();
     this.dirtyValues.clear();
     try {
-      await this.storage.write([
+      await this.storage.writeValues([
         ...this.serializeBuckets(bucketNames),
         ...valueNames.map((name): KeyValuePair => [name, JSON.stringify(this.state[name])]),
       ]);
@@ -110,8 +110,8 @@ export class ServerCache {
     }
   }
 
-  close(): void {
-    this.storage.close();
+  closeStorage(): void {
+    this.storage.closeStorage();
   }
 
   private serializeBuckets(bucketNames: string[]): KeyValuePair[] {

@@ -33,7 +33,7 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   uploadProgress: null,
 };
 
-export interface SyncListener {
+interface SyncListener {
   onChange(state: Projection & SyncStatus): void;
   onNotice(notice: SyncNotice): void;
   onUnauthorized(): void;
@@ -41,7 +41,7 @@ export interface SyncListener {
   pullProfile(api: ApiClient): Promise<void>;
 }
 
-/** Keeps one user's cache and outbox in step with the server, from `start` until `stop`. */
+/** Synchronizes one user's cache and outbox with the server, from `startSync` until `stopSync`. */
 export class SyncEngine {
   readonly outbox: Outbox;
 
@@ -51,7 +51,7 @@ export class SyncEngine {
   private readonly sender: EntrySender;
   private readonly socket: EventSocket;
   private readonly queues: Record<QueueName, OutboxQueue>;
-  private readonly project: ReturnType<typeof createProjector>;
+  private readonly projectState: ReturnType<typeof createProjector>;
   private readonly scheduler = new PullScheduler();
   private readonly requestController = new AbortController();
   private status = INITIAL_SYNC_STATUS;
@@ -63,12 +63,12 @@ export class SyncEngine {
 
   /** One serial loop, so an older response can never overwrite a newer one in the cache. */
   private readonly runMainLoop = createSerialTask(async () => {
-    await this.reportStorageFailure(() => this.queues.main.replay());
+    await this.reportStorageFailure(() => this.queues.main.replayEntries());
     await this.reportStorageFailure(() => this.pullDueWork());
   });
 
   private readonly runPhotoLoop = createSerialTask(() =>
-    this.reportStorageFailure(() => this.queues.photos.replay()),
+    this.reportStorageFailure(() => this.queues.photos.replayEntries()),
   );
 
   constructor(
@@ -85,7 +85,7 @@ export class SyncEngine {
       signal: this.requestController.signal,
       onUnauthorized: listener.onUnauthorized,
     });
-    this.project = createProjector(userId);
+    this.projectState = createProjector(userId);
     this.cache = new ServerCache(services.keyValueStorage, userId, () => this.publishState());
     this.puller = new Puller(this.api, this.cache);
     this.outbox = new Outbox(services, userId, () => {
@@ -98,7 +98,7 @@ export class SyncEngine {
     this.queues = { main: this.createQueue('main'), photos: this.createQueue('photos') };
     this.socket = new EventSocket(services, token, {
       // Events sent while the socket was down are lost, so every connection starts with a pull.
-      onReady: () => void this.refresh(),
+      onReady: () => void this.refreshData(),
       onDisconnect: () => this.schedulePoll(),
       onUnauthorized: listener.onUnauthorized,
       onEvent: (event) => {
@@ -109,45 +109,46 @@ export class SyncEngine {
   }
 
   getState(): Projection & SyncStatus {
-    return { ...this.project(this.cache.state, this.outbox.entries), ...this.status };
+    return { ...this.projectState(this.cache.state, this.outbox.entries), ...this.status };
   }
 
   /** Unreadable storage leaves the state empty until a pull, and is never overwritten with it. */
-  async load(): Promise<void> {
-    await Promise.allSettled([this.cache.load(), this.outbox.reload()]);
+  async loadStoredState(): Promise<void> {
+    await Promise.allSettled([this.cache.loadState(), this.outbox.reloadEntries()]);
   }
 
-  start(): void {
+  startSync(): void {
     const { services } = this;
     this.isRunning = true;
     this.subscriptions = [
-      services.subscribeToForeground(() => void this.refresh()),
+      services.subscribeToForeground(() => void this.refreshData()),
       services.subscribeToConnectivity((isConnected) => {
         if (!isConnected) this.setOnline(false);
-        else if (!this.status.isOnline) void this.refresh();
+        else if (!this.status.isOnline) void this.refreshData();
       }),
-      services.tabCoordinator.subscribe(({ type }) => {
-        if (type === 'outboxChanged') void this.reportStorageFailure(() => this.outbox.reload());
+      services.tabCoordinator.subscribeToMessages(({ type }) => {
+        if (type === 'outboxChanged')
+          void this.reportStorageFailure(() => this.outbox.reloadEntries());
       }),
     ];
-    void this.refresh();
+    void this.refreshData();
   }
 
-  stop(): void {
+  stopSync(): void {
     this.isRunning = false;
     for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     clearTimeout(this.pollTimer);
-    this.socket.close();
-    this.queues.main.stop();
-    this.queues.photos.stop();
+    this.socket.closeConnection();
+    this.queues.main.stopReplay();
+    this.queues.photos.stopReplay();
     this.requestController.abort();
     this.sender.cancelUpload();
-    this.outbox.close();
-    this.cache.close();
+    this.outbox.closeStorage();
+    this.cache.closeStorage();
   }
 
   /** Replays the outbox and then pulls, skipping any backoff. Resolves with whether it pulled. */
-  async refresh(): Promise<boolean> {
+  async refreshData(): Promise<boolean> {
     if (!this.isRunning) return false;
     this.cancelBackoffs();
     this.scheduler.isFullPullDue = true;
@@ -161,7 +162,7 @@ export class SyncEngine {
       userId: this.credentials.userId,
       outbox: this.outbox,
       sendEntry: (entry) =>
-        this.sender.send(entry, this.outbox.entries).finally(() => {
+        this.sender.sendEntry(entry, this.outbox.entries).finally(() => {
           this.scheduler.isFullPullDue = true;
         }),
       onRejected: (entry, rejection, error) => this.handleRejection(entry, rejection, error),
@@ -191,26 +192,28 @@ export class SyncEngine {
     );
     if (work === 'fullPull' || !isSuccess) this.schedulePoll();
     try {
-      await this.cache.flush();
+      await this.cache.flushChanges();
     } finally {
       if (isSuccess && acceptedEntries.size > 0) {
-        await this.outbox.update((entries) => entries.filter((item) => !acceptedEntries.has(item)));
+        await this.outbox.updateEntries((entries) =>
+          entries.filter((item) => !acceptedEntries.has(item)),
+        );
       }
     }
     this.isStorageFailing = false;
   }
 
   private async pullAll(): Promise<void> {
-    // Both are awaited even when one fails, so no request outlives its turn in the loop.
+    // Both are awaited even when one fails, so no request overlaps the next iteration of the loop.
     const requests = [this.puller.pullAll(), this.listener.pullProfile(this.api)];
     await Promise.allSettled(requests);
     await Promise.all(requests);
   }
 
-  private async runPull(pull: () => Promise<void>): Promise<boolean> {
+  private async runPull(pullWork: () => Promise<void>): Promise<boolean> {
     const previousState = this.cache.state;
     try {
-      await pull();
+      await pullWork();
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       this.updateStatus({ hasPullFailed: true });
@@ -219,7 +222,7 @@ export class SyncEngine {
     }
     this.updateStatus({ hasPullFailed: false });
     this.setOnline(true);
-    // What arrived while the app was closed shows on the bell, without a toast.
+    // What arrived while the app was closed counts as unread, without a notice.
     if (this.hasPulledSinceStart) {
       this.publishNotice(createRecommendationNotice(previousState, this.cache.state));
     }
@@ -243,13 +246,13 @@ export class SyncEngine {
   private setOnline(isOnline: boolean): void {
     if (!this.isRunning || isOnline === this.status.isOnline) return;
     this.updateStatus({ isOnline });
-    if (!isOnline) return this.socket.reconnectLater();
+    if (!isOnline) return this.socket.scheduleReconnect();
     this.cancelBackoffs();
     void this.runLoops();
   }
 
   private cancelBackoffs(): void {
-    this.socket.connect();
+    this.socket.openConnection();
     this.queues.main.cancelBackoff();
     this.queues.photos.cancelBackoff();
   }
@@ -262,7 +265,7 @@ export class SyncEngine {
     if (rejection === 'placeLost' && placeId) this.cache.updatePlaces([], [placeId]);
   }
 
-  /** Reports a run of storage failures once; the next poll tries again. */
+  /** Reports consecutive storage failures once; the next poll tries again. */
   private async reportStorageFailure(task: () => Promise<void>): Promise<void> {
     try {
       await task();

@@ -27,8 +27,8 @@ async function startDevice({ user, token }, clockOffsetMs = 0) {
   return {
     ...app,
     getPlace: ({ id }) => app.getState().placesById.get(id),
-    disconnect: () => services.network.setOnline(false),
-    async reconnect() {
+    disableNetwork: () => services.network.setOnline(false),
+    async restoreNetwork() {
       services.network.setOnline(true);
       await app.refresh();
     },
@@ -39,14 +39,14 @@ test('an older offline edit loses, is reported, and does not share the place aga
   const place = await createPlace(owner, { name: 'Löyly' });
   await sharePlace(owner, place, friend);
   const [phone, laptop] = [await startDevice(owner), await startDevice(owner)];
-  phone.disconnect();
+  phone.disableNetwork();
   await phone.editPlace(place.id, { notes: 'Older' });
   await laptop.makePlacePrivate(place.id);
   await laptop.refresh();
   await laptop.editPlace(place.id, { notes: 'Newer' });
   await laptop.refresh();
 
-  await phone.reconnect();
+  await phone.restoreNetwork();
 
   expect(phone.getPlace(place)).toMatchObject({ notes: 'Newer', sharedWith: [] });
   expect(phone.getState().notices).toEqual([{ type: 'staleEdit', placeName: 'Löyly' }]);
@@ -55,12 +55,12 @@ test('an older offline edit loses, is reported, and does not share the place aga
 test('a clock that is a year ahead does not lock the place', async () => {
   const place = await createPlace(owner, { name: 'Löyly' });
   const [phone, laptop] = [await startDevice(owner, YEAR_MS), await startDevice(owner)];
-  laptop.disconnect();
+  laptop.disableNetwork();
   await phone.editPlace(place.id, { notes: 'From the future' });
   await phone.refresh();
 
   await laptop.editPlace(place.id, { notes: 'From the present' });
-  await laptop.reconnect();
+  await laptop.restoreNetwork();
 
   expect(laptop.getPlace(place).notes).toBe('From the present');
 });
@@ -68,12 +68,12 @@ test('a clock that is a year ahead does not lock the place', async () => {
 test('a place deleted on another device stays deleted after an offline edit', async () => {
   const place = await createPlace(owner, { name: 'Löyly' });
   const [phone, laptop] = [await startDevice(owner), await startDevice(owner)];
-  phone.disconnect();
+  phone.disableNetwork();
   await phone.editPlace(place.id, { notes: 'Book ahead' });
   await laptop.deletePlace(place.id);
   await laptop.refresh();
 
-  await phone.reconnect();
+  await phone.restoreNetwork();
 
   expect(phone.getPlace(place)).toBeUndefined();
   expect(phone.getState().notices).toEqual([{ type: 'placeDeleted', placeName: 'Löyly' }]);

@@ -41,7 +41,7 @@ test("a draft holds back its place's shares and uploads only", async () => {
   expect(listWrites(app.services)).toEqual([`PUT /places/${otherPlace.id}/shares/friend`]);
 });
 
-test('a bulk share goes ahead without the held place', async () => {
+test('a bulk share is sent without the held place', async () => {
   const app = await startWithRefusedEdit();
 
   await app.sharePlaces('friend', [place.id, otherPlace.id]);
@@ -69,9 +69,9 @@ test.each([
   ['share', (app) => app.sharePlace(place.id, ['friend'])],
   ['bulk share', (app) => app.sharePlaces('friend', [place.id])],
   ['recommendation', (app) => app.recommendPlace(place.id, ['friend'])],
-])('an unshare is sent at once, and a held %s never reverses it', async (_, share) => {
+])('an unshare is sent at once, and a held %s never reverses it', async (_, queueShare) => {
   const app = await startWithRefusedEdit();
-  await share(app);
+  await queueShare(app);
   await app.unsharePlace(place.id, ['friend']);
   await advanceTime();
 

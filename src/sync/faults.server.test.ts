@@ -25,7 +25,7 @@ function sortById(records) {
 }
 
 /** Each write takes the app, a place of the model and a unique text, and updates both. */
-function createWrites({ model, friendId, pick, deleteOnOtherDevice }) {
+function createWrites({ model, friendId, pickOption, deleteOnOtherDevice }) {
   const createPlace = async (app, _, name) => {
     const id = await app.createPlace({ name, categoryId: 'cafe', lat: 60.17, lng: 24.94 });
     const fields = { notes: null, photoIds: [], isShared: false, likeInNotes: [null] };
@@ -35,24 +35,24 @@ function createWrites({ model, friendId, pick, deleteOnOtherDevice }) {
     createPlace,
     createPlace,
     async (app, place, text) => {
-      const changes = { [pick(['name', 'notes'])]: text };
+      const changes = { [pickOption(['name', 'notes'])]: text };
       await app.editPlace(place.id, changes);
       Object.assign(place, changes);
     },
     async (app, place, note) => {
-      const isLiked = pick([true, false]);
+      const isLiked = pickOption([true, false]);
       await (isLiked ? app.likeIn([place.id], note) : app.removeLikeIn([place.id]));
       place.likeInNotes = isLiked ? [note] : [];
     },
     async (app, place) => {
-      await pick([
+      await pickOption([
         () => app.sharePlace(place.id, [friendId]),
         () => app.sharePlaces(friendId, [place.id]),
       ])();
       place.isShared = true;
     },
     async (app, place) => {
-      await pick([
+      await pickOption([
         () => app.unsharePlace(place.id, [friendId]),
         () => app.makePlacePrivate(place.id),
       ])();
@@ -68,27 +68,27 @@ function createWrites({ model, friendId, pick, deleteOnOtherDevice }) {
       place.photoIds.push(...(await app.addPhotos(place.id, ['file:///photo.jpg'])));
     },
     async (app, place) => {
-      const photoId = pick(place.photoIds);
+      const photoId = pickOption(place.photoIds);
       if (!photoId) return;
       const otherIds = place.photoIds.filter((id) => id !== photoId);
-      const isRemoval = pick([true, false]);
+      const isRemoval = pickOption([true, false]);
       await (isRemoval ? app.removePhoto : app.setCoverPhoto)(place.id, photoId);
       place.photoIds = isRemoval ? otherIds : [photoId, ...otherIds];
     },
     async (app, place) => {
-      const isDeleted = await pick([app.deletePlace, deleteOnOtherDevice])(place.id);
+      const isDeleted = await pickOption([app.deletePlace, deleteOnOtherDevice])(place.id);
       if (isDeleted) model.delete(place.id);
     },
   ];
 }
 
-function injectFaults(network, pick, killApp) {
+function injectFaults(network, pickOption, killApp) {
   const faults = [...Array(12).fill(null), 'request', 'response', 'response', 'gateway', 'kill'];
-  network.interceptor = async (_request, forward) => {
-    const fault = pick(faults);
+  network.interceptor = async (_request, forwardRequest) => {
+    const fault = pickOption(faults);
     if (fault === 'request') throw new Error('The request was dropped');
     if (fault === 'gateway') return new Response(null, { status: 502 });
-    const response = await forward();
+    const response = await forwardRequest();
     if (fault === 'kill') killApp();
     if (fault) throw new Error('The response was dropped');
     return response;
@@ -107,12 +107,12 @@ const seeds = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 test.each(seeds)('no write is lost or doubled with seed %i', async (seed) => {
   const [owner, friend] = await Promise.all([createAccount('Aino'), createAccount('Mikko')]);
   await makeFriends(owner, friend);
-  const pick = createPicker(seed);
+  const pickOption = createPicker(seed);
   const model = new Map();
   const writes = createWrites({
     model,
     friendId: friend.user.id,
-    pick,
+    pickOption,
     async deleteOnOtherDevice(placeId) {
       const params = { path: { place_id: placeId } };
       return (await owner.api.DELETE('/places/{place_id}', { params })).response.ok;
@@ -130,20 +130,20 @@ test.each(seeds)('no write is lost or doubled with seed %i', async (seed) => {
   });
 
   for (let step = 0; step < STEP_COUNT; step += 1) {
-    clockOffsetMs = pick([0, 0, YEAR_MS, -YEAR_MS]);
-    device.network.setOnline(pick([true, true, true, false]));
-    const write = model.size === 0 ? writes[0] : pick(writes);
-    await write(app, pick([...model.values()]), `Text ${step}`);
+    clockOffsetMs = pickOption([0, 0, YEAR_MS, -YEAR_MS]);
+    device.network.setOnline(pickOption([true, true, true, false]));
+    const write = model.size === 0 ? writes[0] : pickOption(writes);
+    await write(app, pickOption([...model.values()]), `Text ${step}`);
     isKillable = true;
-    if (pick([true, false])) await app.refresh();
+    if (pickOption([true, false])) await app.refresh();
     isKillable = false;
-    if (pick([false, false, false, false, true]) || isKilled) {
+    if (pickOption([false, false, false, false, true]) || isKilled) {
       app.stop();
       isKilled = false;
       app = await startStore(device);
     }
   }
-  device.network.interceptor = (_request, forward) => forward();
+  device.network.interceptor = (_request, forwardRequest) => forwardRequest();
   device.network.setOnline(true);
   await drainOutbox(app);
   app.stop();

@@ -60,7 +60,7 @@ describe('offline', () => {
     });
   });
 
-  test('leaves the identity of other places alone', async () => {
+  test('preserves the identity of other places', async () => {
     const app = await startSignedIn({ places: [place, friendsPlace] }, OFFLINE);
     await app.editPlace(place.id, { notes: 'Book ahead' });
     const editedPlace = app.getState().placesById.get(place.id);
@@ -132,7 +132,7 @@ describe('retries', () => {
     expect(listWrites(app.services)).toHaveLength(1);
   });
 
-  test('gives up on the fifth 500', async () => {
+  test('stops retrying at the fifth 500', async () => {
     const app = await startSignedIn();
     app.services.network.stub('POST /places', () => buildRefusal(500, 'internal_error'));
 

@@ -22,13 +22,13 @@ export interface Projection {
   hasCompletedPull: boolean;
 }
 
-/** Caches the last result of `compute`, which is reused while the arguments are identical. */
+/** Caches the last result of `computeResult`, which is reused while the arguments are identical. */
 function memoizeLast<Args extends unknown[], Result>(
-  compute: (...args: Args) => Result,
+  computeResult: (...args: Args) => Result,
 ): (...args: Args) => Result {
   let last: { args: Args; result: Result } | undefined;
   return (...args) => {
-    if (!last || !haveSameItems(last.args, args)) last = { args, result: compute(...args) };
+    if (!last || !haveSameItems(last.args, args)) last = { args, result: computeResult(...args) };
     return last.result;
   };
 }
@@ -52,7 +52,7 @@ type PlaceProjector = (place: Place | undefined, ...operations: Operation[]) => 
 function createPlacesProjector(viewerId: string) {
   const projectPlace: PlaceProjector = (cachedPlace, ...operations) =>
     operations.reduce((place, next) => applyOperation(place, next, viewerId), cachedPlace);
-  // One memo for each place with operations, so a change to one leaves the others' identity alone.
+  // One memo for each place with operations, so a change to one preserves the others' identity.
   let projectors = new Map<string, PlaceProjector>();
 
   return memoizeLast((cachedPlaces: ReadonlyMap<string, Place>, ...operations: Operation[]) => {

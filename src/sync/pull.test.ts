@@ -127,7 +127,7 @@ describe('pull', () => {
     expect(app.getState().places).toEqual([place]);
   });
 
-  test('refetches a damaged bucket', async () => {
+  test('refetches a corrupt bucket', async () => {
     const app = await startSignedIn({ places: [place] });
     app.stop();
     const { values } = app.services.keyValueStorage;

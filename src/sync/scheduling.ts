@@ -89,7 +89,7 @@ function splitBulkShare(entry: OutboxEntry, drafts: Entries, createId: () => str
 }
 
 /**
- * Prepares `entries` for later operations to overtake the drafts and what they hold back. Whatever
+ * Prepares `entries` for later operations to be sent before the drafts and their held entries. Whatever
  * a later operation undoes is dropped: a held share, once released, must not reverse an unshare.
  */
 export function resolveHeldEntries(entries: Entries, createId: () => string): Entries {

@@ -27,7 +27,7 @@ export async function uploadPhoto(
     if (!(await photoStorage.getUri(key))) {
       throw new ApiError(400, 'photo_file_missing', `No stored photo has photoId ${photoId}`);
     }
-    const { status, body } = await photoStorage.upload(key, {
+    const { status, body } = await photoStorage.uploadPhoto(key, {
       url: `${apiUrl}/places/${placeId}/photos/${photoId}`,
       headers,
       signal: controller.signal,

@@ -1,7 +1,7 @@
 import type { FetchRequest } from '@/api/client';
 import type { Socket } from '@/services/syncServices.types';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   query: Record<string, string>;
@@ -17,15 +17,15 @@ export interface StubResponse {
 }
 
 /** A handler that throws simulates a network error. */
-export type StubHandler = (request: RecordedRequest) => StubResponse | Promise<StubResponse>;
+type StubHandler = (request: RecordedRequest) => StubResponse | Promise<StubResponse>;
 
-/** Lets a test drop a request, or its response, by throwing before or after `forward`. */
-export type Interceptor = (
+/** Lets a test drop a request, or its response, by throwing before or after `forwardRequest`. */
+type Interceptor = (
   request: RecordedRequest,
-  forward: () => Promise<Response>,
+  forwardRequest: () => Promise<Response>,
 ) => Promise<Response>;
 
-export interface FakeSocket extends Socket {
+interface FakeSocket extends Socket {
   isClosed: boolean;
   /** Delivers `message` as if the server had sent it. */
   receive(message: unknown): void;
@@ -63,7 +63,7 @@ function rejectOnAbort(signal: AbortSignal) {
 }
 
 function createFakeSocket(): FakeSocket {
-  const emit = (handler: unknown, event: object) => {
+  const callHandler = (handler: unknown, event: object) => {
     if (typeof handler === 'function') handler(event);
   };
   const socket: FakeSocket = {
@@ -73,10 +73,10 @@ function createFakeSocket(): FakeSocket {
     onclose: null,
     send: () => {},
     close: () => socket.disconnect(),
-    receive: (message) => emit(socket.onmessage, { data: JSON.stringify(message) }),
+    receive: (message) => callHandler(socket.onmessage, { data: JSON.stringify(message) }),
     disconnect(code = 1006) {
       socket.isClosed = true;
-      emit(socket.onclose, { code });
+      callHandler(socket.onclose, { code });
     },
   };
   return socket;
@@ -87,7 +87,7 @@ export class FakeNetwork {
   readonly requests: RecordedRequest[] = [];
   /** The sockets opened while offline or without a real server. */
   readonly sockets: FakeSocket[] = [];
-  interceptor: Interceptor = (_request, forward) => forward();
+  interceptor: Interceptor = (_request, forwardRequest) => forwardRequest();
 
   private readonly stubs: { pattern: RegExp; handler: StubHandler }[] = [];
   private readonly listeners = new Set<(isConnected: boolean) => void>();
@@ -97,7 +97,7 @@ export class FakeNetwork {
     public isOnline: boolean,
   ) {}
 
-  /** `route` is a method and a path, such as `PATCH /places/{id}`. The latest stub wins. */
+  /** `route` is a method and a path, such as `PATCH /places/{id}`. The latest stub takes precedence. */
   stub(route: string, handler: StubHandler) {
     this.stubs.unshift({ pattern: new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`), handler });
   }
@@ -107,7 +107,7 @@ export class FakeNetwork {
     for (const listener of [...this.listeners]) listener(isOnline);
   }
 
-  readonly subscribe = (listener: (isConnected: boolean) => void) => {
+  readonly subscribeToConnectivity = (listener: (isConnected: boolean) => void) => {
     this.listeners.add(listener);
     listener(this.isOnline);
     return () => void this.listeners.delete(listener);

@@ -41,15 +41,15 @@ export class FakeTokenStorage implements TokenStorage {
   credentials: Credentials | null = null;
   signedOutTokens: string[] = [];
 
-  async read() {
+  async readCredentials() {
     return this.credentials;
   }
 
-  async write(credentials: Credentials) {
+  async writeCredentials(credentials: Credentials) {
     this.credentials = credentials;
   }
 
-  async clear() {
+  async clearCredentials() {
     this.credentials = null;
   }
 
@@ -74,7 +74,7 @@ export class FakePhotoStorage implements PhotoStorage {
 
   constructor(private readonly network: FakeNetwork) {}
 
-  async save({ userId, photoId }: PhotoKey, sourceUri: string) {
+  async savePhoto({ userId, photoId }: PhotoKey, sourceUri: string) {
     this.uris.set(`${userId}/${photoId}`, sourceUri);
   }
 
@@ -82,7 +82,7 @@ export class FakePhotoStorage implements PhotoStorage {
     return this.uris.get(`${userId}/${photoId}`) ?? null;
   }
 
-  async upload(key: PhotoKey, { url, headers, signal, onProgress }: PhotoUploadRequest) {
+  async uploadPhoto(key: PhotoKey, { url, headers, signal, onProgress }: PhotoUploadRequest) {
     const base64 = (await this.getUri(key))?.match(/^data:.*;base64,(.*)$/)?.[1];
     const boundary = 'photo-boundary';
     // Encoded directly, because React Native's FormData replaces Node's under the Jest presets.
@@ -103,11 +103,11 @@ export class FakePhotoStorage implements PhotoStorage {
     return { status: response.status, body: await response.text() };
   }
 
-  async remove({ userId, photoId }: PhotoKey) {
+  async removePhoto({ userId, photoId }: PhotoKey) {
     this.uris.delete(`${userId}/${photoId}`);
   }
 
-  async removeAll(userId: string) {
+  async removeUserPhotos(userId: string) {
     for (const key of this.uris.keys()) {
       if (key.startsWith(`${userId}/`)) this.uris.delete(key);
     }

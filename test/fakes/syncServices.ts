@@ -21,7 +21,7 @@ export interface SignedInData {
   recommendations?: Recommendation[];
 }
 
-export interface FakeSyncOptions {
+interface FakeSyncOptions {
   /** Starts signed in, with this data in the cache. */
   signedIn?: SignedInData;
   isOnline?: boolean;
@@ -59,7 +59,7 @@ function stubPullRequests(network: FakeNetwork, data: Required<SignedInData>) {
   }));
 }
 
-/** The fake storage writes synchronously, so the data is in place when this returns. */
+/** The fake storage writes synchronously, so the data is stored when this returns. */
 function fillCache(storage: FakeKeyValueStorage, data: Required<SignedInData>, isPulled: boolean) {
   const cache = new ServerCache(storage, data.me.id);
   cache.updatePlaces(data.places);
@@ -67,7 +67,7 @@ function fillCache(storage: FakeKeyValueStorage, data: Required<SignedInData>, i
   cache.updateValue('categories', [...BUILT_IN_CATEGORIES, ...data.categories]);
   cache.updateValue('recommendations', data.recommendations);
   cache.updateValue('hasCompletedPull', isPulled);
-  void cache.flush();
+  void cache.flushChanges();
   void writeMe(storage, data.me);
 }
 
@@ -78,10 +78,10 @@ function createBrowser(): () => TabCoordinator {
   return () => {
     const tab: TabCoordinator = {
       runExclusive,
-      broadcast(message) {
+      broadcastMessage(message) {
         for (const other of subscriptions) if (other.tab !== tab) other.listener(message);
       },
-      subscribe(listener) {
+      subscribeToMessages(listener) {
         const subscription = { tab, listener };
         subscriptions.add(subscription);
         return () => void subscriptions.delete(subscription);
@@ -133,7 +133,7 @@ export function createFakeSyncServices({
     openSocket: network.openSocket,
     createId: () => randomUUID(),
     getCurrentTime: () => Date.now(),
-    subscribeToConnectivity: network.subscribe,
+    subscribeToConnectivity: network.subscribeToConnectivity,
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);
       return () => void foregroundListeners.delete(listener);
