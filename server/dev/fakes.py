@@ -49,7 +49,7 @@ class FakeMailSender:
 
     sent: list[SentMail] = field(default_factory=list)
 
-    def send(self, message: EmailMessage) -> None:
+    def send_message(self, message: EmailMessage) -> None:
         body = message.get_body(("plain",))
         mail = SentMail(message["To"], message["Subject"], body.get_content() if body else "")
         self.sent.append(mail)
@@ -59,7 +59,7 @@ class FakeMailSender:
 class FakeIdentityVerifier:
     """Accepts identity tokens of the form `dev:<email>`, with any nonce."""
 
-    def verify(self, identity_token: str, nonce: str) -> VerifiedIdentity:
+    def verify_token(self, identity_token: str, nonce: str) -> VerifiedIdentity:
         prefix, _, email = identity_token.partition(":")
         if prefix != "dev":
             raise InvalidIdentityTokenError("identityToken must have the form dev:<email>")
@@ -70,8 +70,8 @@ class FakeIdentityVerifier:
 class InProcessTaskQueue:
     runner: TaskRunner
 
-    def enqueue(self, task: Task) -> None:
-        self.runner.run(task)
+    def enqueue_task(self, task: Task) -> None:
+        self.runner.run_task(task)
 
 
 class RelaxedRateLimiter(RateLimiter):

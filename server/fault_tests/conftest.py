@@ -20,14 +20,14 @@ def postgres(ports):
     # Only its owner can enter `tmp_path`, and PostgreSQL may run as another user.
     with TemporaryDirectory() as directory:
         server = PostgresServer(Path(directory), ports["postgres"])
-        server.start()
+        server.start_process()
         try:
             engine = create_database_engine(DatabaseSettings(database_url=server.url))
             upgrade_database(engine)
             engine.dispose()
             yield server
         finally:
-            server.stop("immediate")
+            server.stop_process("immediate")
 
 
 @pytest.fixture
@@ -41,6 +41,6 @@ def redis_url(ports, tmp_path):
 @pytest.fixture
 def api(ports, postgres, redis_url, tmp_path):
     server = ApiServer(ports["api"], postgres.url, redis_url, tmp_path / "images")
-    server.start()
+    server.start_process()
     yield server
-    server.kill()
+    server.kill_process()

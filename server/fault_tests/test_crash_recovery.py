@@ -80,11 +80,11 @@ def inject_faults(api, postgres, completed_place_ids):
         for _ in range(PLACES_BETWEEN_FAULTS):
             completed_place_ids.get(timeout=TIMEOUT_SECONDS)
         if should_kill_api:
-            api.kill()
-            api.start()
+            api.kill_process()
+            api.start_process()
         if stop_mode:
-            postgres.stop(stop_mode)
-            postgres.start()
+            postgres.stop_process(stop_mode)
+            postgres.start_process()
 
 
 def test_no_acknowledged_write_is_lost_or_doubled(api, postgres):

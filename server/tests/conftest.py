@@ -111,7 +111,7 @@ def create_user(client, engine, settings):
     """Insert an onboarded user and sign them in. Keyword arguments override `User` columns."""
     numbers = count(1)
 
-    def create(display_name="Aino", **columns):
+    def insert_user(display_name="Aino", **columns):
         username = f"member{next(numbers)}"
         defaults = {
             "username": username,
@@ -126,4 +126,4 @@ def create_user(client, engine, settings):
             token = start_session(session, settings, user.id)
             return Account(client, user.id, user.email, user.username, token)
 
-    return create
+    return insert_user

@@ -13,7 +13,7 @@ PASSWORD = "correct horse battery"
 
 @dataclass
 class Account:
-    """A signed-in user. Its request methods send the bearer token."""
+    """A signed-in user. It has the request methods of `TestClient`, with the bearer token."""
 
     client: TestClient
     id: UUID

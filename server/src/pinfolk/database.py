@@ -55,15 +55,15 @@ class Database:
         """Yield a session for use in worker threads. Commits unless the block raises."""
         async with self._semaphore:
             session = Session(self.engine, expire_on_commit=False)
-            finish = _commit
+            end_transaction = _commit_transaction
             try:
                 yield session
             except BaseException:
-                finish = _roll_back
+                end_transaction = _roll_back_transaction
                 raise
             finally:
                 with CancelScope(shield=True):
-                    await to_thread.run_sync(finish, session)
+                    await to_thread.run_sync(end_transaction, session)
 
     async def run_in_transaction(
         self, operation: Callable[Concatenate[Session, P], T], *args: P.args, **kwargs: P.kwargs
@@ -88,13 +88,13 @@ def run_after_rollback(session: Session, callback: Callable[[], object]) -> None
     session.info.setdefault("after_rollback", []).append(callback)
 
 
-def _commit(session: Session) -> None:
+def _commit_transaction(session: Session) -> None:
     with session:
         session.commit()
         _run_callbacks(session, "after_commit")
 
 
-def _roll_back(session: Session) -> None:
+def _roll_back_transaction(session: Session) -> None:
     _run_callbacks(session, "after_rollback")
     session.close()
 

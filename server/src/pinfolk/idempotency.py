@@ -1,4 +1,4 @@
-"""Makes a retried write harmless."""
+"""Applies a retried write at most once."""
 
 from typing import Annotated
 

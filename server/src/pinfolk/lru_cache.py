@@ -15,7 +15,7 @@ class LruCache(Generic[K, V]):
         self._free_bytes = max_bytes
         self._lock = Lock()
 
-    def get(self, key: K) -> V | None:
+    def get_value(self, key: K) -> V | None:
         with self._lock:
             if key not in self._entries:
                 return None
@@ -23,7 +23,7 @@ class LruCache(Generic[K, V]):
             value, _ = self._entries[key]
             return value
 
-    def add(self, key: K, value: V, byte_count: int) -> None:
+    def add_value(self, key: K, value: V, byte_count: int) -> None:
         """Store `value` unless `key` is present. It stays even if it alone exceeds the limit."""
         with self._lock:
             if key in self._entries:

@@ -24,7 +24,7 @@ def delete_expired_rows(session: Session) -> None:
 
 
 def delete_orphaned_images(session: Session, storage: ImageStorage) -> int:
-    """Delete the images that a crash or a queue outage left behind, and return their count."""
+    """Delete the images orphaned by a crash or a queue outage, and return their count."""
     # An empty database beside existing images is more likely a restore in progress.
     if not session.scalar(select(exists(User))):
         return 0
@@ -36,5 +36,5 @@ def delete_orphaned_images(session: Session, storage: ImageStorage) -> int:
     )
     orphaned_keys = stored_keys.difference(referenced_keys)
     for key in orphaned_keys:
-        storage.delete(key)
+        storage.delete_image(key)
     return len(orphaned_keys)

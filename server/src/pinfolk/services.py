@@ -1,4 +1,4 @@
-"""The external dependencies that an entry point hands to `create_app`."""
+"""The external dependencies that an entry point passes to `create_app`."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass

@@ -48,7 +48,7 @@ def key_server(signing_key, services):
 def sign_token(key_server, signing_key):
     """Sign a valid Google token. Keyword arguments override claims, and None removes one."""
 
-    def sign(key=signing_key, algorithm="RS256", **overrides):
+    def sign_claims(key=signing_key, algorithm="RS256", **overrides):
         claims = {
             "iss": "https://accounts.google.com",
             "aud": CLIENT_ID,
@@ -62,4 +62,4 @@ def sign_token(key_server, signing_key):
         present_claims = {name: value for name, value in claims.items() if value is not None}
         return jwt.encode({"alg": algorithm, "kid": key.kid}, present_claims, key)
 
-    return sign
+    return sign_claims

@@ -20,11 +20,11 @@ def submit_reset(client, email, code):
 
 @pytest.fixture
 def reset_password(client, mail_sender):
-    def reset(account):
+    def reset_account_password(account):
         request_code(client, account.email)
         return submit_reset(client, account.email, get_last_code(mail_sender)).json()
 
-    return reset
+    return reset_account_password
 
 
 def test_reset_replaces_the_password(client, create_user, reset_password):

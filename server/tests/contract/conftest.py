@@ -24,7 +24,7 @@ def region(engine, tmp_path_factory):
     extract = create_extract(origin=(POSITION["lat"], POSITION["lng"]))
     extract.add_cafe("Kahvila")
     extract.add_square({"highway": "residential", "name": "Inner Street"}, radius=300)
-    path = extract.write(tmp_path_factory.mktemp("region") / "contract.osm.pbf")
+    path = extract.write_file(tmp_path_factory.mktemp("region") / "contract.osm.pbf")
     with Session(engine) as session, session.begin():
         load_world_data(session)
         region_id = import_region(session, "contract", path)

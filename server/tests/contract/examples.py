@@ -22,10 +22,10 @@ class Example:
     status_code: int = 200
 
     def substitute_placeholders(self, records):
-        def substitute(values):
+        def substitute_values(values):
             return json.loads(Template(json.dumps(values)).substitute(records, new_id=uuid4()))
 
-        return replace(self, path=substitute(self.path), body=substitute(self.body))
+        return replace(self, path=substitute_values(self.path), body=substitute_values(self.body))
 
 
 PLACE = {"place_id": "$place_id"}

@@ -32,7 +32,7 @@ def get_operation_id(example):
 
 
 def encode_text(value):
-    """Encode a lone surrogate as the invalid UTF-8 that a careless client would send."""
+    """Encode a lone surrogate as the invalid UTF-8 that an unvalidated client would send."""
     return str(value).encode(errors="surrogatepass")
 
 

@@ -38,11 +38,11 @@ def connect_socket(client):
 
 @pytest.fixture
 def publish_update(client, services):
-    def publish_to(user_ids, record_id):
-        run = services.database.run_in_transaction
-        client.portal.call(run, publish_event, "place.updated", record_id, user_ids)
+    def publish_place_update(user_ids, record_id):
+        run_in_transaction = services.database.run_in_transaction
+        client.portal.call(run_in_transaction, publish_event, "place.updated", record_id, user_ids)
 
-    return publish_to
+    return publish_place_update
 
 
 @pytest.fixture
@@ -51,7 +51,7 @@ def receive_events(publish_update):
 
     sentinel_ids = []
 
-    def receive(socket, user):
+    def receive_until_sentinel(socket, user):
         sentinel_ids.append(str(uuid4()))
         publish_update([user.id], sentinel_ids[-1])
         events = []
@@ -60,7 +60,7 @@ def receive_events(publish_update):
                 events.append((event["type"], event["id"]))
         return events
 
-    return receive
+    return receive_until_sentinel
 
 
 @pytest.fixture
@@ -81,7 +81,7 @@ def place_id(owner, friend):
 
 
 @pytest.fixture
-def subscribe(connect_socket, receive_events):
+def subscribe_user(connect_socket, receive_events):
     """Open a user's socket, and return a function that lists the events from now on."""
 
     def open_subscription(user):
@@ -98,9 +98,9 @@ def receive_close_code(socket):
     return disconnect.value.code
 
 
-def test_a_recommendation_follows_its_place(owner, friend, subscribe):
+def test_a_recommendation_follows_its_place(owner, friend, subscribe_user):
     place_id = create_place(owner)
-    list_events = subscribe(friend)
+    list_events = subscribe_user(friend)
 
     recommendation_id = get_json(recommend_place(owner, place_id, friend))["id"]
 
@@ -110,9 +110,9 @@ def test_a_recommendation_follows_its_place(owner, friend, subscribe):
     ]
 
 
-def test_read_marks_send_one_event_to_the_recipient_only(owner, friend, place_id, subscribe):
+def test_read_marks_send_one_event_to_the_recipient_only(owner, friend, place_id, subscribe_user):
     ids = [get_json(recommend_place(owner, place_id, friend))["id"] for _ in range(2)]
-    list_owner_events, list_friend_events = subscribe(owner), subscribe(friend)
+    list_owner_events, list_friend_events = subscribe_user(owner), subscribe_user(friend)
 
     friend.patch("/recommendations", json={"ids": ids, "read": True})
 
@@ -120,8 +120,8 @@ def test_read_marks_send_one_event_to_the_recipient_only(owner, friend, place_id
     assert list_owner_events() == []
 
 
-def test_an_edit_reaches_every_reader(owner, friend, place_id, subscribe):
-    subscriptions = [subscribe(owner), subscribe(friend), subscribe(friend)]
+def test_an_edit_reaches_every_reader(owner, friend, place_id, subscribe_user):
+    subscriptions = [subscribe_user(owner), subscribe_user(friend), subscribe_user(friend)]
 
     edit_place(owner, place_id, name="Nova")
 
@@ -129,16 +129,16 @@ def test_an_edit_reaches_every_reader(owner, friend, place_id, subscribe):
         assert list_events() == [("place.updated", place_id)]
 
 
-def test_a_like_in_reaches_the_owner(owner, friend, place_id, subscribe):
-    list_events = subscribe(owner)
+def test_a_like_in_reaches_the_owner(owner, friend, place_id, subscribe_user):
+    list_events = subscribe_user(owner)
 
     like_place(friend, place_id)
 
     assert list_events() == [("like.changed", place_id)]
 
 
-def test_a_private_place_sends_friends_nothing(owner, friend, subscribe):
-    list_events = subscribe(friend)
+def test_a_private_place_sends_friends_nothing(owner, friend, subscribe_user):
+    list_events = subscribe_user(friend)
 
     place_id = create_place(owner)
     edit_place(owner, place_id, name="Nova")
@@ -148,25 +148,25 @@ def test_a_private_place_sends_friends_nothing(owner, friend, subscribe):
 
 
 @pytest.mark.parametrize("suffix", ["", "/shares"], ids=["delete", "unshare"])
-def test_losing_access_sends_place_removed(owner, friend, place_id, subscribe, suffix):
-    list_events = subscribe(friend)
+def test_losing_access_sends_place_removed(owner, friend, place_id, subscribe_user, suffix):
+    list_events = subscribe_user(friend)
 
     owner.delete(f"/places/{place_id}{suffix}")
 
     assert list_events() == [("place.removed", place_id)]
 
 
-def test_a_rolled_back_write_sends_nothing(owner, friend, place_id, subscribe):
+def test_a_rolled_back_write_sends_nothing(owner, friend, place_id, subscribe_user):
     used_id = get_json(recommend_place(owner, place_id, friend))["id"]
-    list_events = subscribe(owner)
+    list_events = subscribe_user(owner)
 
     response = recommend_place(friend, create_place(friend), owner, id=used_id)
 
     assert (response.status_code, list_events()) == (409, [])
 
 
-def test_a_friend_request_reaches_its_addressee(owner, create_user, subscribe):
-    list_events = subscribe(owner)
+def test_a_friend_request_reaches_its_addressee(owner, create_user, subscribe_user):
+    list_events = subscribe_user(owner)
 
     friendship_id = get_json(request_friendship(create_user(), owner))["id"]
 
@@ -174,7 +174,9 @@ def test_a_friend_request_reaches_its_addressee(owner, create_user, subscribe):
 
 
 @pytest.mark.parametrize("change", ["unfriend", "profile", "bulk share", "account deletion"])
-def test_a_change_that_needs_a_pull_sends_one_event(owner, friend, place_id, subscribe, change):
+def test_a_change_that_needs_a_pull_sends_one_event(
+    owner, friend, place_id, subscribe_user, change
+):
     body = {"placeIds": [place_id, create_place(owner), create_place(owner)]}
     changes = {
         "unfriend": lambda: remove_friend(owner, friend),
@@ -182,15 +184,17 @@ def test_a_change_that_needs_a_pull_sends_one_event(owner, friend, place_id, sub
         "bulk share": lambda: owner.post(f"/friends/{friend.id}/shares", json=body),
         "account deletion": lambda: owner.delete("/me"),
     }
-    list_events = subscribe(friend)
+    list_events = subscribe_user(friend)
 
     changes[change]()
 
     assert [event_type for event_type, _ in list_events()] == ["friendship.changed"]
 
 
-def test_an_event_with_more_recipients_than_one_payload_holds(owner, subscribe, publish_update):
-    list_events = subscribe(owner)
+def test_an_event_with_more_recipients_than_one_payload_holds(
+    owner, subscribe_user, publish_update
+):
+    list_events = subscribe_user(owner)
     record_id = uuid4()
 
     publish_update([*(uuid4() for _ in range(1000)), owner.id], record_id)
@@ -253,7 +257,7 @@ def test_a_socket_holds_no_database_connection(owner, connect_socket, engine):
 
 
 def test_sockets_close_when_the_listener_drops_and_work_again_after(
-    owner, connect_socket, subscribe, session
+    owner, connect_socket, subscribe_user, session
 ):
     socket = connect_socket(owner.token)
 
@@ -266,6 +270,6 @@ def test_sockets_close_when_the_listener_drops_and_work_again_after(
     )
 
     assert receive_close_code(socket) == 1013
-    list_events = subscribe(owner)
+    list_events = subscribe_user(owner)
     place_id = create_place(owner)
     assert list_events() == [("place.updated", place_id)]

@@ -30,7 +30,7 @@ def extract():
 def import_extract(engine, tmp_path, delete_regions_after_test):
     def import_and_commit(extract, name="test"):
         with Session(engine) as session, session.begin():
-            return import_region(session, name, extract.write(tmp_path / f"{name}.osm.pbf"))
+            return import_region(session, name, extract.write_file(tmp_path / f"{name}.osm.pbf"))
 
     return import_and_commit
 
@@ -41,7 +41,7 @@ def viewer(create_user, world_data):
 
 
 @pytest.fixture
-def search(viewer):
+def search_provider(viewer):
     def get_response(query="", **parameters):
         defaults = {"lat": TAMPERE[0], "lng": TAMPERE[1], "radiusMeters": 500, "query": query}
         response = viewer.get("/geo/search", params=defaults | parameters)
@@ -52,8 +52,8 @@ def search(viewer):
 
 
 @pytest.fixture
-def search_names(search):
+def search_names(search_provider):
     def get_names(query="", **parameters):
-        return [place["name"] for place in search(query, **parameters)["results"]]
+        return [place["name"] for place in search_provider(query, **parameters)["results"]]
 
     return get_names

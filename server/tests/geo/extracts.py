@@ -51,7 +51,7 @@ class Extract:
         self.relations.append(Relation(id=next(self._ids), members=members, tags=tags))
         return self.relations[-1].id
 
-    def write(self, path):
+    def write_file(self, path):
         with osmium.SimpleWriter(path, overwrite=True) as writer:
             for node in self.nodes:
                 writer.add_node(node)

@@ -12,41 +12,41 @@ pytestmark = pytest.mark.usefixtures("delete_regions_after_test")
 
 @pytest.fixture
 def run_command(database_url):
-    def run(*arguments):
+    def invoke_cli(*arguments):
         environment = {"DATABASE_URL": database_url}
         return CliRunner().invoke(cli_app, ["geo", *map(str, arguments)], env=environment)
 
-    return run
+    return invoke_cli
 
 
 def test_command_names_the_region_after_the_file(extract, run_command, tmp_path):
     extract.add_cafe("Cafe")
 
-    result = run_command("import", extract.write(tmp_path / "tampere.osm.pbf"))
+    result = run_command("import", extract.write_file(tmp_path / "tampere.osm.pbf"))
 
     assert result.stdout == "Imported region tampere with 1 place.\n"
     assert run_command("list").stdout.startswith("tampere\t1 place\t")
 
 
-def test_reimport_replaces_places_and_keeps_provider_refs(extract, import_extract, search):
+def test_reimport_replaces_places_and_keeps_provider_refs(extract, import_extract, search_provider):
     extract.add_cafe("Kept")
     extract.add_cafe("Closed", east=50)
     import_extract(extract)
-    kept_place, _ = search()["results"]
+    kept_place, _ = search_provider()["results"]
 
     extract.nodes.pop()
     import_extract(extract)
 
-    assert search()["results"] == [kept_place]
+    assert search_provider()["results"] == [kept_place]
 
 
-def test_imports_places_mapped_as_ways_and_relations(extract, import_extract, search):
+def test_imports_places_mapped_as_ways_and_relations(extract, import_extract, search_provider):
     way_id = extract.add_square({"tourism": "museum", "name": "Museum"})
     outer_way_id = extract.add_square({}, east=200)
     relation_id = extract.add_multipolygon({"leisure": "park", "name": "Park"}, outer_way_id)
     import_extract(extract)
 
-    provider_refs = [place["providerRef"] for place in search()["results"]]
+    provider_refs = [place["providerRef"] for place in search_provider()["results"]]
 
     assert provider_refs == [f"osm:way/{way_id}", f"osm:relation/{relation_id}"]
 
@@ -79,7 +79,7 @@ def test_broken_file_reports_an_error_and_keeps_the_region(
 ):
     extract.add_cafe("Cafe")
     import_extract(extract, "tampere")
-    path = extract.write(tmp_path / "broken.osm.pbf")
+    path = extract.write_file(tmp_path / "broken.osm.pbf")
     path.write_bytes(corrupt(path.read_bytes()))
 
     result = run_command("import", path, "--name", "tampere")
@@ -95,7 +95,7 @@ def test_extract_without_features_keeps_the_region(
     extract.add_cafe("Cafe")
     import_extract(extract, "tampere")
 
-    result = run_command("import", Extract().write(tmp_path / "tampere.osm.pbf"))
+    result = run_command("import", Extract().write_file(tmp_path / "tampere.osm.pbf"))
 
     assert "holds no streets, buildings or places" in result.stderr
     assert search_names() == ["Cafe"]

@@ -4,7 +4,7 @@ from pinfolk.geo.search import MAX_RESULT_COUNT
 from tests.geo.extracts import Extract, create_extract
 
 
-def test_maps_tags_to_place_fields(extract, import_extract, search):
+def test_maps_tags_to_place_fields(extract, import_extract, search_provider):
     tags = {
         "amenity": "restaurant",
         "name": "Trattoria Nova",
@@ -17,7 +17,7 @@ def test_maps_tags_to_place_fields(extract, import_extract, search):
     node_id = extract.add_node(tags, north=100)
     import_extract(extract)
 
-    assert search()["results"] == [
+    assert search_provider()["results"] == [
         {
             "providerRef": f"osm:node/{node_id}",
             "name": "Trattoria Nova",
@@ -114,17 +114,17 @@ def test_exact_match_suppresses_typo_matches(extract, import_extract, search_nam
     assert search_names("nova") == ["Nova"]
 
 
-def test_region_without_matches_has_coverage(extract, import_extract, search):
+def test_region_without_matches_has_coverage(extract, import_extract, search_provider):
     import_extract(extract)
 
-    assert search("sushi") == {"hasCoverage": True, "results": []}
+    assert search_provider("sushi") == {"hasCoverage": True, "results": []}
 
 
-def test_position_outside_every_region_has_no_coverage(extract, import_extract, search):
+def test_position_outside_every_region_has_no_coverage(extract, import_extract, search_provider):
     extract.add_cafe("Cafe")
     import_extract(extract)
 
-    assert search(lat=48.85, lng=2.35) == {"hasCoverage": False, "results": []}
+    assert search_provider(lat=48.85, lng=2.35) == {"hasCoverage": False, "results": []}
 
 
 def test_overlapping_regions_return_the_newest_copy_once(import_extract, search_names):
@@ -136,12 +136,12 @@ def test_overlapping_regions_return_the_newest_copy_once(import_extract, search_
     assert search_names() == ["New name"]
 
 
-def test_searches_across_the_antimeridian(import_extract, search):
+def test_searches_across_the_antimeridian(import_extract, search_provider):
     extract = Extract(origin=(-16.8, -179.995))
     extract.add_square({"building": "yes", "tourism": "hotel", "name": "Taveuni"})
     import_extract(extract)
 
-    [place] = search(lat=-16.8, lng=179.995, radiusMeters=2000)["results"]
+    [place] = search_provider(lat=-16.8, lng=179.995, radiusMeters=2000)["results"]
 
     assert place["distanceMeters"] == pytest.approx(1064, abs=2)
 

@@ -12,12 +12,12 @@ pytestmark = pytest.mark.usefixtures("world_data")
 
 @pytest.fixture
 def get_layers(client):
-    def get(zoom, lat=TAMPERE[0], lng=TAMPERE[1]):
+    def fetch_layers(zoom, lat=TAMPERE[0], lng=TAMPERE[1]):
         response = client.get(get_tile_path(zoom, lat, lng))
         assert response.status_code == 200
         return decode_layers(response.content)
 
-    return get
+    return fetch_layers
 
 
 def test_world_tile_has_countries_and_their_names(get_layers):

@@ -12,13 +12,13 @@ def owner(create_user):
 def create_friend(create_user, owner, push_sender):
     """Create a friend of `owner`, and clear the recorded pushes."""
 
-    def create(display_name="Bea", **columns):
+    def create_owners_friend(display_name="Bea", **columns):
         friend = create_user(display_name, **columns)
         create_friendship(owner, friend)
         push_sender.sent.clear()
         return friend
 
-    return create
+    return create_owners_friend
 
 
 @pytest.fixture

@@ -21,13 +21,13 @@ def count_queries(engine):
     def record_statement(connection, cursor, statement, *_):
         statements.append(statement)
 
-    def count(send_request):
+    def count_request_queries(send_request):
         statements.clear()
         assert send_request().status_code in (200, 304)
         return len(statements)
 
     event.listen(engine, "before_cursor_execute", record_statement)
-    yield count
+    yield count_request_queries
     event.remove(engine, "before_cursor_execute", record_statement)
 
 

@@ -44,7 +44,7 @@ def run_overlapping(engine):
                 assert time.monotonic() < deadline, f"Expected {query_count} blocked queries"
                 time.sleep(0.005)
 
-    def run(table, requests, is_reversed=False):
+    def run_requests(table, requests, is_reversed=False):
         futures = {}
         with ThreadPoolExecutor(len(requests)) as executor, engine.begin() as connection:
             connection.execute(text(f"LOCK TABLE {table} IN SHARE MODE"))
@@ -53,7 +53,7 @@ def run_overlapping(engine):
                 wait_until_blocked(len(futures))
         return [futures[request].result().status_code for request in requests]
 
-    return run
+    return run_requests
 
 
 def test_crossing_friend_requests_make_one_friendship(owner, stranger, run_overlapping):

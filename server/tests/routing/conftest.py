@@ -20,19 +20,19 @@ def helsinki_graphs():
 def find_map_path(tmp_path):
     """Find the path between two named positions of a `RoadMap`."""
 
-    def find(road_map, origin, destination, mode="drive"):
-        graph = read_graph(road_map.write(tmp_path / "map.osm"), mode)
+    def find_named_path(road_map, origin, destination, mode="drive"):
+        graph = read_graph(road_map.write_file(tmp_path / "map.osm"), mode)
         return find_path(graph, road_map.positions[origin], road_map.positions[destination])
 
-    return find
+    return find_named_path
 
 
 @pytest.fixture
 def describe_route(find_map_path):
     """Return the names of the positions along the path, or None without one."""
 
-    def describe(road_map, origin, destination, mode="drive"):
+    def describe_named_path(road_map, origin, destination, mode="drive"):
         path = find_map_path(road_map, origin, destination, mode)
         return None if path is None else road_map.describe_geometry(path.geometry)
 
-    return describe
+    return describe_named_path

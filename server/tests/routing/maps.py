@@ -52,13 +52,13 @@ class RoadMap:
 
     def describe_geometry(self, geometry):
         """Name each point of `geometry`, with "?" for one that is not in the drawing."""
-        positions = self.positions.items()
+        points = [(name, (position.lng, position.lat)) for name, position in self.positions.items()]
         return "".join(
-            next((name for name, p in positions if math.dist(point, (p.lng, p.lat)) < 1e-5), "?")
+            next((name for name, named in points if math.dist(point, named) < 1e-5), "?")
             for point in geometry
         )
 
-    def write(self, path):
+    def write_file(self, path):
         way_ids = {name: index + 1 for index, name in enumerate(self.ways)}
         with osmium.SimpleWriter(path, overwrite=True) as writer:
             for name, position in sorted(self.positions.items()):

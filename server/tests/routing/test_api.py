@@ -28,7 +28,7 @@ def import_map(session, tmp_path):
         center = func.ST_Point(road_map.corner.lng, road_map.corner.lat, 4326)
         values = {"name": f"routing-{len(region_ids)}", "boundary": func.ST_Expand(center, margin)}
         region_ids.append(session.scalar(insert(Region).values(values).returning(Region.id)))
-        import_road_graph(session, region_ids[-1], road_map.write(tmp_path / "map.osm.pbf"))
+        import_road_graph(session, region_ids[-1], road_map.write_file(tmp_path / "map.osm.pbf"))
         session.commit()
         return region_ids[-1]
 
@@ -41,7 +41,7 @@ def import_map(session, tmp_path):
 def request_route(create_user):
     user = create_user()
 
-    def request(origin=A, destination=D, **overrides):
+    def send_request(origin=A, destination=D, **overrides):
         parameters = {
             "fromLat": origin.lat,
             "fromLng": origin.lng,
@@ -51,7 +51,7 @@ def request_route(create_user):
         }
         return user.get("/geo/route", params=parameters | overrides)
 
-    return request
+    return send_request
 
 
 def test_a_route_has_distance_duration_and_geometry(import_map, request_route):

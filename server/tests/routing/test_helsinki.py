@@ -21,9 +21,12 @@ def reference_pairs(helsinki_graphs):
     """Our path and Routino's distance for each reference route, by mode."""
     return {
         mode: [
-            (find_path(graph, Position(**r["from"]), Position(**r["to"])), r["distanceMeters"])
-            for r in REFERENCE_ROUTES
-            if r["mode"] == mode
+            (
+                find_path(graph, Position(**route["from"]), Position(**route["to"])),
+                route["distanceMeters"],
+            )
+            for route in REFERENCE_ROUTES
+            if route["mode"] == mode
         ]
         for mode, graph in helsinki_graphs.items()
     }

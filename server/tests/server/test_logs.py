@@ -41,7 +41,7 @@ def test_log_holds_no_token_or_position(create_user, log):
 
 def test_database_error_is_logged_without_the_values_that_caused_it(app, client, log):
     @app.get("/fail")
-    def fail(session: DatabaseSession):
+    def run_invalid_query(session: DatabaseSession):
         session.execute(text("SELECT CAST(:note AS integer)"), {"note": "private note"})
 
     client.get("/fail")

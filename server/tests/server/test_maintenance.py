@@ -28,7 +28,7 @@ def test_only_unreferenced_images_are_deleted(
     aino.put("/me/avatar", files={"file": image})
     aino.post("/feedback", data={"text": "Look"}, files={"screenshot": image})
     referenced_files = set(list_stored_files(settings))
-    services.images.save(process_image(image))
+    services.images.save_image(process_image(image))
 
     assert maintenance.delete_orphaned_images(session, services.images) == 1
     assert set(list_stored_files(settings)) == referenced_files
@@ -36,13 +36,13 @@ def test_only_unreferenced_images_are_deleted(
 
 def test_image_of_a_transaction_in_progress_is_kept(create_user, session, services):
     create_user()
-    services.images.save(process_image(encode_image()))
+    services.images.save_image(process_image(encode_image()))
 
     assert maintenance.delete_orphaned_images(session, services.images) == 0
 
 
 def test_images_are_kept_while_the_database_has_no_users(session, services, monkeypatch):
     monkeypatch.setattr(maintenance, "MIN_ORPHAN_AGE", timedelta(0))
-    services.images.save(process_image(encode_image()))
+    services.images.save_image(process_image(encode_image()))
 
     assert maintenance.delete_orphaned_images(session, services.images) == 0

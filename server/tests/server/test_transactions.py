@@ -22,7 +22,7 @@ def commits():
 @pytest.fixture
 def app(app, services, commits):
     @app.post("/write", dependencies=[IDEMPOTENT])
-    def write(user_id: CurrentUserId, session: DatabaseSession, failure: str = ""):
+    def write_feedback(user_id: CurrentUserId, session: DatabaseSession, failure: str = ""):
         session.add(Feedback(user_id=uuid4() if failure == "commit" else user_id, text="text"))
         store_image(session, services, process_image(encode_image()))
         if failure == "callback":

@@ -50,17 +50,17 @@ def consume_code(
 ) -> None:
     """Delete the matching code or raise. The caller holds the lock on `user` and has not written
     anything yet."""
-    stored = session.get(EmailCode, (user.id, purpose))
-    if not stored or stored.expires_at < datetime.now(UTC):
+    email_code = session.get(EmailCode, (user.id, purpose))
+    if not email_code or email_code.expires_at < datetime.now(UTC):
         raise InvalidCodeError
-    if stored.attempt_count >= MAX_CODE_ATTEMPTS:
+    if email_code.attempt_count >= MAX_CODE_ATTEMPTS:
         raise InvalidCodeError
-    if not hmac.compare_digest(stored.code_hash, _hash_code(settings, user, purpose, code)):
-        stored.attempt_count += 1
+    if not hmac.compare_digest(email_code.code_hash, _hash_code(settings, user, purpose, code)):
+        email_code.attempt_count += 1
         # The error rolls the transaction back, and the attempt must still count.
         session.commit()
         raise InvalidCodeError
-    session.delete(stored)
+    session.delete(email_code)
 
 
 def _hash_code(settings: Settings, user: User, purpose: CodePurpose, code: str) -> str:

@@ -21,5 +21,5 @@ class InvalidIdentityTokenError(ApiError):
 
 
 class IdentityVerifier(Protocol):
-    def verify(self, identity_token: str, nonce: str) -> VerifiedIdentity:
+    def verify_token(self, identity_token: str, nonce: str) -> VerifiedIdentity:
         """Return the token's identity, or raise `InvalidIdentityTokenError`."""

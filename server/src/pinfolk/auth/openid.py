@@ -71,7 +71,7 @@ class OpenIdVerifier:
         self._client_ids = client_ids
         self._keys = KeySetCache(provider.key_set_url)
 
-    def verify(self, identity_token: str, nonce: str) -> VerifiedIdentity:
+    def verify_token(self, identity_token: str, nonce: str) -> VerifiedIdentity:
         try:
             token = self._decode_token(identity_token)
             claims = CodeIDToken(

@@ -98,7 +98,7 @@ async def _sign_in_with_identity(
     verifier = services.identity_verifiers.get(body.provider)
     if verifier is None:
         raise ApiError(422, "provider_not_configured", f"{body.provider} sign-in is not configured")
-    identity = await to_thread.run_sync(verifier.verify, body.identity_token, body.nonce)
+    identity = await to_thread.run_sync(verifier.verify_token, body.identity_token, body.nonce)
     return await services.database.run_in_transaction(
         service.sign_in_with_identity, settings, services, body, identity
     )

@@ -23,11 +23,11 @@ class Subscription:
         if self._is_closed or (event.type == "session.ended" and event.id != self._session_id):
             return
         if self._queue.qsize() >= MAX_QUEUED_EVENTS:
-            self.close()
+            self.close_queue()
         else:
             self._queue.put_nowait(event)
 
-    def close(self) -> None:
+    def close_queue(self) -> None:
         self._is_closed = True
         self._queue.put_nowait(None)
 
@@ -42,7 +42,7 @@ class EventHub:
         self._subscriptions: dict[UUID, set[Subscription]] = {}
 
     @contextmanager
-    def subscribe(self, claims: SessionClaims) -> Iterator[Subscription]:
+    def open_subscription(self, claims: SessionClaims) -> Iterator[Subscription]:
         subscription = Subscription(claims.session_id)
         user_subscriptions = self._subscriptions.setdefault(claims.user_id, set())
         user_subscriptions.add(subscription)
@@ -61,4 +61,4 @@ class EventHub:
     def close_subscriptions(self) -> None:
         for user_subscriptions in self._subscriptions.values():
             for subscription in user_subscriptions:
-                subscription.close()
+                subscription.close_queue()

@@ -61,7 +61,7 @@ async def _serve_socket(websocket: WebSocket, settings: Settings, database: Data
         await hub.is_listening.wait()
 
     # Subscribing before the session check leaves no gap in which a revocation is missed.
-    with hub.subscribe(claims) as subscription:
+    with hub.open_subscription(claims) as subscription:
         await database.run_in_transaction(require_session, claims)
         await websocket.send_text(SocketReady().model_dump_json())
         async with create_task_group() as tasks:

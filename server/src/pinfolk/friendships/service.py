@@ -145,7 +145,7 @@ def delete_friendship(
 
 
 def publish_profile_change(session: Session, user_id: UUID) -> None:
-    """Tell everyone whose friendship list shows the user to refresh it."""
+    """Send `friendship.changed` to each user whose friendship list includes `user_id`."""
     statement = select(Friendship.id, _OTHER_USER_ID).where(_IS_VISIBLE)
     for friendship_id, other_user_id in session.execute(statement, {"viewer_id": user_id}):
         publish_event(session, "friendship.changed", friendship_id, [other_user_id])

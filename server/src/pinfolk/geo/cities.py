@@ -37,7 +37,9 @@ def search_cities(session: Session, query: str) -> list[CityResult]:
     configure_planner(session)
     area = area.split(",")[0]
     if len(key) <= MAX_SHORT_KEY_LENGTH:
-        condition = _starts_with(key) & _is_strong_match(key) & _is_exact_or_large(key)
+        condition = (
+            _match_prefix(key) & _match_primary_or_near_complete(key) & _match_exact_or_large(key)
+        )
         cities = _find_cities(session, key, area, condition)
         if len(cities) == MAX_RESULT_COUNT:
             return cities
@@ -51,14 +53,14 @@ def _generate_interpretations(
     key: str, area: str
 ) -> Iterator[tuple[str, str, ColumnElement[bool]]]:
     """Yield the key, area and name condition of each way to parse a query, the likeliest first."""
-    yield key, area, _starts_with(key)
+    yield key, area, _match_prefix(key)
 
     splits = [] if area else _split_trailing_words(key)
     for leading_key, trailing_words in splits:
-        yield leading_key, trailing_words, _starts_with(leading_key)
+        yield leading_key, trailing_words, _match_prefix(leading_key)
     # An unknown area, such as the state code in "Austin, TX", must not hide the city.
     if area:
-        yield key, "", _starts_with(key)
+        yield key, "", _match_prefix(key)
 
     if MIN_TYPO_KEY_LENGTH <= len(key) <= MAX_TYPO_KEY_LENGTH:
         variants = literal(generate_typo_variants(key), ARRAY(Text))
@@ -77,11 +79,11 @@ def _split_trailing_words(key: str) -> list[tuple[str, str]]:
     ]
 
 
-def _starts_with(key: str) -> ColumnElement[bool]:
+def _match_prefix(key: str) -> ColumnElement[bool]:
     return CityName.search_key.startswith(key, autoescape=True)
 
 
-def _is_strong_match(key: str) -> ColumnElement[bool]:
+def _match_primary_or_near_complete(key: str) -> ColumnElement[bool]:
     """Match a primary name, or an alternate name that `key` spells entirely or mostly.
 
     A large city has hundreds of alternate names, so most short prefixes start one by chance.
@@ -90,7 +92,7 @@ def _is_strong_match(key: str) -> ColumnElement[bool]:
     return CityName.is_primary | (func.length(CityName.search_key) <= max_name_length)
 
 
-def _is_exact_or_large(key: str) -> ColumnElement[bool]:
+def _match_exact_or_large(key: str) -> ColumnElement[bool]:
     large_city_ids = select(City.id).where(City.population >= MIN_LARGE_CITY_POPULATION)
     exact_city_ids = select(CityName.city_id).where(CityName.search_key == key).correlate(None)
     return CityName.city_id.in_(large_city_ids.union_all(exact_city_ids))
@@ -104,7 +106,7 @@ def _find_cities(
     matches = (
         select(
             CityName.city_id,
-            func.bool_or(_is_strong_match(key)).label("is_strong"),
+            func.bool_or(_match_primary_or_near_complete(key)).label("is_close_match"),
             func.max(exact_weight * primary_weight).label("weight"),
         )
         .where(name_condition)
@@ -124,7 +126,9 @@ def _find_cities(
         .join(matches, matches.c.city_id == City.id)
         .join(Country, Country.code == City.country_code)
         .order_by(
-            matches.c.is_strong.desc(), (matches.c.weight * (City.population + 1.0)).desc(), City.id
+            matches.c.is_close_match.desc(),
+            (matches.c.weight * (City.population + 1.0)).desc(),
+            City.id,
         )
         .limit(MAX_RESULT_COUNT)
     )

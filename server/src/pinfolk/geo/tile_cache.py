@@ -29,8 +29,8 @@ class TileCache:
         if address.z > MAX_CACHED_ZOOM:
             return render_tile(session, address)
         key = (*address, *session.execute(_SELECT_DATA_VERSION).one())
-        tile = self._tiles.get(key)
+        tile = self._tiles.get_value(key)
         if tile is None:
             tile = render_tile(session, address)
-            self._tiles.add(key, tile, len(tile) + _ENTRY_OVERHEAD_BYTES)
+            self._tiles.add_value(key, tile, len(tile) + _ENTRY_OVERHEAD_BYTES)
         return tile

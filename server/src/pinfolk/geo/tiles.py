@@ -15,7 +15,7 @@ REGION_MIN_ZOOM = 10
 HIGH_RESOLUTION_MIN_ZOOM = 5
 COUNTRY_LABEL_MAX_ZOOM = 7
 DISTRICT_MIN_ZOOM = 11
-# Country outlines are off by a kilometre or more. From this zoom they would put streets in the
+# Country outlines have errors of a kilometre or more. From this zoom they would put streets in the
 # sea, so a tile within SHORE_TOLERANCE_METERS of an outline is all land.
 STREET_MIN_ZOOM = 12
 SHORE_TOLERANCE_METERS = 5000

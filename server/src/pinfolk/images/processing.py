@@ -70,7 +70,7 @@ def _decode_image(content: bytes) -> Image.Image:
     decoded.thumbnail((FULL_SIZE_PIXELS, FULL_SIZE_PIXELS))
     _convert_to_srgb(decoded)
 
-    # Pasting into a new image leaves all metadata behind and flattens transparency onto white.
+    # Pasting into a new image discards all metadata and flattens transparency onto white.
     image = Image.new("RGB", decoded.size, "white")
     image.paste(decoded, mask=decoded if decoded.mode == "RGBA" else None)
     if orientation in ORIENTATION_TRANSPOSES:
@@ -79,7 +79,7 @@ def _decode_image(content: bytes) -> Image.Image:
 
 
 def _convert_to_srgb(image: Image.Image) -> None:
-    """Phones shoot in Display P3, which looks dull if its profile is just dropped."""
+    """Phone cameras use Display P3, which loses saturation if its profile is removed."""
     if profile := image.info.get("icc_profile"):
         # A greyscale, CMYK or damaged profile does not apply to RGB pixels.
         with suppress(ImageCms.PyCMSError):

@@ -13,8 +13,8 @@ from pinfolk.tasks.queue import enqueue_after_commit
 
 def store_image(session: Session, services: Services, image: ProcessedImage) -> str:
     """Write the image's files and return their key. A rollback deletes them."""
-    key = services.images.save(image)
-    run_after_rollback(session, lambda: services.images.delete(key))
+    key = services.images.save_image(image)
+    run_after_rollback(session, lambda: services.images.delete_image(key))
     return key
 
 

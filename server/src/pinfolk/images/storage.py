@@ -19,13 +19,13 @@ class ImageStorage:
     def get_path(self, key: str, size: ImageSize) -> Path:
         return self._directory / key[:2] / f"{key}.{size}.jpg"
 
-    def save(self, image: ProcessedImage) -> str:
+    def save_image(self, image: ProcessedImage) -> str:
         key = uuid4().hex
         _write_file(self.get_path(key, "full"), image.full)
         _write_file(self.get_path(key, "thumbnail"), image.thumbnail)
         return key
 
-    def delete(self, key: str) -> None:
+    def delete_image(self, key: str) -> None:
         for size in get_args(ImageSize):
             self.get_path(key, size).unlink(missing_ok=True)
 

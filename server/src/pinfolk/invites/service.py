@@ -47,7 +47,7 @@ def preview_invite(session: Session, viewer_id: UUID, typed_code: str) -> Invite
 def redeem_invite(
     session: Session, services: Services, viewer_id: UUID, typed_code: str
 ) -> Friendship:
-    """Befriend the inviter. If they are friends already, the code stays unused."""
+    """Create an accepted friendship with the inviter. If one exists, the code stays unused."""
     existing = lock_user_pair(session, viewer_id, _get_invite(session, typed_code).inviter_id)
     # The users are locked first, so the invite may have changed since it was read.
     invite = _get_invite(session, typed_code, lock=True)

@@ -12,14 +12,14 @@ SMTP_TIMEOUT_SECONDS = 20
 
 
 class MailSender(Protocol):
-    def send(self, message: EmailMessage) -> None: ...
+    def send_message(self, message: EmailMessage) -> None: ...
 
 
 class SmtpMailSender:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
 
-    def send(self, message: EmailMessage) -> None:
+    def send_message(self, message: EmailMessage) -> None:
         settings = self._settings
         sender = Address("Pinfolk", addr_spec=settings.mail_from)
         message["From"] = sender

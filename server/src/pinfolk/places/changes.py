@@ -27,7 +27,7 @@ def record_place_change(session: Session, place: LockedPlace, event_type: EventT
 def record_access_change(
     session: Session, place_ids: Collection[UUID], user_ids: Collection[UUID]
 ) -> None:
-    """Record that `user_ids` gained or lost access to `place_ids`, and tell the other readers.
+    """Record that `user_ids` gained or lost access to `place_ids`, and notify the other readers.
 
     That shows or hides the users' like-ins. The caller sends `user_ids` their own event.
     """

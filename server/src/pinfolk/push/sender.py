@@ -20,7 +20,7 @@ PushTokenLookup = Callable[[UUID], list[PushToken]]
 
 class PushSender(Protocol):
     def register(self, token: str) -> None:
-        """Announce a device token to the vendor."""
+        """Register a device token with the vendor."""
 
     def send(self, user_id: UUID, title: str, body: str, data: Mapping[str, str]) -> None:
         """Notify each of the user's devices."""

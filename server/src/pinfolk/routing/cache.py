@@ -25,13 +25,13 @@ class RoadGraphCache:
     def get_graph(self, session: Session, region_id: int, mode: TravelMode) -> RoadGraph | None:
         """Return the graph, or None if the region has no roads for `mode`."""
         key = (region_id, mode)
-        if (graph := self._graphs.get(key)) is not None:
+        if (graph := self._graphs.get_value(key)) is not None:
             return graph
         with self._load_lock:
-            return self._graphs.get(key) or self._load_graph(session, key)
+            return self._graphs.get_value(key) or self._load_graph(session, key)
 
     def _load_graph(self, session: Session, key: GraphKey) -> RoadGraph | None:
         graph = load_graph(session, *key)
         if graph is not None:
-            self._graphs.add(key, graph, graph.byte_count)
+            self._graphs.add_value(key, graph, graph.byte_count)
         return graph

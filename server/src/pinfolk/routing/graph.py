@@ -43,11 +43,11 @@ class RoadGraph:
     def byte_count(self) -> int:
         return sum(getattr(self, field.name).nbytes for field in fields(self))
 
-    def write(self, file: BinaryIO) -> None:
+    def write_arrays(self, file: BinaryIO) -> None:
         arrays = {field.name: getattr(self, field.name) for field in fields(self)}
         np.savez_compressed(file, **arrays)
 
     @classmethod
-    def read(cls, file: BinaryIO) -> Self:
+    def read_arrays(cls, file: BinaryIO) -> Self:
         with np.load(file) as arrays:
             return cls(**arrays)

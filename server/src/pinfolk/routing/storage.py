@@ -19,7 +19,7 @@ CHUNKS_PER_FETCH = 8
 
 def save_graph(session: Session, region_id: int, mode: TravelMode, graph: RoadGraph) -> None:
     buffer = BytesIO()
-    graph.write(buffer)
+    graph.write_arrays(buffer)
     content = buffer.getvalue()
     session.execute(
         insert(RoadGraphChunk).values(region_id=region_id, mode=mode),
@@ -43,4 +43,4 @@ def load_graph(session: Session, region_id: int, mode: TravelMode) -> RoadGraph 
     if buffer.tell() == 0:
         return None
     buffer.seek(0)
-    return RoadGraph.read(buffer)
+    return RoadGraph.read_arrays(buffer)

@@ -9,7 +9,7 @@ BROKER_TIMEOUT_SECONDS = 0.5
 class CeleryTaskQueue:
     def __init__(self, redis_url: str) -> None:
         self._celery = Celery("pinfolk", broker=redis_url, set_as_current=False)
-        # A request waits for `enqueue`, so an unreachable broker must fail quickly.
+        # A request waits for `enqueue_task`, so an unreachable broker must fail quickly.
         self._celery.conf.update(
             task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
             broker_transport_options={
@@ -19,6 +19,6 @@ class CeleryTaskQueue:
             },
         )
 
-    def enqueue(self, task: Task) -> None:
+    def enqueue_task(self, task: Task) -> None:
         # `argsrepr` replaces the payload, which holds codes and messages, in Celery's logs.
         self._celery.send_task(TASK_NAME, [task.model_dump_json()], argsrepr=task.kind)

@@ -51,7 +51,7 @@ def create_worker_app(settings: Settings) -> Celery:
     def run_task(payload: str) -> None:
         task = TASK_ADAPTER.validate_json(payload)
         try:
-            runner.run(task)
+            runner.run_task(task)
         except Exception:
             logger.exception("Task %s failed", task.kind)
             raise

@@ -14,16 +14,16 @@ class TaskRunner:
     push_sender: PushSender
     images: ImageStorage
 
-    def run(self, task: Task) -> None:
+    def run_task(self, task: Task) -> None:
         match task:
             case SendMail():
-                self.mail_sender.send(render_message(task, self.images))
+                self.mail_sender.send_message(render_message(task, self.images))
             case SendPush():
                 self.push_sender.send(task.user_id, task.title, task.body, task.data)
             case RegisterPushToken():
                 self.push_sender.register(task.token)
             case DeleteImages():
                 for key in task.keys:
-                    self.images.delete(key)
+                    self.images.delete_image(key)
             case _:
                 assert_never(task)
