@@ -9,7 +9,8 @@ const BLUE = '#2468C4';
 const BLUE_GRADIENT = 'linear-gradient(160deg, #3583E2, #1F5BB0)';
 
 const ICONS = [
-  { name: 'icon', size: 1024, background: BLUE_GRADIENT },
+  // The App Store rejects an icon with an alpha channel.
+  { name: 'icon', size: 1024, background: BLUE_GRADIENT, isOpaque: true },
   // Android masks an adaptive icon to its central two thirds.
   { name: 'adaptive-icon', size: 1024, scale: 0.7 },
   { name: 'splash-icon', size: 1024, background: 'white', color: BLUE, radius: '30%' },
@@ -21,7 +22,8 @@ const markSvg = await readFile(new URL('mark.svg', ASSETS_URL), 'utf8');
 const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
 const page = await browser.newPage();
 
-for (const { name, size, background = 'none', color = 'white', radius = 0, scale = 1 } of ICONS) {
+for (const { name, size, isOpaque = false, ...style } of ICONS) {
+  const { background = 'none', color = 'white', radius = 0, scale = 1 } = style;
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(`
     <style>
@@ -32,7 +34,7 @@ for (const { name, size, background = 'none', color = 'white', radius = 0, scale
     <div>${markSvg}</div>`);
   await page.screenshot({
     path: fileURLToPath(new URL(`${name}.png`, ASSETS_URL)),
-    omitBackground: true,
+    omitBackground: !isOpaque,
   });
 }
 
