@@ -4,7 +4,7 @@ import type { Gradient } from './tokens';
 
 type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-export interface CategoryStyle {
+interface CategoryStyle {
   gradient: Gradient;
   /** Icons that accompany the category's own icon in its cover pattern. */
   patternIcons: readonly IconName[];

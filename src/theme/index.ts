@@ -1,5 +1,5 @@
+export * from './breakpoints';
 export * from './categoryStyles';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './useAppFonts';
-export * from './useIsWideLayout';

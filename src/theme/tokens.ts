@@ -34,7 +34,7 @@ const lightColors = {
   onHighlight: '#14202E',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 const darkColors: Colors = {
@@ -138,8 +138,8 @@ export const radii = { input: 14, tile: 18, card: 24, sheet: 28, round: 999 } as
 
 export const layout = {
   screenMargin: 16,
+  sheetMargin: 20,
   minTouchTarget: 44,
-  wideBreakpoint: 900,
   maxContentWidth: 680,
   maxGridWidth: 1200,
   /** Bottom padding that lets the last row of a list scroll clear of the floating button. */

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

@@ -10,7 +10,7 @@ import { IconPattern } from './IconPattern';
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
 
-export interface CategoryArtworkProps {
+interface CategoryArtworkProps {
   category: { id: string; icon: string };
   style?: StyleProp<ViewStyle>;
   /** Drawn above the artwork, for example a photo with `StyleSheet.absoluteFill`. */

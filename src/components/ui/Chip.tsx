@@ -69,17 +69,6 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function TagPill({ label }: { label: string }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.tag, { borderColor: colors.border }]}>
-      <AppText variant="caption" color="textHeading" numberOfLines={1} style={styles.tagLabel}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   target: {
     minHeight: layout.minTouchTarget,
@@ -101,12 +90,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -layout.screenMargin },
   rowContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: layout.screenMargin },
-  tag: {
-    flexShrink: 1,
-    paddingHorizontal: 9,
-    paddingVertical: 1,
-    borderWidth: 1.5,
-    borderRadius: radii.round,
-  },
-  tagLabel: { fontSize: 12 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/theme';
 
@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
+  /** Truncates `title` after this many lines. */
+  titleLineCount?: number;
   subtitle?: string;
   icon?: IconName;
   /** Replaces `icon`, for example with an avatar. */
@@ -20,6 +22,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   icon,
   leading,
@@ -39,7 +42,11 @@ export function ListRow({
         </View>
       )}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'textPrimary'}>
+        <AppText
+          variant="bodyStrong"
+          color={isDestructive ? 'error' : 'textPrimary'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -64,78 +71,6 @@ export function ListRow({
   );
 }
 
-type RowContentProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'style'>;
-
-interface ToggleRowProps extends RowContentProps {
-  isChecked: boolean;
-  onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
-}
-
-export function SwitchRow({
-  isChecked,
-  onChange,
-  isDisabled,
-  ...rowProps
-}: ToggleRowProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          // The native `Switch` does not read `aria-label`.
-          accessibilityLabel={rowProps.title}
-          value={isChecked}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          hitSlop={spacing.md}
-          trackColor={{ false: colors.textSecondary, true: colors.primary }}
-          thumbColor={colors.onArtwork}
-          style={styles.switch}
-          // react-native-web colours the thumb of a checked switch through its own prop.
-          {...{ activeThumbColor: colors.textHeading }}
-        />
-      }
-    />
-  );
-}
-
-const CHECK_ICONS = {
-  checkbox: { checked: 'checkbox-marked-circle', unchecked: 'checkbox-blank-circle-outline' },
-  radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
-} as const;
-
-export function CheckboxRow({
-  role = 'checkbox',
-  isChecked,
-  onChange,
-  isDisabled,
-  ...rowProps
-}: ToggleRowProps & { role?: keyof typeof CHECK_ICONS }): ReactNode {
-  return (
-    <ListRow
-      {...rowProps}
-      role={role}
-      aria-checked={isChecked}
-      disabled={isDisabled}
-      onPress={() => onChange(!isChecked)}
-      trailing={
-        <Icon
-          name={CHECK_ICONS[role][isChecked ? 'checked' : 'unchecked']}
-          size={26}
-          color={isChecked && !isDisabled ? 'primary' : 'textSecondary'}
-        />
-      }
-    />
-  );
-}
-
-export function Divider(): ReactNode {
-  const { colors } = useTheme();
-  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
-}
-
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
@@ -153,7 +88,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   text: { flex: 1 },
-  // On iOS a switch aligns itself to the top of its row.
-  switch: { alignSelf: 'center' },
-  divider: { height: 1 },
 });

@@ -3,6 +3,8 @@ import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { ModalToastHost } from './Toast';
+
 interface ModalLayerProps {
   /** The accessible name of the dialog. */
   label: string;
@@ -10,6 +12,8 @@ interface ModalLayerProps {
   onRequestClose: () => void;
   /** Hides the layer from screen readers while another is open above it. */
   isCovered?: boolean;
+  /** Returns toasts to the layer below during an exit animation. */
+  isClosing?: boolean;
   children: ReactNode;
 }
 
@@ -21,11 +25,13 @@ export function ModalLayer({
   label,
   onRequestClose,
   isCovered = false,
+  isClosing = false,
   children,
 }: ModalLayerProps): ReactNode {
   const content = (
     <GestureHandlerRootView onAccessibilityEscape={onRequestClose} style={styles.root}>
       {children}
+      {!isClosing && <ModalToastHost />}
     </GestureHandlerRootView>
   );
 

@@ -1,8 +1,9 @@
-import { useState, type Ref, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
-import { radii, spacing, typography, useTheme } from '@/theme';
+import { layout, radii, spacing } from '@/theme';
 
+import { FramedInput } from './FramedInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -11,7 +12,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** Draws a border, for use on a surface or the background and not in the header. */
+  /** Draws a border, for use outside a header. */
   isOutlined?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -19,64 +20,39 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 export function SearchField({
   label,
   isOutlined = false,
-  onFocus,
-  onBlur,
   ...inputProps
 }: SearchFieldProps): ReactNode {
-  const { colors } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
-  const blurredBorderColor = isOutlined ? colors.border : colors.surface;
-  const borderColor = isFocused ? colors.primary : blurredBorderColor;
-
+  const { value, onChangeText } = inputProps;
   return (
-    <View style={[styles.pill, { backgroundColor: colors.surface, borderColor }]}>
-      <Icon name="magnify" size={21} />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
-        selectionHandleColor={colors.primary}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxFontSizeMultiplier={1.5}
-        {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, { color: colors.textPrimary }]}
-      />
-      {inputProps.value !== '' && (
-        <IconButton icon="close" label="Clear search" onPress={() => inputProps.onChangeText('')} />
-      )}
-    </View>
+    <FramedInput
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxFontSizeMultiplier={1.4}
+      {...inputProps}
+      blurredBorderColor={isOutlined ? 'border' : 'surface'}
+      focusedBorderColor="primary"
+      leading={<Icon name="magnify" size={21} />}
+      trailing={
+        value !== '' && (
+          <IconButton icon="close" label="Clear search" onPress={() => onChangeText('')} />
+        )
+      }
+      frameStyle={styles.frame}
+      style={styles.input}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.md,
-    borderWidth: 1.5,
-    borderRadius: radii.round,
-  },
+  frame: { paddingLeft: spacing.md, borderWidth: 1.5, borderRadius: radii.round },
   input: {
-    ...typography.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: 44,
-    paddingHorizontal: spacing.sm,
+    minHeight: layout.minTouchTarget,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
     paddingVertical: 0,
-    // The pill's border shows focus in place of the browser's outline.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -56,7 +56,8 @@ export function SegmentedControl<Value extends string | number>({
               <AppText
                 variant="bodyStrong"
                 color={foreground}
-                isCentered
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
@@ -85,7 +86,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.round,
   },
   label: { flexShrink: 1, fontSize: 14 },

@@ -5,27 +5,22 @@ import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-cont
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, useTheme, type ColorName } from '@/theme';
+import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 
-import { AppText } from './AppText';
-import { DISCARD_CHANGES_OPTIONS, useConfirm, useIsConfirmOpen } from './ConfirmDialog';
-import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
+import { BackdropColorContext } from './BackdropColorContext';
+import { DISCARD_CHANGES_OPTIONS, useConfirm, useIsConfirmOpen } from './ConfirmProvider';
 import { ModalLayer } from './ModalLayer';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
-const MAX_WIDTH = 560;
-const HORIZONTAL_PADDING = 20;
+const MAX_WIDTH = 520;
+const MAX_DIALOG_HEIGHT = 680;
 const ANIMATION_CONFIG = { duration: 240 };
 
-interface SheetProps {
+interface SheetProps extends SheetHeaderProps {
+  /** The caller must set it to false in `onClose`. */
   isOpen: boolean;
-  /** Called when the user dismisses the sheet. The caller must set `isOpen` to false. */
-  onClose: () => void;
-  /** Called once the sheet has slid in. A field inside can take the focus only from then on. */
+  /** Called after the entry animation. A field inside can take the focus only from then on. */
   onOpened?: () => void;
-  title: string;
-  icon?: IconName;
-  iconColor?: ColorName;
   /** Makes dismissal ask for confirmation. */
   hasUnsavedInput?: boolean;
   /** Uses all available height, for content whose length changes as the user types. */
@@ -35,7 +30,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet. `children` are mounted only while it is visible. */
+/**
+ * A modal bottom sheet, or a centred dialog in the wide layout. Both have the same tree, so a resize
+ * keeps the state of `children`, which are mounted only while the sheet is visible.
+ */
 export function Sheet(props: SheetProps): ReactNode {
   const [isMounted, setIsMounted] = useState(props.isOpen);
   if (props.isOpen && !isMounted) setIsMounted(true);
@@ -50,32 +48,46 @@ export function Sheet(props: SheetProps): ReactNode {
   return isMounted ? <MountedSheet {...props} /> : null;
 }
 
+function useMaxHeight(isDialog: boolean): number {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const availableHeight = window.height - insets.top - keyboardHeight - spacing.xl;
+  return isDialog ? Math.min(availableHeight - spacing.xl, MAX_DIALOG_HEIGHT) : availableHeight;
+}
+
 function MountedSheet({
   isOpen,
   onClose,
   onOpened,
-  title,
-  icon,
-  iconColor = 'primary',
   hasUnsavedInput = false,
   isFullHeight = false,
   footer,
   children,
+  ...headerProps
 }: SheetProps) {
-  const { colors } = useTheme();
+  const { colors, shadows } = useTheme();
   const confirm = useConfirm();
   const isConfirmOpen = useIsConfirmOpen();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isDialog = useIsWideLayout();
+  const maxHeight = useMaxHeight(isDialog);
+  const bottomPadding = isDialog ? layout.sheetMargin : insets.bottom + spacing.lg;
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const [hasOpened, setHasOpened] = useState(false);
+
   // Runs from -1 when closed to 0 when open.
   const animatedIndex = useSharedValue(-1);
+  // The space above the sheet. A dialog moves up by half of it, which centres it.
+  const animatedPosition = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 + animatedIndex.get() }));
-  const maxHeight = window.height - insets.top - keyboardHeight - spacing.xl;
-  const bottomPadding = insets.bottom + spacing.lg;
+  const dialogStyle = useAnimatedStyle(() => ({
+    // The index also changes while an open sheet resizes.
+    opacity: isDialog && !(isOpen && hasOpened) ? 1 + animatedIndex.get() : 1,
+    transform: [{ translateY: isDialog ? -Math.round(animatedPosition.get() / 2) : 0 }],
+  }));
 
   useEffect(() => {
     // On iOS a field that the sheet covers would keep the keyboard, and receive what is typed.
@@ -94,7 +106,12 @@ function MountedSheet({
   }
 
   return (
-    <ModalLayer label={title} onRequestClose={requestClose} isCovered={isConfirmOpen}>
+    <ModalLayer
+      label={headerProps.title}
+      onRequestClose={requestClose}
+      isCovered={isConfirmOpen}
+      isClosing={!isOpen}
+    >
       <KeyboardStickyView
         aria-hidden={!isOpen}
         offset={{ opened: insets.bottom }}
@@ -110,96 +127,80 @@ function MountedSheet({
             style={styles.backdrop}
           />
         </Animated.View>
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={ANIMATION_CONFIG}
-          enableDynamicSizing={!isFullHeight}
-          snapPoints={isFullHeight ? [maxHeight] : undefined}
-          maxDynamicContentSize={maxHeight}
-          enablePanDownToClose={!hasUnsavedInput}
-          animatedIndex={animatedIndex}
-          // An attached sheet is padded below the screen, which would displace the footer, and its
-          // container clips, so a browser would scroll it to reveal a focused field.
-          detached
-          enableOverDrag={false}
-          backgroundComponent={null}
-          handleComponent={null}
-          // The timer orders this after the exit of a replaced sheet, which moves the focus.
-          onChange={(index) => setTimeout(() => setHasOpened(index === 0))}
-          onClose={isOpen ? onClose : undefined}
-          style={[
-            styles.sheet,
-            { backgroundColor: colors.surface },
-            { marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) },
-          ]}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-            <View style={[styles.header, { backgroundColor: colors.surface }]}>
-              <View style={[styles.handle, { backgroundColor: colors.border }]} />
-              <View style={styles.titleRow}>
-                {icon && <Icon name={icon} size={28} color={iconColor} />}
-                <AppText
-                  role="heading"
-                  aria-level={2}
-                  variant="sectionTitle"
-                  color="textHeading"
-                  style={styles.title}
-                >
-                  {title}
-                </AppText>
-                <IconButton icon="close" label="Close" onPress={requestClose} />
+        {/* On the web, Reanimated inlines its styles, where `box-none` has no effect. */}
+        <Animated.View pointerEvents="box-none" style={[styles.layer, dialogStyle]}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION_CONFIG}
+            enableDynamicSizing={!isFullHeight}
+            snapPoints={isFullHeight ? [maxHeight] : undefined}
+            maxDynamicContentSize={maxHeight}
+            enablePanDownToClose={!hasUnsavedInput && !isDialog}
+            animatedIndex={animatedIndex}
+            animatedPosition={animatedPosition}
+            // An attached sheet is padded below the screen, which would displace the footer, and
+            // its container clips, so a browser would scroll it to reveal a focused field.
+            detached
+            enableOverDrag={false}
+            backgroundComponent={null}
+            handleComponent={null}
+            // The timer orders this after the exit of a replaced sheet, which moves the focus.
+            onChange={(index) => setTimeout(() => setHasOpened(index === 0))}
+            onClose={isOpen ? onClose : undefined}
+            style={[
+              styles.sheet,
+              isDialog && [styles.dialog, { boxShadow: shadows.floating }],
+              { backgroundColor: colors.surface },
+              { marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) },
+            ]}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+              <SheetHeader {...headerProps} onClose={requestClose} />
+              <View
+                style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+              >
+                <BackdropColorContext value="surface">{children}</BackdropColorContext>
               </View>
-            </View>
-            <View
-              style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
-            >
-              {children}
-            </View>
-          </BottomSheetScrollView>
-          {footer ? (
-            <View
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={[
-                styles.footer,
-                { backgroundColor: colors.surface, paddingBottom: bottomPadding },
-              ]}
-            >
-              {footer}
-            </View>
-          ) : null}
-        </BottomSheet>
+            </BottomSheetScrollView>
+            {footer ? (
+              <View
+                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                style={[
+                  styles.footer,
+                  { backgroundColor: colors.surface, paddingBottom: bottomPadding },
+                ]}
+              >
+                {footer}
+              </View>
+            ) : null}
+          </BottomSheet>
+        </Animated.View>
       </KeyboardStickyView>
     </ModalLayer>
   );
 }
 
-const topCorners = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
-
 const styles = StyleSheet.create({
   layer: { flex: 1 },
   backdrop: { flex: 1, cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 },
   closing: { pointerEvents: 'none' },
-  sheet: { ...topCorners, overflow: 'hidden' },
-  header: { ...topCorners, paddingLeft: HORIZONTAL_PADDING, paddingRight: spacing.sm },
-  handle: { width: 40, height: 5, alignSelf: 'center', marginTop: 10, borderRadius: radii.round },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    overflow: 'hidden',
   },
-  title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: HORIZONTAL_PADDING, paddingTop: spacing.xs },
+  dialog: { borderRadius: radii.sheet },
+  content: { gap: spacing.md, paddingHorizontal: layout.sheetMargin, paddingTop: spacing.xs },
   footer: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
     gap: spacing.sm,
-    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingHorizontal: layout.sheetMargin,
     paddingTop: spacing.md,
   },
 });

@@ -1,116 +1,131 @@
-import type { ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { layout, radii, spacing, useTheme } from '@/theme';
+import { layout, spacing, useIsWideLayout } from '@/theme';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
-import type { Action } from './types';
+import { ToastCard, type ToastOptions } from './ToastCard';
 
 const DURATION_MS = 3500;
-const ACTION_DURATION_MS = 7000;
-/** Keeps the header's Back button and bell uncovered. */
-const TOP_OFFSET = 60;
+const EXTENDED_DURATION_MS = 7000;
+/** From the safe area to the content below a header with a search field. */
+const HEADER_HEIGHT = 136;
+/** From the safe area to the bottom of a header's Back button and bell. */
+const TITLE_ROW_HEIGHT = 60;
 
-const VARIANTS = {
-  info: { icon: 'information', color: 'primary' },
-  success: { icon: 'check-circle', color: 'success' },
-  likeIn: { icon: 'heart', color: 'likeIn' },
-  error: { icon: 'alert-circle', color: 'error' },
-} as const;
+/** Kept outside the library, so that the toast continues in the next viewport. */
+let currentToast: { options: ToastOptions; endTimeMs: number } | null = null;
 
-export interface ToastOptions {
-  message: string;
-  detail?: string;
-  variant?: keyof typeof VARIANTS;
-  icon?: IconName;
-  action?: Action;
+function clearCurrentToast(): void {
+  currentToast = null;
 }
 
-/** Shows a toast in place of the current one. */
-export function showToast(options: ToastOptions): void {
-  const needsReadingTime = options.action !== undefined || options.variant === 'error';
+function presentCurrentToast(): void {
+  if (!currentToast) return;
   Toast.show({
     type: 'message',
-    props: options,
-    visibilityTime: needsReadingTime ? ACTION_DURATION_MS : DURATION_MS,
+    props: currentToast.options,
+    visibilityTime: currentToast.endTimeMs - Date.now(),
+    onHide: clearCurrentToast,
   });
+}
+
+/** Shows a toast, replacing the current one. */
+export function showToast(options: ToastOptions): void {
+  const isExtended = options.action !== undefined || options.variant === 'error';
+  const durationMs = isExtended ? EXTENDED_DURATION_MS : DURATION_MS;
+  currentToast = { options, endTimeMs: Date.now() + durationMs };
+  presentCurrentToast();
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
-function ToastCard({
-  message,
-  detail,
-  variant = 'info',
-  icon,
-  action,
-  hide,
-}: ToastOptions & { hide: () => void }) {
-  const { colors, shadows } = useTheme();
-  return (
-    <View style={styles.margin}>
-      <View
-        style={[
-          styles.card,
-          { backgroundColor: colors.surface, borderColor: colors.textSecondary },
-          { boxShadow: shadows.floating },
-        ]}
-      >
-        <Icon name={icon ?? VARIANTS[variant].icon} size={24} color={VARIANTS[variant].color} />
-        <View role="alert" style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={4}>
-            {message}
-          </AppText>
-          {detail ? (
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {detail}
-            </AppText>
-          ) : null}
+/**
+ * Shows toasts over the header, so that they cover no content. On a phone a short toast starts below
+ * the title row, and a tall one grows upwards.
+ */
+function ToastViewport({ isActionShown }: { isActionShown: boolean }) {
+  const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  useEffect(presentCurrentToast, []);
+
+  const config: ToastConfig = {
+    // A hidden toast stays mounted off screen, where its action would still take keyboard focus.
+    message: ({ isVisible, props, hide }: ToastConfigParams<ToastOptions>) =>
+      isVisible && (
+        <View style={[styles.headerArea, isWideLayout && styles.wideHeaderArea]}>
+          <View style={styles.searchArea}>
+            <ToastCard {...props} action={isActionShown ? props.action : undefined} onHide={hide} />
+          </View>
         </View>
-        {action && (
-          <Button
-            variant="tonal"
-            size="small"
-            label={action.label}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
-    </View>
+      ),
+    // The library renders its initial type before the first toast is shown.
+    success: () => null,
+  };
+  return <Toast config={config} topOffset={insets.top} />;
+}
+
+/** The ids of the mounted `ModalToastHost`s, with the topmost last. */
+const HostIdsContext = createContext<readonly string[]>([]);
+const SetHostIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(() => {});
+
+interface ToastProviderProps {
+  /** A change removes the current toast. */
+  resetKey?: string;
+  children: ReactNode;
+}
+
+/** Shows toasts above `children`, unless a `ModalToastHost` is mounted. */
+export function ToastProvider({ resetKey, children }: ToastProviderProps): ReactNode {
+  const [hostIds, setHostIds] = useState<string[]>([]);
+
+  useLayoutEffect(() => {
+    clearCurrentToast();
+    Toast.hide();
+  }, [resetKey]);
+
+  return (
+    <SetHostIdsContext value={setHostIds}>
+      <HostIdsContext value={hostIds}>{children}</HostIdsContext>
+      {hostIds.length === 0 && <ToastViewport isActionShown />}
+    </SetHostIdsContext>
   );
 }
 
-const TOAST_CONFIG: ToastConfig = {
-  // A hidden toast stays mounted off screen, where its action would still take keyboard focus.
-  message: ({ isVisible, props, hide }: ToastConfigParams<ToastOptions>) =>
-    isVisible ? <ToastCard {...props} hide={hide} /> : null,
-  // The library renders its initial type before the first toast is shown.
-  success: () => null,
-};
+/** Shows toasts in a modal layer. It omits their actions, which would navigate behind the layer. */
+export function ModalToastHost(): ReactNode {
+  const id = useId();
+  const hostIds = use(HostIdsContext);
+  const setHostIds = use(SetHostIdsContext);
 
-export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
+  useLayoutEffect(() => {
+    setHostIds((ids) => [...ids, id]);
+    return () => setHostIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [id, setHostIds]);
+
+  return hostIds.at(-1) === id && <ToastViewport isActionShown={false} />;
 }
 
 const styles = StyleSheet.create({
-  margin: { width: '100%', maxWidth: 480, paddingHorizontal: layout.screenMargin },
-  card: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingLeft: spacing.lg,
-    paddingRight: 10,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radii.card,
+  headerArea: {
+    width: '100%',
+    maxWidth: 480,
+    minHeight: HEADER_HEIGHT,
+    justifyContent: 'flex-end',
+    paddingHorizontal: layout.screenMargin,
+    paddingTop: spacing.xs,
+    pointerEvents: 'box-none',
   },
-  text: { flex: 1 },
+  wideHeaderArea: { justifyContent: 'flex-start', paddingTop: spacing.sm },
+  searchArea: { minHeight: HEADER_HEIGHT - TITLE_ROW_HEIGHT, pointerEvents: 'box-none' },
 });

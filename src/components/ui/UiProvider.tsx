@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ConfirmProvider } from './ConfirmDialog';
-import { ToastHost } from './Toast';
+import { ConfirmProvider } from './ConfirmProvider';
+import { ToastProvider } from './Toast';
 
 interface UiProviderProps {
   /** A change cancels the open dialog and removes the toast. */
@@ -12,9 +12,8 @@ interface UiProviderProps {
 /** Hosts the confirmation dialog and toasts. Requires `ThemeProvider` and `SafeAreaProvider`. */
 export function UiProvider({ resetKey, children }: UiProviderProps): ReactNode {
   return (
-    <ConfirmProvider resetKey={resetKey}>
-      {children}
-      <ToastHost key={resetKey} />
-    </ConfirmProvider>
+    <ToastProvider resetKey={resetKey}>
+      <ConfirmProvider resetKey={resetKey}>{children}</ConfirmProvider>
+    </ToastProvider>
   );
 }

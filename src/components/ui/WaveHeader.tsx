@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { layout, spacing } from '@/theme';
+import { layout, spacing, useIsWideLayout } from '@/theme';
 
 import { AppText } from './AppText';
 import { WaveBackground } from './WaveBackground';
 
 const TITLE_MIN_HEIGHT = 48;
+const WIDE_HEIGHT = 84;
 const RIGHT_SLOT_WIDTH = layout.minTouchTarget + spacing.md;
 
 interface WaveHeaderProps {
@@ -21,7 +22,10 @@ interface WaveHeaderProps {
   maxWidth?: number;
 }
 
-/** A tab's header. On collapse `search` replaces the title, or without `search` the title shrinks. */
+/**
+ * A tab's header. On collapse `search` replaces the title, or without `search` the title shrinks.
+ * In the wide layout it is one row, which does not collapse.
+ */
 export function WaveHeader({
   title,
   subtitle,
@@ -31,11 +35,12 @@ export function WaveHeader({
   maxWidth = layout.maxContentWidth,
 }: WaveHeaderProps): ReactNode {
   const [titleHeight, setTitleHeight] = useState(TITLE_MIN_HEIGHT);
+  const isWideLayout = useIsWideLayout();
   const hasSearch = Boolean(search);
   const rightSlotWidth = right ? RIGHT_SLOT_WIDTH : 0;
 
   const titleStyle = useAnimatedStyle(() => {
-    const progress = collapseProgress?.get() ?? 0;
+    const progress = isWideLayout ? 0 : (collapseProgress?.get() ?? 0);
     return {
       opacity: hasSearch ? 1 - progress : 1,
       marginTop: hasSearch ? -progress * (titleHeight + spacing.sm) : 0,
@@ -44,14 +49,19 @@ export function WaveHeader({
     };
   });
   const searchStyle = useAnimatedStyle(() => ({
-    marginRight: (collapseProgress?.get() ?? 0) * rightSlotWidth,
+    marginRight: (isWideLayout ? 1 : (collapseProgress?.get() ?? 0)) * rightSlotWidth,
   }));
 
   return (
-    <WaveBackground style={[styles.content, { maxWidth }]}>
+    <WaveBackground style={[styles.content, isWideLayout && styles.wideContent, { maxWidth }]}>
       <Animated.View
         onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
-        style={[styles.titleBlock, { marginRight: rightSlotWidth }, titleStyle]}
+        style={[
+          styles.titleBlock,
+          isWideLayout && styles.wideTitleBlock,
+          { marginRight: rightSlotWidth },
+          titleStyle,
+        ]}
       >
         <AppText
           role="heading"
@@ -65,8 +75,12 @@ export function WaveHeader({
         </AppText>
         {subtitle}
       </Animated.View>
-      <View style={styles.right}>{right}</View>
-      {hasSearch && <Animated.View style={[styles.search, searchStyle]}>{search}</Animated.View>}
+      <View style={[styles.right, isWideLayout && styles.wideRight]}>{right}</View>
+      {hasSearch && (
+        <Animated.View style={[isWideLayout ? styles.wideSearch : styles.search, searchStyle]}>
+          {search}
+        </Animated.View>
+      )}
     </WaveBackground>
   );
 }
@@ -83,4 +97,14 @@ const styles = StyleSheet.create({
   titleBlock: { minHeight: TITLE_MIN_HEIGHT, justifyContent: 'center', transformOrigin: 'left' },
   right: { position: 'absolute', top: spacing.sm + 2, right: layout.screenMargin },
   search: { marginTop: spacing.sm },
+  wideContent: {
+    height: WIDE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
+  wideTitleBlock: { flex: 1 },
+  wideRight: { top: (WIDE_HEIGHT - layout.minTouchTarget) / 2 },
+  wideSearch: { width: 340 },
 });

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View style={styles.row}>
+      <Icon name="alert-circle" size={16} color="error" style={styles.icon} />
+      <AppText role="alert" aria-live="polite" variant="label" color="error" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  icon: { marginTop: 1 },
+  message: { flex: 1 },
+});
