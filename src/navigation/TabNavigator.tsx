@@ -5,14 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRelationships } from '@/hooks/friends/useRelationships';
 import { PlaceFiltersProvider } from '@/hooks/places/usePlaceFilters';
-import { TAB_ICON_SIZE, TabIcon } from '@/navigation/TabIcon';
+import { RAIL_HEADER_HEIGHT, RailBackground } from '@/navigation/RailBackground';
+import { TAB_ICON_SIZE, TabIcon, TabLabel } from '@/navigation/TabItem';
 import type { TabParamList } from '@/navigation/types';
 import { FriendsScreen } from '@/screens/FriendsScreen';
 import { MapScreen } from '@/screens/MapScreen';
 import { NearbyScreen } from '@/screens/NearbyScreen';
 import { PlacesScreen } from '@/screens/PlacesScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
-import { fonts, spacing, useIsWideLayout, useTheme } from '@/theme';
+import { fonts, spacing, useIsWideLayout } from '@/theme';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -24,9 +25,8 @@ function useIncomingRequestCount(): number {
 
 /** A bottom tab bar on phones, and a side rail in the wide layout. */
 export function TabNavigator(): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const isWideLayout = useIsWideLayout();
   const requestCount = useIncomingRequestCount();
 
   return (
@@ -34,16 +34,16 @@ export function TabNavigator(): ReactElement {
       <Tab.Navigator
         screenOptions={({ route }) => ({
           headerShown: false,
-          tabBarPosition: isWide ? 'left' : 'bottom',
-          tabBarVariant: isWide ? 'material' : 'uikit',
+          tabBarPosition: isWideLayout ? 'left' : 'bottom',
+          tabBarVariant: isWideLayout ? 'material' : 'uikit',
           tabBarLabelPosition: 'below-icon',
-          tabBarStyle: isWide ? styles.rail : { height: TAB_BAR_HEIGHT + insets.bottom },
-          tabBarActiveTintColor: colors.primary,
-          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarStyle: isWideLayout ? styles.rail : { height: TAB_BAR_HEIGHT + insets.bottom },
+          tabBarBackground: isWideLayout ? () => <RailBackground /> : undefined,
           tabBarActiveBackgroundColor: 'transparent',
+          // Applies to the badge, whose height is fixed.
           tabBarAllowFontScaling: false,
           tabBarAccessibilityLabel: route.name,
-          tabBarLabelStyle: styles.label,
+          tabBarLabel: ({ focused }) => <TabLabel tabName={route.name} isFocused={focused} />,
           tabBarIconStyle: TAB_ICON_SIZE,
           tabBarIcon: ({ focused }) => <TabIcon tabName={route.name} isFocused={focused} />,
         })}
@@ -71,7 +71,6 @@ export function TabNavigator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rail: { paddingTop: spacing.xl },
-  label: { fontFamily: fonts.semiBold, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
+  rail: { paddingTop: RAIL_HEADER_HEIGHT },
   badge: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 11, end: spacing.xs },
 });

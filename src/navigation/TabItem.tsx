@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui';
+import { AppText, Icon, type IconName } from '@/components/ui';
 import type { TabParamList } from '@/navigation/types';
 import { radii, useTheme } from '@/theme';
 
@@ -15,12 +15,12 @@ const ICON_NAMES: Record<keyof TabParamList, { focused: IconName; unfocused: Ico
   Profile: { focused: 'account-circle', unfocused: 'account-circle-outline' },
 };
 
-interface TabIconProps {
+interface TabItemProps {
   tabName: keyof TabParamList;
   isFocused: boolean;
 }
 
-export function TabIcon({ tabName, isFocused }: TabIconProps): ReactElement {
+export function TabIcon({ tabName, isFocused }: TabItemProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.pill, isFocused && { backgroundColor: colors.primaryContainer }]}>
@@ -33,7 +33,22 @@ export function TabIcon({ tabName, isFocused }: TabIconProps): ReactElement {
   );
 }
 
+export function TabLabel({ tabName, isFocused }: TabItemProps): ReactElement {
+  return (
+    <AppText
+      variant="smallLabel"
+      color={isFocused ? 'primary' : 'textSecondary'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={styles.label}
+    >
+      {tabName}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
+  label: { fontSize: 11 },
   pill: {
     ...TAB_ICON_SIZE,
     borderRadius: radii.round,
