@@ -4,15 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/api/types';
 import { LIKE_IN_BUTTON_WIDTH, LikeInButton } from '@/components/likeIns/LikeInButton';
-import {
-  AppText,
-  AvatarStack,
-  Card,
-  Icon,
-  parseIconName,
-  PendingSyncBadge,
-  TagPill,
-} from '@/components/ui';
+import { useGridColumnCount } from '@/components/lists/cardGrid';
+import { AppText, Card, Icon, parseIconName, PendingSyncBadge, TagPill } from '@/components/ui';
 import { getCoverPhotoId, type Venue } from '@/domain/venues';
 import { useCategory } from '@/hooks/places/useCategory';
 import { useSharingSummary } from '@/hooks/places/useSharingSummary';
@@ -20,6 +13,7 @@ import { useIsPending } from '@/store';
 import { spacing, useTheme } from '@/theme';
 
 import { PlaceCover } from './PlaceCover';
+import { SharingLabel } from './SharingLabel';
 
 export const PLACE_COVER_HEIGHT = 116;
 const MAX_TAG_COUNT = 2;
@@ -37,6 +31,8 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
   const category = useCategory(place.categoryId);
   const isPending = useIsPending(venue.places.map(({ id }) => id));
   const sharing = useSharingSummary(venue, place);
+  // The cards of a grid row have one height, so each of them keeps its footer.
+  const hasFooter = useGridColumnCount() > 1 || place.tags.length > 0;
   const labelParts = [
     place.name,
     category.name,
@@ -73,35 +69,31 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
           <AppText variant="cardTitle" numberOfLines={2}>
             {place.name}
           </AppText>
-          {place.city ? (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {place.city}
-            </AppText>
-          ) : null}
-        </View>
-        <View style={styles.footer}>
-          <View style={styles.tags}>
-            {place.tags.slice(0, MAX_TAG_COUNT).map((tag, index) => (
-              // An index key lets a recycled card reuse its views.
-              <TagPill key={index} label={tag} />
-            ))}
-          </View>
-          <View style={styles.sharing}>
-            {sharing.icon ? (
-              <Icon name={sharing.icon} size={16} />
-            ) : (
-              <AvatarStack users={sharing.friends} />
-            )}
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.shrink}
-            >
-              {sharing.text}
-            </AppText>
+          <View style={styles.subtitle}>
+            {place.city ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.shrink}
+              >
+                {place.city}
+              </AppText>
+            ) : null}
+            {!hasFooter && <SharingLabel summary={sharing} />}
           </View>
         </View>
+        {hasFooter && (
+          <View style={styles.footer}>
+            <View style={styles.tags}>
+              {place.tags.slice(0, MAX_TAG_COUNT).map((tag, index) => (
+                // An index key lets a recycled card reuse its views.
+                <TagPill key={index} label={tag} />
+              ))}
+            </View>
+            <SharingLabel summary={sharing} />
+          </View>
+        )}
       </View>
     </Card>
   );
@@ -135,7 +127,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   heading: { minHeight: 40, justifyContent: 'center', paddingRight: LIKE_IN_BUTTON_WIDTH },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   footer: {
+    minHeight: 26,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -143,12 +137,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   tags: { maxWidth: '100%', flexDirection: 'row', gap: 6 },
-  sharing: {
-    minHeight: 26,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
   shrink: { flexShrink: 1 },
 });

@@ -5,12 +5,5 @@ import { usePlaceFilters } from '@/hooks/places/usePlaceFilters';
 
 export function PlaceSearchField(): ReactNode {
   const { query, setQuery } = usePlaceFilters();
-  return (
-    <SearchField
-      label="Search names and tags"
-      placeholder="Search name or tag"
-      value={query}
-      onChangeText={setQuery}
-    />
-  );
+  return <SearchField label="Search names and tags" value={query} onChangeText={setQuery} />;
 }

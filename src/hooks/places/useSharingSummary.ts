@@ -5,7 +5,7 @@ import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useFriendsById } from '@/store';
 
-interface SharingSummary {
+export interface SharingSummary {
   text: string;
   /** Null when the avatars of `friends` accompany the text. */
   icon: IconName | null;
