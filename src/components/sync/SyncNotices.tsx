@@ -7,17 +7,16 @@ import { useActions, useNextNotice, type SyncNotice } from '@/store';
 
 import { describeNotice } from './describeNotice';
 
-/** A toast replaces the one before it, so each notice gets this long before the next. */
+/** A toast replaces the one before it, so the next notice waits for this duration. */
 const MIN_DISPLAY_TIME_MS = 4000;
 
 /** Shows what the background sync reports as toasts, one after another. */
 export function SyncNotices(): null {
   const navigation = useNavigation();
   const notice = useNextNotice();
-  const { dismissNotice, markRecommendationsRead } = useActions();
+  const { dismissNotice } = useActions();
 
-  function openRecommendation({ id, placeId }: Recommendation): void {
-    void markRecommendationsRead([id]);
+  function openRecommendation({ placeId }: Recommendation): void {
     if (placeId) navigation.navigate('PlaceDetail', { placeId });
   }
 
