@@ -4,7 +4,8 @@ from tempfile import TemporaryDirectory
 
 import pytest
 
-from fault_tests.servers import ApiServer, PostgresServer, find_free_ports
+from dev.production import find_free_ports
+from fault_tests.servers import ApiServer, PostgresServer
 from pinfolk.database import create_database_engine
 from pinfolk.migrations.runner import upgrade_database
 from pinfolk.settings import DatabaseSettings

@@ -1,24 +1,15 @@
 """Servers on loopback that a test starts, and can therefore crash."""
 
 import os
-import secrets
 import shutil
-import socket
 import subprocess
 import sys
-from contextlib import ExitStack
 from pathlib import Path
+
+from dev.production import PRODUCTION_FACTORY, build_required_variables
 
 # PostgreSQL refuses to run as root.
 POSTGRESQL_USER = "postgres" if os.geteuid() == 0 else None
-
-
-def find_free_ports(port_count):
-    with ExitStack() as stack:
-        listeners = [
-            stack.enter_context(socket.create_server(("127.0.0.1", 0))) for _ in range(port_count)
-        ]
-        return [listener.getsockname()[1] for listener in listeners]
 
 
 class PostgresServer:
@@ -51,16 +42,12 @@ class ApiServer:
         self.url = f"http://127.0.0.1:{port}"
         self._command = [
             *(sys.executable, "-m", "uvicorn", f"--port={port}"),
-            *("--factory", "pinfolk.production:create_production_app"),
+            *("--factory", PRODUCTION_FACTORY),
         ]
-        self._environment = os.environ | {
-            "DATABASE_URL": database_url,
+        self._environment = {
+            **os.environ,
+            **build_required_variables(database_url, storage_directory),
             "REDIS_URL": redis_url,
-            "SECRET_KEY": secrets.token_hex(32),
-            "WEB_URL": "https://pinfolk.example.com",
-            "STORAGE_DIRECTORY": str(storage_directory),
-            "MAIL_FROM": "hello@example.com",
-            "FEEDBACK_EMAIL": "makers@example.com",
             "PASSWORD_HASH_ROUNDS": "4",
             "LOG_LEVEL": "WARNING",
         }

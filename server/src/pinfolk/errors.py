@@ -1,6 +1,7 @@
 """The API's one error shape: a stable `code` and a technical `detail`."""
 
 from typing import Literal
+from uuid import UUID
 
 from fastapi import HTTPException
 from pydantic import BaseModel
@@ -72,3 +73,10 @@ class ApiError(HTTPException):
     ) -> None:
         super().__init__(status_code, detail, headers)
         self.code = code
+
+
+class IdConflictError(ApiError):
+    """A client-generated id names a record that the caller cannot use."""
+
+    def __init__(self, record_id: UUID) -> None:
+        super().__init__(409, "id_conflict", f"id {record_id} is already in use")

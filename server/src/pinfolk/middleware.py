@@ -9,7 +9,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from pinfolk.error_handlers import build_error_response
 from pinfolk.errors import ApiError
-from pinfolk.images.processing import MAX_IMAGE_BYTES
+from pinfolk.images.processing import MAX_IMAGE_BYTES, ImageTooLargeError
 from pinfolk.logs import request_id_context
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -89,7 +89,7 @@ class BodyLimitMiddleware:
             if byte_count <= max_bytes:
                 return
             if is_multipart:
-                raise ApiError(413, "image_too_large", f"The image exceeds {MAX_IMAGE_BYTES} bytes")
+                raise ImageTooLargeError(MAX_IMAGE_BYTES, "bytes")
             raise ApiError(413, "body_too_large", f"The request body exceeds {max_bytes} bytes")
 
         async def receive_within_limit() -> Message:

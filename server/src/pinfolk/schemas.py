@@ -18,9 +18,10 @@ class ApiModel(BaseModel):
     )
 
 
-def normalize_phone_number(value: str) -> str:
+def normalize_phone_number(value: str, *, country_code: str | None = None) -> str:
+    """Return `value` in E.164 format. A national number needs `country_code`."""
     try:
-        number = phonenumbers.parse(value)
+        number = phonenumbers.parse(value, country_code)
     except phonenumbers.NumberParseException:
         raise ValueError("must be a phone number in international format") from None
     if not phonenumbers.is_valid_number(number):

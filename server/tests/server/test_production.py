@@ -4,6 +4,7 @@ import pytest
 from typer.testing import CliRunner
 from uvicorn.config import STARTUP_FAILURE
 
+from dev.production import build_required_variables
 from pinfolk import cli
 from pinfolk.auth.openid import OpenIdVerifier
 from pinfolk.production import create_production_app, create_production_services
@@ -19,15 +20,7 @@ class VendorPushSender(DisabledPushSender):
 
 @pytest.fixture
 def environment(monkeypatch, database_url, tmp_path):
-    variables = {
-        "DATABASE_URL": database_url,
-        "SECRET_KEY": "0123456789abcdef" * 4,
-        "WEB_URL": "https://pinfolk.example.com/",
-        "STORAGE_DIRECTORY": str(tmp_path),
-        "MAIL_FROM": "hello@example.com",
-        "FEEDBACK_EMAIL": "makers@example.com",
-    }
-    for name, value in variables.items():
+    for name, value in build_required_variables(database_url, tmp_path).items():
         monkeypatch.setenv(name, value)
     return monkeypatch
 
@@ -41,6 +34,12 @@ def test_server_refuses_to_start_without_a_real_secret(environment, secret_key, 
 
     assert exit_info.value.code == STARTUP_FAILURE
     assert "SECRET_KEY" in capsys.readouterr().err
+
+
+def test_web_url_loses_its_trailing_slash(environment):
+    environment.setenv("WEB_URL", "https://pinfolk.example.com/")
+
+    assert load_settings(Settings).web_url == "https://pinfolk.example.com"
 
 
 def test_origins_are_a_comma_separated_list(environment):

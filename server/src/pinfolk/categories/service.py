@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from pinfolk.access import IS_CATEGORY_ASSIGNABLE, VISIBLE_CATEGORY_IDS, lock_users
 from pinfolk.categories.schemas import CategoryCreate, CategoryResponse
-from pinfolk.errors import ApiError
+from pinfolk.errors import ApiError, IdConflictError
 from pinfolk.models.places import Category
 
 MAX_CUSTOM_CATEGORIES = 50
@@ -35,7 +35,7 @@ def create_category(session: Session, viewer_id: UUID, body: CategoryCreate) -> 
     )
     category = session.get_one(Category, str(body.id))
     if category.owner_id != viewer_id:
-        raise ApiError(409, "id_conflict", f"id {body.id} is already in use")
+        raise IdConflictError(body.id)
 
     category_count = session.execute(select(func.count()).where(Category.owner_id == viewer_id))
     if category_count.scalar_one() > MAX_CUSTOM_CATEGORIES:

@@ -3,10 +3,10 @@
 import re
 from contextlib import suppress
 
-import phonenumbers
 from pydantic import TypeAdapter, ValidationError
 
 from pinfolk.places.fields import Website
+from pinfolk.schemas import normalize_phone_number
 
 # Letters are excluded: the parser would read them as keypad digits, or skip them.
 _PHONE_PATTERN = re.compile(r"[\d\s+()./\-\N{EN DASH}]+")
@@ -16,14 +16,9 @@ _WEBSITE_ADAPTER: TypeAdapter[str | None] = TypeAdapter(Website)
 def parse_provider_phone(value: str, country_code: str | None) -> str | None:
     """Return the first valid number of a list separated by ";" or ",", in E.164 format."""
     for candidate in re.split("[;,]", value):
-        if not _PHONE_PATTERN.fullmatch(candidate):
-            continue
-        try:
-            number = phonenumbers.parse(candidate, country_code)
-        except phonenumbers.NumberParseException:
-            continue
-        if phonenumbers.is_valid_number(number):
-            return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+        if _PHONE_PATTERN.fullmatch(candidate):
+            with suppress(ValueError):
+                return normalize_phone_number(candidate, country_code=country_code)
     return None
 
 

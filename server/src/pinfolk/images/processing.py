@@ -4,6 +4,7 @@ import struct
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
+from typing import Literal
 
 from PIL import ExifTags, Image, ImageCms
 
@@ -30,6 +31,11 @@ ORIENTATION_TRANSPOSES = {
 }
 
 
+class ImageTooLargeError(ApiError):
+    def __init__(self, limit: int, unit: Literal["bytes", "pixels"]) -> None:
+        super().__init__(413, "image_too_large", f"The image exceeds {limit} {unit}")
+
+
 @dataclass(frozen=True)
 class ProcessedImage:
     full: bytes
@@ -40,13 +46,11 @@ class ProcessedImage:
 
 def process_image(content: bytes) -> ProcessedImage:
     if len(content) > MAX_IMAGE_BYTES:
-        raise ApiError(413, "image_too_large", f"The image exceeds {MAX_IMAGE_BYTES} bytes")
+        raise ImageTooLargeError(MAX_IMAGE_BYTES, "bytes")
     try:
         return _encode_sizes(_decode_image(content))
     except Image.DecompressionBombError:
-        raise ApiError(
-            413, "image_too_large", f"The image exceeds {MAX_IMAGE_PIXELS} pixels"
-        ) from None
+        raise ImageTooLargeError(MAX_IMAGE_PIXELS, "pixels") from None
     except DECODING_ERRORS:
         raise ApiError(
             422, "invalid_image", f"The file is not a valid {', '.join(ACCEPTED_FORMATS)} image"

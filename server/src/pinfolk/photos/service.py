@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from pinfolk.access import IS_PLACE_READABLE, lock_owned_place
-from pinfolk.errors import ApiError
+from pinfolk.errors import ApiError, IdConflictError
 from pinfolk.images.processing import ProcessedImage
 from pinfolk.images.service import delete_images_after_commit, store_image
 from pinfolk.models.places import Photo, Place
@@ -37,7 +37,7 @@ def add_photo(
     place = lock_owned_place(session, viewer_id, place_id)
     if existing_photo := session.get(Photo, photo_id):
         if existing_photo.place_id != place_id:
-            raise ApiError(409, "id_conflict", f"photoId {photo_id} is already in use")
+            raise IdConflictError(photo_id)
         return
     photos = _list_photos(session, place_id)
     if len(photos) >= MAX_PHOTOS_PER_PLACE:

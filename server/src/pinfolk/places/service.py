@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from pinfolk.access import IS_PLACE_OWNED, lock_owned_place, lock_users
 from pinfolk.categories.service import require_assignable_category
-from pinfolk.errors import ApiError
+from pinfolk.errors import ApiError, IdConflictError
 from pinfolk.events.publisher import publish_event
 from pinfolk.geo.reverse import reverse_geocode
 from pinfolk.images.service import delete_images_after_commit
@@ -41,7 +41,7 @@ def create_place(session: Session, viewer_id: UUID, body: PlaceCreate) -> None:
     connection = session.connection()
     if connection.scalar(_INSERT_PLACE, values) is None:
         if session.scalar(select(Place.owner_id).where(Place.id == body.id)) != viewer_id:
-            raise ApiError(409, "id_conflict", f"id {body.id} is already in use")
+            raise IdConflictError(body.id)
         return
     place_count = connection.execute(_COUNT_OWN_PLACES, {"viewer_id": viewer_id}).scalar_one()
     if place_count > MAX_OWN_PLACES:

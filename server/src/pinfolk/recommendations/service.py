@@ -5,7 +5,7 @@ from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from pinfolk.errors import ApiError
+from pinfolk.errors import IdConflictError
 from pinfolk.events.publisher import publish_event
 from pinfolk.models.places import Recommendation
 from pinfolk.push.service import notify_user
@@ -30,7 +30,7 @@ def create_recommendation(
     is_new = session.connection().scalar(_INSERT, values) is not None
     recommendation = find_outgoing_recommendation(session, viewer_id, body.id)
     if recommendation is None:
-        raise ApiError(409, "id_conflict", f"id {body.id} is already in use")
+        raise IdConflictError(body.id)
 
     if is_new:
         publish_event(session, "recommendation.created", body.id, [body.to_id])

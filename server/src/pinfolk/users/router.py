@@ -12,7 +12,7 @@ from pinfolk.images.storage import ImageSize
 from pinfolk.rate_limits.dependencies import limit_by_user
 from pinfolk.schemas import NO_NUL_PATTERN
 from pinfolk.services import ServicesDependency
-from pinfolk.users import service
+from pinfolk.users import deletion, service
 from pinfolk.users.schemas import Me, ProfileUpdate, PublicUser
 
 router = APIRouter(tags=["users"])
@@ -33,7 +33,7 @@ def update_me(body: ProfileUpdate, user_id: CurrentUserId, session: DatabaseSess
 def delete_me(
     user_id: CurrentUserId, session: DatabaseSession, services: ServicesDependency
 ) -> None:
-    service.delete_account(session, services, user_id)
+    deletion.delete_account(session, services, user_id)
 
 
 @router.put(

@@ -4,15 +4,12 @@ from uuid import UUID
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
-from pinfolk.auth.sessions import end_all_sessions
 from pinfolk.auth.tokens import UnauthenticatedError
 from pinfolk.errors import ApiError
 from pinfolk.friendships.service import publish_profile_change
 from pinfolk.images.processing import ProcessedImage
 from pinfolk.images.service import delete_images_after_commit, store_image
-from pinfolk.models.feedback import Feedback
 from pinfolk.models.users import User
-from pinfolk.places.account_deletion import remove_user_content
 from pinfolk.services import Services
 from pinfolk.users.schemas import NotificationSettingsUpdate, ProfileUpdate, normalize_username
 from pinfolk.users.usernames import assign_generated_username, claim_username
@@ -95,14 +92,3 @@ def search_users(session: Session, viewer_id: UUID, query: str) -> Sequence[User
         matches_term, User.id != viewer_id, User.display_name.is_not(None)
     )
     return session.scalars(statement.order_by(User.username).limit(MAX_SEARCH_RESULTS)).all()
-
-
-def delete_account(session: Session, services: Services, user_id: UUID) -> None:
-    remove_user_content(session, services, user_id)
-    user = lock_user(session, user_id)
-    screenshot_keys = session.scalars(
-        select(Feedback.screenshot_id).where(Feedback.user_id == user_id)
-    )
-    delete_images_after_commit(session, services, filter(None, [user.avatar_key, *screenshot_keys]))
-    end_all_sessions(session, user_id)
-    session.delete(user)
