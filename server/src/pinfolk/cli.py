@@ -32,7 +32,7 @@ def migrate_database() -> None:
 
 @app.command("prune")
 def prune_data() -> None:
-    """Delete expired sessions and codes, and image files that no row references. Run it daily."""
+    """Delete expired sessions, codes and idempotency keys, and orphaned images. Run it daily."""
     settings = load_settings(Settings)
     with Session(create_database_engine(settings)) as session:
         delete_expired_rows(session)

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from pathlib import Path
 
 from sqlalchemy import select, update
 
@@ -44,5 +45,13 @@ def test_image_of_a_transaction_in_progress_is_kept(create_user, session, servic
 def test_images_are_kept_while_the_database_has_no_users(session, services, monkeypatch):
     monkeypatch.setattr(maintenance, "MIN_ORPHAN_AGE", timedelta(0))
     services.images.save_image(process_image(encode_image()))
+
+    assert maintenance.delete_orphaned_images(session, services.images) == 0
+
+
+def test_image_deleted_during_the_listing_is_skipped(create_user, session, services, monkeypatch):
+    create_user()
+    missing_path = services.images.get_path("deleted", "full")
+    monkeypatch.setattr(Path, "glob", lambda *_: [missing_path])
 
     assert maintenance.delete_orphaned_images(session, services.images) == 0

@@ -31,7 +31,12 @@ class ImageStorage:
 
     def list_keys(self, saved_before: datetime) -> Iterator[str]:
         for path in self._directory.glob("*/*.full.jpg"):
-            if path.stat().st_mtime < saved_before.timestamp():
+            try:
+                modified_time = path.stat().st_mtime
+            except FileNotFoundError:
+                # The worker deleted the image after its directory was listed.
+                continue
+            if modified_time < saved_before.timestamp():
                 yield path.name.removesuffix(".full.jpg")
 
 
