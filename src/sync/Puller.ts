@@ -32,8 +32,7 @@ export class Puller {
     this.cache.updateValue('friendships', friendships);
     this.cache.updateValue('categories', categories);
     if (versions) await this.pullChangedPlaces(versions);
-    // After the places, so that a new recommendation never points to a place not yet cached.
-    if (recommendations) this.storeRecommendations(recommendations);
+    if (recommendations) await this.storeRecommendations(recommendations);
     this.cache.updateValue('hasCompletedPull', true);
   }
 
@@ -75,8 +74,7 @@ export class Puller {
       const recommendation = await unwrapResponse(
         this.api.GET('/recommendations/{recommendation_id}', { params }),
       );
-      const { placeId } = recommendation;
-      if (placeId && !this.cache.state.placesById.has(placeId)) await this.pullPlaces([placeId]);
+      await this.pullMissingPlaces([recommendation]);
       const others = this.cache.state.recommendations.filter(({ id }) => id !== recommendationId);
       const newestFirst = [recommendation, ...others].sort(
         (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
@@ -95,7 +93,13 @@ export class Puller {
     );
     if (!isOutdated) return;
     const fetched = await this.fetchRecommendations();
-    if (fetched) this.storeRecommendations(fetched);
+    if (fetched) await this.storeRecommendations(fetched);
+  }
+
+  /** A recommendation can be newer than the cached places, and would show as no longer shared. */
+  private async pullMissingPlaces(recommendations: readonly Recommendation[]): Promise<void> {
+    const placeIds = new Set(recommendations.flatMap(({ placeId }) => placeId ?? []));
+    await this.pullPlaces([...placeIds].filter((id) => !this.cache.state.placesById.has(id)));
   }
 
   private async pullMissingCategories(places: readonly Place[]): Promise<void> {
@@ -114,7 +118,8 @@ export class Puller {
     return fetchIfModified(etag, (headers) => this.api.GET('/recommendations', { headers }));
   }
 
-  private storeRecommendations({ body, etag }: TaggedBody<Recommendation[]>): void {
+  private async storeRecommendations({ body, etag }: TaggedBody<Recommendation[]>): Promise<void> {
+    await this.pullMissingPlaces(body);
     this.cache.updateValue('recommendations', body);
     this.etags.set(this.cache.state.recommendations, etag);
   }

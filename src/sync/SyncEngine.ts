@@ -121,7 +121,11 @@ export class SyncEngine {
     const { services } = this;
     this.isRunning = true;
     this.subscriptions = [
-      services.subscribeToForeground(() => void this.refreshData()),
+      services.subscribeToForeground(() => {
+        // A suspended app can lose its connection without a close event. The refresh reopens it.
+        this.socket.closeConnection();
+        void this.refreshData();
+      }),
       services.subscribeToConnectivity((isConnected) => {
         if (!isConnected) this.setOnline(false);
         else if (!this.status.isOnline) void this.refreshData();
@@ -150,7 +154,7 @@ export class SyncEngine {
   /** Replays the outbox and then pulls, skipping any backoff. Resolves with whether it pulled. */
   async refreshData(): Promise<boolean> {
     if (!this.isRunning) return false;
-    this.cancelBackoffs();
+    this.skipRetryDelays();
     this.scheduler.isFullPullDue = true;
     await this.runLoops();
     return this.isRunning && !this.status.hasPullFailed;
@@ -247,11 +251,11 @@ export class SyncEngine {
     if (!this.isRunning || isOnline === this.status.isOnline) return;
     this.updateStatus({ isOnline });
     if (!isOnline) return this.socket.scheduleReconnect();
-    this.cancelBackoffs();
+    this.skipRetryDelays();
     void this.runLoops();
   }
 
-  private cancelBackoffs(): void {
+  private skipRetryDelays(): void {
     this.socket.openConnection();
     this.queues.main.cancelBackoff();
     this.queues.photos.cancelBackoff();

@@ -127,6 +127,17 @@ describe('pull', () => {
     expect(app.getState().places).toEqual([place]);
   });
 
+  test('fetches the place of a recommendation that is newer than the versions', async () => {
+    const app = await startSignedIn();
+    const recommendations = [buildRecommendation({ placeId: place.id })];
+    Object.assign(app.services.serverData, { places: [place], recommendations });
+    app.services.network.stub('GET /places/versions', () => ({ body: [] }));
+
+    await app.refresh();
+
+    expect(app.getState()).toMatchObject({ places: [place], recommendations });
+  });
+
   test('refetches a corrupt bucket', async () => {
     const app = await startSignedIn({ places: [place] });
     app.stop();
@@ -240,6 +251,14 @@ describe('socket', () => {
     await advanceTime(60_000);
 
     expect(listRequests(app, '/places/versions')).toHaveLength(4);
+  });
+
+  test('is replaced when the app returns to the foreground', async () => {
+    const app = await startWithSocket();
+
+    app.services.enterForeground();
+
+    expect(app.services.network.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
   });
 
   test('reconnects with growing delays', async () => {
