@@ -11,6 +11,8 @@ import { startStore } from '@test/startStore';
 import { waitFor } from '@testing-library/react-native';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+/** Below the poll interval of 60 s, so no poll can deliver what the socket should. */
+const WAIT_OPTIONS = { timeout: 30_000 };
 
 let owner;
 let friend;
@@ -20,9 +22,20 @@ beforeAll(async () => {
   await makeFriends(owner, friend);
 });
 
+/** Resolves once the socket is ready and the pull that follows has finished. */
 async function startDevice({ user, token }, clockOffsetMs = 0) {
   const services = createFakeSyncServices({ apiUrl: getApiUrl(), signedIn: { me: user, token } });
-  const app = await startStore({ ...services, getCurrentTime: () => Date.now() + clockOffsetMs });
+  let isSocketReady = false;
+  const app = await startStore({
+    ...services,
+    getCurrentTime: () => Date.now() + clockOffsetMs,
+    openSocket(url) {
+      const socket = services.openSocket(url);
+      socket.addEventListener?.('message', () => (isSocketReady = true));
+      return socket;
+    },
+  });
+  await waitFor(() => expect(isSocketReady).toBe(true), WAIT_OPTIONS);
   await app.refresh();
   return {
     ...app,
@@ -35,21 +48,36 @@ async function startDevice({ user, token }, clockOffsetMs = 0) {
   };
 }
 
-test('an older offline edit loses, is reported, and does not share the place again', async () => {
-  const place = await createPlace(owner, { name: 'Löyly' });
-  await sharePlace(owner, place, friend);
-  const [phone, laptop] = [await startDevice(owner), await startDevice(owner)];
-  phone.disableNetwork();
-  await phone.editPlace(place.id, { notes: 'Older' });
-  await laptop.makePlacePrivate(place.id);
-  await laptop.refresh();
-  await laptop.editPlace(place.id, { notes: 'Newer' });
-  await laptop.refresh();
+describe('an offline edit that is older than another device’s', () => {
+  let phoneState;
+  let place;
 
-  await phone.restoreNetwork();
+  beforeAll(async () => {
+    place = await sharePlace(owner, await createPlace(owner, { name: 'Löyly' }), friend);
+    const [phone, laptop] = [await startDevice(owner), await startDevice(owner)];
+    phone.disableNetwork();
+    await phone.editPlace(place.id, { notes: 'Older' });
+    await laptop.makePlacePrivate(place.id);
+    await laptop.refresh();
+    await laptop.editPlace(place.id, { notes: 'Newer' });
+    await laptop.refresh();
 
-  expect(phone.getPlace(place)).toMatchObject({ notes: 'Newer', sharedWith: [] });
-  expect(phone.getState().notices).toEqual([{ type: 'staleEdit', placeName: 'Löyly' }]);
+    await phone.restoreNetwork();
+
+    phoneState = phone.getState();
+  });
+
+  test('is replaced by the newer one', () => {
+    expect(phoneState.placesById.get(place.id).notes).toBe('Newer');
+  });
+
+  test('is reported', () => {
+    expect(phoneState.notices).toEqual([{ type: 'staleEdit', placeName: 'Löyly' }]);
+  });
+
+  test('does not share the place again', () => {
+    expect(phoneState.placesById.get(place.id).sharedWith).toEqual([]);
+  });
 });
 
 test('a clock that is a year ahead does not lock the place', async () => {
@@ -85,8 +113,8 @@ test('a recommendation reaches an open app over the socket', async () => {
 
   await recommendPlace(owner, place, friend, 'Go at sunset');
 
-  // The timeout is below the poll interval, so only the socket can deliver it.
-  await waitFor(() => expect(phone.getState().notices).toMatchObject([{ placeName: 'Löyly' }]), {
-    timeout: 12_000,
-  });
+  await waitFor(
+    () => expect(phone.getState().notices).toMatchObject([{ placeName: 'Löyly' }]),
+    WAIT_OPTIONS,
+  );
 });

@@ -3,10 +3,12 @@ import { unwrapResponse } from '@/api/client';
 import { createFakeSyncServices } from '@test/fakes/syncServices';
 import { createAccount, getApiUrl, makeFriends } from '@test/server/accounts';
 import { startStore } from '@test/startStore';
+import { waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 3);
 const STEP_COUNT = 60;
+const DRAIN_TIMEOUT_MS = 30_000;
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 /** Returns a function that picks one of its `options`, from a sequence fixed by `seed`. */
@@ -96,15 +98,17 @@ function injectFaults(network, pickOption, killApp) {
 }
 
 async function drainOutbox(app) {
-  for (let attempt = 0; attempt < 100; attempt += 1) {
-    if ((await app.refresh()) && app.getState().outboxEntries.length === 0) return;
-  }
-  throw new Error(`The outbox still holds ${JSON.stringify(app.getState().outboxEntries)}`);
+  await waitFor(
+    async () => {
+      expect(await app.refresh()).toBe(true);
+      expect(app.getState().outboxEntries).toEqual([]);
+    },
+    { timeout: DRAIN_TIMEOUT_MS },
+  );
 }
 
-const seeds = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
-
-test.each(seeds)('no write is lost or doubled with seed %i', async (seed) => {
+/** Resolves, once every write has been sent, with the places of the model and of the device. */
+async function runRandomWrites(seed) {
   const [owner, friend] = await Promise.all([createAccount('Aino'), createAccount('Mikko')]);
   await makeFriends(owner, friend);
   const pickOption = createPicker(seed);
@@ -150,24 +154,44 @@ test.each(seeds)('no write is lost or doubled with seed %i', async (seed) => {
 
   device.network.setOnline(false);
   const persistedPlaces = sortById((await startStore(device)).getState().places);
-  const freshApp = await startStore(createDevice(owner));
-  await freshApp.refresh();
-  expect(persistedPlaces).toEqual(sortById(freshApp.getState().places));
+  return { owner, friend, persistedPlaces, expectedPlaces: sortById(model.values()) };
+}
 
-  const expectedPlaces = sortById(model.values());
-  expect(
-    persistedPlaces.map(({ id, name, notes, photoIds, sharedWith, likeIns }) => ({
-      id,
-      name,
-      notes,
-      photoIds,
-      isShared: sharedWith.length > 0,
-      likeInNotes: likeIns.map(({ note }) => note),
-    })),
-  ).toEqual(expectedPlaces.map((place) => ({ ...place, messages: undefined })));
+const seeds = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 
-  const inbox = await unwrapResponse(friend.api.GET('/recommendations'));
-  expect(inbox.map(({ message }) => message).sort()).toEqual(
-    expectedPlaces.flatMap(({ messages }) => messages).sort(),
-  );
+describe.each(seeds)('with seed %i', (seed) => {
+  let result;
+
+  beforeAll(async () => {
+    result = await runRandomWrites(seed);
+  });
+
+  test('the stored cache equals a fresh pull', async () => {
+    const freshApp = await startStore(createDevice(result.owner));
+
+    await freshApp.refresh();
+
+    expect(result.persistedPlaces).toEqual(sortById(freshApp.getState().places));
+  });
+
+  test('no write to a place is lost or duplicated', () => {
+    expect(
+      result.persistedPlaces.map(({ id, name, notes, photoIds, sharedWith, likeIns }) => ({
+        id,
+        name,
+        notes,
+        photoIds,
+        isShared: sharedWith.length > 0,
+        likeInNotes: likeIns.map(({ note }) => note),
+      })),
+    ).toEqual(result.expectedPlaces.map((place) => ({ ...place, messages: undefined })));
+  });
+
+  test('each recommendation arrives once', async () => {
+    const inbox = await unwrapResponse(result.friend.api.GET('/recommendations'));
+
+    expect(inbox.map(({ message }) => message).sort()).toEqual(
+      result.expectedPlaces.flatMap(({ messages }) => messages).sort(),
+    );
+  });
 });

@@ -159,7 +159,20 @@ describe('retries', () => {
 });
 
 describe('refusals', () => {
-  test('rolls back a refused write and sends the next one', async () => {
+  test('rolls back a refused write, and says so', async () => {
+    const app = await startSignedIn({ places: [place] });
+    app.services.network.stub('PUT .*/shares/.*', () => buildRefusal(409, 'not_friends'));
+
+    await app.sharePlace(place.id, ['friend']);
+    await advanceTime();
+
+    expect(app.getState()).toMatchObject({
+      places: [{ sharedWith: [] }],
+      notices: [{ type: 'refusal', errorCode: 'not_friends', placeName: place.name }],
+    });
+  });
+
+  test('sends the write that follows a refused one', async () => {
     const app = await startSignedIn({ places: [place] });
     app.services.network.stub('PUT .*/shares/.*', () => buildRefusal(409, 'not_friends'));
 
@@ -168,10 +181,6 @@ describe('refusals', () => {
     await advanceTime();
 
     expect(listWrites(app.services).at(-1)).toBe(`DELETE /places/${place.id}/like-in`);
-    expect(app.getState()).toMatchObject({
-      places: [{ sharedWith: [] }],
-      notices: [{ type: 'refusal', errorCode: 'not_friends', placeName: place.name }],
-    });
   });
 
   test('shows the newer record after a stale edit, and says so', async () => {
