@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFriend, buildFriendship, buildPlace, buildRecommendation } from '@test/factories';
+import { findButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
+import { listRequestBodies } from '@test/requests';
 
 const HOUR_MS = 3_600_000;
 
@@ -24,19 +26,11 @@ async function deliverRecommendation(services) {
   await act(async () => services.enterForeground());
 }
 
-function expectReadRequest(services, body) {
-  return waitFor(() =>
-    expect(services.network.requests).toContainEqual(
-      expect.objectContaining({ method: 'PATCH', path: '/recommendations', body }),
-    ),
-  );
-}
-
 describe('the list', () => {
   test('shows the place, sender, message and time', async () => {
     await renderWithInbox([buildInboxItem({ message: 'Get the tiramisu' })]);
     const name = 'Unread, Trattoria Nova, from Marco Rossi, Get the tiramisu, 2 hours ago';
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    expect(await findButton(name)).toBeOnTheScreen();
   });
 
   test('keeps the message of a place that is no longer shared', async () => {
@@ -55,25 +49,30 @@ describe('read state', () => {
   test('marks an item as read when it is opened', async () => {
     const recommendation = buildInboxItem();
     const { services, user } = await renderWithInbox([recommendation]);
-    await user.press(await screen.findByRole('button', { name: /^Unread, Trattoria Nova/ }));
-    await expectReadRequest(services, { ids: [recommendation.id], read: true });
+    await user.press(await findButton(/^Unread, Trattoria Nova/));
+    await waitFor(() =>
+      expect(listRequestBodies(services, 'PATCH /recommendations')).toContainEqual({
+        ids: [recommendation.id],
+        read: true,
+      }),
+    );
   });
 
   test('marks one item as read', async () => {
     const { user } = await renderWithInbox([buildInboxItem(), buildInboxItem({ placeId: null })]);
-    await user.press(await screen.findByRole('button', { name: /^Mark as read: No longer/ }));
+    await user.press(await findButton(/^Mark as read: No longer/));
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
   });
 
   test('marks a read item as unread', async () => {
     const { user } = await renderWithInbox([buildInboxItem({ read: true })]);
-    await user.press(await screen.findByRole('button', { name: /^Mark as unread/ }));
+    await user.press(await findButton(/^Mark as unread/));
     expect(await screen.findByText('1 unread')).toBeOnTheScreen();
   });
 
   test('marks all items as read', async () => {
     const { user } = await renderWithInbox([buildInboxItem(), buildInboxItem()]);
-    await user.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+    await user.press(await findButton('Mark all as read'));
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
 });
@@ -81,14 +80,14 @@ describe('read state', () => {
 describe('the bell', () => {
   test('opens the Inbox', async () => {
     const { user } = await renderWithInbox([], '/places');
-    await user.press(await screen.findByRole('button', { name: 'Inbox' }));
+    await user.press(await findButton('Inbox'));
     expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
   });
 
   test('counts a recommendation as it arrives', async () => {
     const { services } = await renderWithInbox([], '/places');
     await deliverRecommendation(services);
-    expect(await screen.findByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
+    expect(await findButton('Inbox, 1 unread')).toBeOnTheScreen();
   });
 });
 

@@ -41,15 +41,10 @@ export const RecommendationCard = memo(function RecommendationCard({
     : missingPlace;
   const labelParts = [!isRead && 'Unread', title, `from ${senderName}`, message, relativeDate];
 
-  function openPlace(): void {
-    if (!isRead) void markRecommendationsRead([id]);
-    if (placeId !== null) navigation.navigate('PlaceDetail', { placeId });
-  }
-
   return (
     <Card
       label={labelParts.filter(Boolean).join(', ')}
-      onPress={placeId === null ? undefined : openPlace}
+      onPress={placeId === null ? undefined : () => navigation.navigate('PlaceDetail', { placeId })}
       contentStyle={styles.content}
       accessory={
         <IconButton

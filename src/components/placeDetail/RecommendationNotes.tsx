@@ -7,6 +7,7 @@ import { AppText, Avatar } from '@/components/ui';
 import { formatRelativeDate } from '@/domain/formatting';
 import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
+import { useMarkRecommendationsRead } from '@/hooks/placeDetail/useMarkRecommendationsRead';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useVenueRecommendations } from '@/hooks/venues/useVenueRecommendation';
 import { radii, spacing, useTheme } from '@/theme';
@@ -15,7 +16,7 @@ const PAGE_SIZE = 2;
 
 function RecommendationNote({ recommendation }: { recommendation: Recommendation }) {
   const { colors } = useTheme();
-  const nowMs = useCurrentTime();
+  const currentTimeMs = useCurrentTime();
   const { sender, message, createdAt } = recommendation;
   return (
     <View accessible style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
@@ -26,18 +27,20 @@ function RecommendationNote({ recommendation }: { recommendation: Recommendation
         </AppText>
         {message ? <AppText>{`“${message}”`}</AppText> : null}
         <AppText variant="caption" color="textSecondary">
-          {formatRelativeDate(createdAt, nowMs)}
+          {formatRelativeDate(createdAt, currentTimeMs)}
         </AppText>
       </View>
     </View>
   );
 }
 
-/** Who recommended the venue to the viewer, with their messages. */
+/** Who recommended the venue to the viewer, with their messages. Marks them as read. */
 export function RecommendationNotes({ venue }: { venue: Venue }): ReactNode {
+  const recommendations = useVenueRecommendations(venue);
+  useMarkRecommendationsRead(recommendations);
   return (
     <PagedRows
-      items={useVenueRecommendations(venue)}
+      items={recommendations}
       pageSize={PAGE_SIZE}
       moreLabel="Show earlier recommendations"
       renderItem={(recommendation) => (
