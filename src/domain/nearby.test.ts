@@ -1,15 +1,14 @@
 import { buildCategory, buildLikeIn, buildPlace, VIEWER_ID } from '@test/factories';
 
 import { listCitiesWithPicks } from './cities';
-import { buildNearbySections, locateVenues, selectFeaturedLikeIn } from './nearby';
-import { matchProviderResults } from './providerMatches';
+import { buildNearbySections, locateVenues } from './nearby';
 import { parseQuery } from './search';
 import { buildVenueIndex } from './venueIndex';
 
 const ORIGIN = { lat: 60, lng: 25, city: null, countryCode: null };
 const categories = [buildCategory({ id: 'cafe', name: 'Café', ownerId: null })];
 
-function buildSave(name, meters, { ownerId = 'a', note = null, ...overrides } = {}) {
+function buildPlaceAt(name, distanceMeters, { ownerId = 'a', note = null, ...overrides } = {}) {
   return buildPlace({
     id: name,
     name,
@@ -17,7 +16,7 @@ function buildSave(name, meters, { ownerId = 'a', note = null, ...overrides } = 
     categoryId: 'restaurant',
     tags: [],
     city: 'Helsinki',
-    lat: 60 + meters / 111_195,
+    lat: 60 + distanceMeters / 111_195,
     lng: 25,
     likeInCount: 1,
     likeIns: [buildLikeIn({ userId: ownerId, note })],
@@ -47,9 +46,12 @@ function listSections(places, { query = '', origin = ORIGIN, ...filters } = {}) 
 describe('sections', () => {
   test('a venue is a pick exactly when a friend likes it', () => {
     const sections = listSections([
-      buildSave('Own, liked', 100, { ownerId: VIEWER_ID, likeIns: [buildLikeIn({ userId: 'a' })] }),
-      buildSave('Own', 200, { ownerId: VIEWER_ID }),
-      buildSave('Shared, unliked', 300, { likeIns: [], likeInCount: 0 }),
+      buildPlaceAt('Own, liked', 100, {
+        ownerId: VIEWER_ID,
+        likeIns: [buildLikeIn({ userId: 'a' })],
+      }),
+      buildPlaceAt('Own', 200, { ownerId: VIEWER_ID }),
+      buildPlaceAt('Shared, unliked', 300, { likeIns: [], likeInCount: 0 }),
     ]);
     expect(sections).toMatchObject({
       picks: ['Own, liked'],
@@ -61,30 +63,30 @@ describe('sections', () => {
     ['mostLiked', ['Far', 'Near']],
     ['closest', ['Near', 'Far']],
   ])('order %s lists %j', (order, expected) => {
-    const places = [buildSave('Near', 100), buildSave('Far', 900, { likeInCount: 2 })];
+    const places = [buildPlaceAt('Near', 100), buildPlaceAt('Far', 900, { likeInCount: 2 })];
     expect(listSections(places, { order }).picks).toEqual(expected);
   });
 
   test('a chosen city lists all its picks, whatever the radius', () => {
-    const places = [buildSave('Suburb', 15_000), buildSave('Espoo', 9000, { city: 'Espoo' })];
+    const places = [buildPlaceAt('Suburb', 15_000), buildPlaceAt('Espoo', 9000, { city: 'Espoo' })];
     const origin = { ...ORIGIN, city: 'helsinki' };
     expect(listSections(places, { origin }).picks).toEqual(['Suburb']);
   });
 
   test('without picks in range, the next radius that has some is counted', () => {
-    const places = [buildSave('A', 3000), buildSave('B', 4000), buildSave('C', 6000)];
+    const places = [buildPlaceAt('A', 3000), buildPlaceAt('B', 4000), buildPlaceAt('C', 6000)];
     expect(listSections(places).widerRadius).toEqual({ radiusMeters: 5000, pickCount: 2 });
   });
 
   test('the wider radius counts only picks that pass the filters', () => {
-    expect(listSections([buildSave('A', 1500)], { categoryId: 'cafe' }).widerRadius).toBeNull();
+    expect(listSections([buildPlaceAt('A', 1500)], { categoryId: 'cafe' }).widerRadius).toBeNull();
   });
 });
 
 describe('filters', () => {
   const places = [
-    buildSave('Crane', 100, { categoryId: 'cafe', note: 'Sunny terrace' }),
-    buildSave('Nova', 200, { ownerId: 'b', tags: ['pasta'] }),
+    buildPlaceAt('Crane', 100, { categoryId: 'cafe', note: 'Sunny terrace' }),
+    buildPlaceAt('Nova', 200, { ownerId: 'b', tags: ['pasta'] }),
   ];
 
   test.each([
@@ -102,54 +104,14 @@ describe('filters', () => {
   });
 });
 
-describe('the featured note', () => {
-  const likeIns = [
-    buildLikeIn({ userId: VIEWER_ID, note: 'Mine', updatedAt: '2026-04-01T00:00:00Z' }),
-    buildLikeIn({ userId: 'a', note: 'Newest', updatedAt: '2026-03-01T00:00:00Z' }),
-    buildLikeIn({ userId: 'b', note: 'Terrace', updatedAt: '2026-02-01T00:00:00Z' }),
-    buildLikeIn({ userId: 'c', note: 'Oldest', updatedAt: '2026-01-01T00:00:00Z' }),
-  ];
-  const [venue] = buildVenues([buildSave('Nova', 0, { likeIns })]);
-
-  test.each([
-    [[], [], 'Newest'],
-    [[], ['c'], 'Oldest'],
-    [['terrace'], ['c'], 'Terrace'],
-  ])('for terms %j and friends %j is "%s"', (terms, friendIds, expected) => {
-    expect(selectFeaturedLikeIn(venue, terms, friendIds).note).toBe(expected);
-  });
-});
-
-describe('provider results', () => {
-  const buildResult = (name, providerRef, distanceMeters = 0) => ({
-    ...ORIGIN,
-    name,
-    providerRef,
-    categoryId: 'restaurant',
-    distanceMeters,
-  });
-
-  test('results for known venues are removed, and the rest are ordered by distance', () => {
-    const venues = buildVenues([buildSave('A', 0, { providerRef: 'a' }), buildSave('Nova', 20)]);
-    const { unsavedResults, matchedVenueIds } = matchProviderResults(venues, [
-      buildResult('Far', 'far', 500),
-      buildResult('Renamed', 'a'),
-      buildResult('Restaurant Nova', 'nova'),
-      buildResult('A', 'other-branch', 10),
-    ]);
-    expect(unsavedResults.map(({ providerRef }) => providerRef)).toEqual(['other-branch', 'far']);
-    expect(matchedVenueIds).toEqual(new Set(['A', 'Nova']));
-  });
-});
-
 test('cities with picks are counted, largest first', () => {
   const cities = listCitiesWithPicks(
     buildVenues([
-      buildSave('A', 0, { city: 'Turku' }),
-      buildSave('B', 100),
-      buildSave('C', 200),
-      buildSave('D', 300, { city: null }),
-      buildSave('E', 400, { city: 'Oulu', ownerId: VIEWER_ID }),
+      buildPlaceAt('A', 0, { city: 'Turku' }),
+      buildPlaceAt('B', 100),
+      buildPlaceAt('C', 200),
+      buildPlaceAt('D', 300, { city: null }),
+      buildPlaceAt('E', 400, { city: 'Oulu', ownerId: VIEWER_ID }),
     ]),
   );
   expect(cities.map(({ name, pickCount }) => [name, pickCount])).toEqual([
@@ -159,7 +121,7 @@ test('cities with picks are counted, largest first', () => {
 });
 
 describe('two distant cities with one name', () => {
-  const places = [buildSave('Near', 8000), buildSave('Far', 900_000)];
+  const places = [buildPlaceAt('Near', 8000), buildPlaceAt('Far', 900_000)];
 
   test('are listed separately', () => {
     const cities = listCitiesWithPicks(buildVenues(places));
@@ -167,7 +129,7 @@ describe('two distant cities with one name', () => {
   });
 
   test('do not share their picks', () => {
-    const located = locateVenues(buildVenues(places), { ...ORIGIN, city: 'Helsinki' });
-    expect(located.map(({ place }) => place.name)).toEqual(['Near']);
+    const locatedVenues = locateVenues(buildVenues(places), { ...ORIGIN, city: 'Helsinki' });
+    expect(locatedVenues.map(({ place }) => place.name)).toEqual(['Near']);
   });
 });

@@ -1,13 +1,13 @@
-import type { Category, LikeIn, Place } from '@/api/types';
+import type { Category, Place } from '@/api/types';
 
 import { isSameCity } from './cities';
 import { getDistanceMeters, getLatitudeDistanceMeters, type Coordinates } from './distance';
+import { formatDistance } from './formatting';
 import { buildSearchText, type QueryTerms } from './search';
-import { foldText } from './text';
 import { getDisplayedPlace, type Venue } from './venues';
 
 export const NEARBY_RADII_METERS = [500, 1000, 2000, 5000] as const;
-export type NearbyRadius = (typeof NEARBY_RADII_METERS)[number];
+type NearbyRadius = (typeof NEARBY_RADII_METERS)[number];
 export type NearbyOrder = 'mostLiked' | 'closest';
 
 export interface NearbyOrigin extends Coordinates {
@@ -61,19 +61,24 @@ const CATEGORY_KEYWORDS: Partial<Record<string, string>> = {
   sight: 'sights sightseeing attractions',
 };
 
+/** The radius choices are metric on every device. */
+export function formatRadius(radiusMeters: number): string {
+  return formatDistance(radiusMeters, 'metric');
+}
+
 /** The `venues` that some radius can list, with their distances, in their input order. */
 export function locateVenues(venues: readonly Venue[], origin: NearbyOrigin): NearbyVenue[] {
-  const located: NearbyVenue[] = [];
+  const locatedVenues: NearbyVenue[] = [];
   for (const venue of venues) {
     const place = getDisplayedPlace(venue, 'nearby');
     const isInChosenCity = isSameCity(origin, place);
     if (!isInChosenCity && getLatitudeDistanceMeters(origin, place) > MAX_RADIUS_METERS) continue;
     const distanceMeters = getDistanceMeters(origin, place);
     if (isInChosenCity || distanceMeters <= MAX_RADIUS_METERS) {
-      located.push({ venue, place, distanceMeters, isInChosenCity });
+      locatedVenues.push({ venue, place, distanceMeters, isInChosenCity });
     }
   }
-  return located;
+  return locatedVenues;
 }
 
 function isInRange(entry: NearbyVenue, radiusMeters: number): boolean {
@@ -141,13 +146,13 @@ export function buildNearbySections(
   for (const entry of locatedVenues.filter(createVenueFilter(filters))) {
     const { venue, place, distanceMeters, isInChosenCity } = entry;
     const isPick = venue.friendLikeIns.length > 0;
-    if (isInRange(entry, filters.radiusMeters)) {
-      // An interpreter builds this literal several times faster than a spread of `entry`.
-      if (isPick)
-        picks.push({ venue, place, distanceMeters, isInChosenCity, rank: picks.length + 1 });
-      else yourPlaces.push(entry);
+    if (!isInRange(entry, filters.radiusMeters)) {
+      if (isPick) picksOutOfRange.push(entry);
     } else if (isPick) {
-      picksOutOfRange.push(entry);
+      // An interpreter builds this literal several times faster than a spread of `entry`.
+      picks.push({ venue, place, distanceMeters, isInChosenCity, rank: picks.length + 1 });
+    } else {
+      yourPlaces.push(entry);
     }
   }
 
@@ -158,26 +163,4 @@ export function buildNearbySections(
   }
   const widerRadius = picks.length === 0 ? findWiderRadius(picksOutOfRange) : null;
   return { picks, yourPlaces, widerRadius };
-}
-
-/**
- * The like-in whose note a row quotes: the one that matches the most `terms`, then one by a friend
- * in `friendIds`, then a friend's before the viewer's, then the newest.
- */
-export function selectFeaturedLikeIn(
-  venue: Venue,
-  terms: QueryTerms = [],
-  friendIds: readonly string[] = [],
-): LikeIn | null {
-  const candidates = venue.likeIns.flatMap((likeIn) => {
-    if (!likeIn.note) return [];
-    const foldedNote = foldText(likeIn.note);
-    return {
-      likeIn,
-      matchCount: terms.filter((term) => foldedNote.includes(term)).length,
-      authorPriority: friendIds.includes(likeIn.userId) ? 2 : Number(likeIn !== venue.viewerLikeIn),
-    };
-  });
-  candidates.sort((a, b) => b.matchCount - a.matchCount || b.authorPriority - a.authorPriority);
-  return candidates[0]?.likeIn ?? null;
 }

@@ -5,7 +5,7 @@ import { isWithinDistance } from './distance';
 import { getNameKeys, VENUE_RADIUS_METERS } from './venueNames';
 import type { Venue } from './venues';
 
-export interface ProviderMatches {
+interface ProviderMatches {
   /** The venues that a provider result describes. */
   matchedVenueIds: ReadonlySet<string>;
   /** The remaining results, closest first. */

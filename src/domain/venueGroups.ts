@@ -13,14 +13,14 @@ export interface VenueEntry {
   place: Place;
 }
 
-export interface VenueGroup {
+interface VenueGroup {
   /** The category id, a city key, or the owner's user id. */
   key: string;
   title: string;
   entries: VenueEntry[];
 }
 
-export interface GroupingOptions {
+interface GroupingOptions {
   mode: GroupingMode;
   scope: PlaceScope;
   getCategoryName: (categoryId: string) => string;

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { buildVenueIndex } from './venueIndex';
 import { groupPlacesByVenue, rankVenues } from './venues';
 
-const PARAMETERS = { seed: 20260101, numRuns: 300 };
+const RUN_OPTIONS = { seed: 20260101, numRuns: 300 };
 const VISIBLE_USER_IDS = [VIEWER_ID, 'a', 'b', 'c'];
 const HIDDEN_USER_IDS = ['x', 'y'];
 
@@ -22,7 +22,7 @@ const placeFieldsArbitrary = fc.record({
   note: fc.constantFrom(null, 'Buns', 'Terrace'),
 });
 
-function createPlace(fields, index) {
+function buildPlaceFromFields(fields, index) {
   const { authorIds, note, updatedAt } = fields;
   return buildPlace({
     ...fields,
@@ -34,39 +34,41 @@ function createPlace(fields, index) {
   });
 }
 
-const bookArbitrary = fc
+const placesArbitrary = fc
   .array(placeFieldsArbitrary, { minLength: 1, maxLength: 12 })
-  .map((fieldsList) => fieldsList.map(createPlace));
+  .map((fieldsList) => fieldsList.map(buildPlaceFromFields));
 
-const groupAndRank = (places) => rankVenues(groupPlacesByVenue(places, VIEWER_ID));
+const buildRankedVenues = (places) => rankVenues(groupPlacesByVenue(places, VIEWER_ID));
 const countDistinct = (values) => new Set(values).size;
 
 function assertForEachVenue(assertVenue) {
   fc.assert(
-    fc.property(bookArbitrary, (places) => groupAndRank(places).forEach(assertVenue)),
-    PARAMETERS,
+    fc.property(placesArbitrary, (places) => buildRankedVenues(places).forEach(assertVenue)),
+    RUN_OPTIONS,
   );
 }
 
 test('grouping and ranking do not depend on input order', () => {
-  const shuffledBooks = bookArbitrary.chain((places) =>
+  const shuffledPlacesArbitrary = placesArbitrary.chain((places) =>
     fc.tuple(fc.constant(places), fc.shuffledSubarray(places, { minLength: places.length })),
   );
   fc.assert(
-    fc.property(shuffledBooks, ([places, shuffledPlaces]) => {
-      expect(groupAndRank(shuffledPlaces)).toEqual(groupAndRank(places));
+    fc.property(shuffledPlacesArbitrary, ([places, shuffledPlaces]) => {
+      expect(buildRankedVenues(shuffledPlaces)).toEqual(buildRankedVenues(places));
     }),
-    PARAMETERS,
+    RUN_OPTIONS,
   );
 });
 
 test('every place is in exactly one venue', () => {
   fc.assert(
-    fc.property(bookArbitrary, (places) => {
-      const placeIds = groupAndRank(places).flatMap((venue) => venue.places.map(({ id }) => id));
+    fc.property(placesArbitrary, (places) => {
+      const placeIds = buildRankedVenues(places).flatMap((venue) =>
+        venue.places.map(({ id }) => id),
+      );
       expect(placeIds.sort()).toEqual(places.map(({ id }) => id).sort());
     }),
-    PARAMETERS,
+    RUN_OPTIONS,
   );
 });
 
@@ -86,9 +88,14 @@ test('every visible author is listed once', () => {
   });
 });
 
-test('a venue never repeats an owner or mixes provider references', () => {
+test('a venue never repeats an owner', () => {
   assertForEachVenue(({ places }) => {
     expect(countDistinct(places.map(({ ownerId }) => ownerId))).toBe(places.length);
+  });
+});
+
+test('a venue never mixes provider references', () => {
+  assertForEachVenue(({ places }) => {
     expect(countDistinct(places.flatMap(({ providerRef }) => providerRef ?? []))).toBeLessThan(2);
   });
 });
@@ -99,24 +106,24 @@ describe('buildVenueIndex', () => {
     { maxLength: 2 },
   );
 
-  test('an update equals a fresh computation', () => {
+  test('an update equals a full rebuild', () => {
     fc.assert(
       fc.property(
-        bookArbitrary,
+        placesArbitrary,
         placeFieldsArbitrary,
         fieldNamesArbitrary,
         ([first, ...rest], fields, fieldNames) => {
           const previous = buildVenueIndex([first, ...rest], VIEWER_ID);
           const changes = Object.fromEntries(fieldNames.map((name) => [name, fields[name]]));
-          const edited = [createPlace({ ...first, ...changes }, 0), ...rest];
-          const replaced = [createPlace(fields, 99), ...rest];
+          const edited = [buildPlaceFromFields({ ...first, ...changes }, 0), ...rest];
+          const replaced = [buildPlaceFromFields(fields, 99), ...rest];
           for (const places of [edited, replaced, rest, [first, ...replaced]]) {
             const index = buildVenueIndex(places, VIEWER_ID, previous);
             expect(index).toEqual(buildVenueIndex(places, VIEWER_ID));
           }
         },
       ),
-      PARAMETERS,
+      RUN_OPTIONS,
     );
   });
 
@@ -132,7 +139,7 @@ describe('buildVenueIndex', () => {
       }),
     );
     const index = buildVenueIndex(places.slice(1), VIEWER_ID, buildVenueIndex(places, VIEWER_ID));
-    expect(index.venues).toEqual(groupAndRank(places.slice(1)));
+    expect(index.venues).toEqual(buildRankedVenues(places.slice(1)));
   });
 
   test.each([

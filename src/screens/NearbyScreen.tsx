@@ -8,6 +8,7 @@ import { OriginPrompt } from '@/components/nearby/OriginPrompt';
 import { Screen, SearchField, useCollapsingHeader, WaveHeader } from '@/components/ui';
 import { useNearbyFilters } from '@/hooks/nearby/useNearbyFilters';
 import { useNearbyOrigin } from '@/hooks/nearby/useNearbyOrigin';
+import { layout } from '@/theme';
 
 export function NearbyScreen(): ReactNode {
   const { origin, isLocating, label, chooseCity, chooseCurrentPosition } = useNearbyOrigin();
@@ -34,6 +35,7 @@ export function NearbyScreen(): ReactNode {
             )
           }
           collapseProgress={origin ? collapseProgress : undefined}
+          maxWidth={layout.maxGridWidth}
         />
       }
     >

@@ -56,7 +56,7 @@ export function FriendFilterSheet({
 }
 
 function FriendFilterList({ filters, locatedVenues }: FriendFilterListProps) {
-  // Fixed while the sheet is open, so that no row moves during a touch.
+  // Computed once for each opening, so that no row moves during a touch.
   const [pickCounts] = useState(() => countPicksByFriend(locatedVenues, filters.radiusMeters));
   const getPickCount = ({ id }: Friend): number => pickCounts.get(id) ?? 0;
 

@@ -2,17 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
+import { useGridColumnCount } from '@/components/lists/cardGrid';
 import { AppText, Banner, SkeletonRows } from '@/components/ui';
 import type { NearbyResults } from '@/hooks/nearby/useNearbyResults';
 import { spacing } from '@/theme';
 
 import { NoticeCard } from './NoticeCard';
 
-/** The end of More nearby: the provider's attribution, or why it lists nothing. */
+/** The footer of More nearby: the provider's attribution, or a loading, error or empty state. */
 export function MoreNearbyStatus({
   providerSearch: { status, data, error, retry },
   moreNearby,
 }: Pick<NearbyResults, 'providerSearch' | 'moreNearby'>): ReactNode {
+  const columnCount = useGridColumnCount();
   if (status === 'error') {
     return (
       <Banner
@@ -23,7 +25,8 @@ export function MoreNearbyStatus({
       />
     );
   }
-  if (!data) return <SkeletonRows label="Searching nearby" rowCount={3} />;
+  if (!data)
+    return <SkeletonRows label="Searching nearby" rowCount={3} columnCount={columnCount} />;
   if (moreNearby.length > 0) {
     return (
       <AppText variant="caption" color="textSecondary" isCentered style={styles.attribution}>

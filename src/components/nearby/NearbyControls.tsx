@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Category, Friend } from '@/api/types';
 import { Chip, ChipRow, parseIconName, SegmentedControl } from '@/components/ui';
-import { formatDistance } from '@/domain/formatting';
-import { NEARBY_RADII_METERS, type NearbyVenue } from '@/domain/nearby';
+import { formatRadius, NEARBY_RADII_METERS, type NearbyVenue } from '@/domain/nearby';
 import { getFirstName } from '@/domain/userNames';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useFriends } from '@/store';
@@ -12,11 +11,7 @@ import { spacing, useIsWideLayout } from '@/theme';
 
 import { FriendFilterSheet } from './FriendFilterSheet';
 
-// The radius choices are metric on every device.
-const RADIUS_OPTIONS = NEARBY_RADII_METERS.map((value) => ({
-  value,
-  label: formatDistance(value, 'metric'),
-}));
+const RADIUS_OPTIONS = NEARBY_RADII_METERS.map((value) => ({ value, label: formatRadius(value) }));
 
 interface NearbyControlsProps {
   filters: NearbyFilterState;
@@ -30,13 +25,9 @@ function formatFriendFilter([firstFriend, ...otherFriends]: readonly Friend[]): 
   return otherFriends.length > 0 ? `${name} + ${otherFriends.length}` : name;
 }
 
-/** A mouse cannot scroll sideways, so a wide layout wraps the chips. */
-function Chips({ children }: { children: ReactNode }) {
-  return useIsWideLayout() ? (
-    <View style={styles.wrappedChips}>{children}</View>
-  ) : (
-    <ChipRow>{children}</ChipRow>
-  );
+/** Replaces `ChipRow` in the wide layout, because a mouse cannot scroll horizontally. */
+function WrappingChipRow({ children }: { children: ReactNode }) {
+  return <View style={styles.wrappingChipRow}>{children}</View>;
 }
 
 export function NearbyControls({
@@ -45,6 +36,8 @@ export function NearbyControls({
   locatedVenues,
 }: NearbyControlsProps): ReactNode {
   const friends = useFriends();
+  const isWide = useIsWideLayout();
+  const ChipContainer = isWide ? WrappingChipRow : ChipRow;
   const [isFriendSheetOpen, setIsFriendSheetOpen] = useState(false);
   const isClosestFirst = filters.order === 'closest';
   const orderLabel = isClosestFirst ? 'Closest' : 'Most liked';
@@ -53,14 +46,15 @@ export function NearbyControls({
   );
 
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, isWide && styles.wideControls]}>
       <SegmentedControl<number>
         label="Radius"
         options={RADIUS_OPTIONS}
         value={filters.radiusMeters}
         onChange={filters.setRadiusMeters}
+        style={isWide && styles.wideRadius}
       />
-      <Chips>
+      <ChipContainer>
         <Chip
           icon="swap-vertical"
           label={orderLabel}
@@ -87,7 +81,7 @@ export function NearbyControls({
             onPress={() => filters.setCategoryId(id === filters.categoryId ? null : id)}
           />
         ))}
-      </Chips>
+      </ChipContainer>
       <FriendFilterSheet
         isOpen={isFriendSheetOpen}
         onClose={() => setIsFriendSheetOpen(false)}
@@ -99,6 +93,13 @@ export function NearbyControls({
 }
 
 const styles = StyleSheet.create({
-  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   controls: { gap: spacing.xs },
+  wideControls: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.lg,
+    marginVertical: spacing.sm,
+  },
+  wideRadius: { width: 280 },
+  wrappingChipRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,41 +1,42 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { ProviderPlace } from '@/api/types';
 import { PickCard } from '@/components/likeIns/PickCard';
-import { getRowKey, getRowType } from '@/components/lists/listRows';
-import { LiveList } from '@/components/lists/LiveList';
-import { AppText, Banner, contentColumnStyle, Divider, SectionTitle } from '@/components/ui';
+import { gridStyles, useGridColumnCount } from '@/components/lists/cardGrid';
+import { SectionedList, type ListContentProps } from '@/components/lists/SectionedList';
+import { AppText, Banner, SectionTitle } from '@/components/ui';
 import type { NearbyOrigin } from '@/domain/nearby';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useNearbyResults } from '@/hooks/nearby/useNearbyResults';
 import { useLocation } from '@/hooks/useLocation';
 import { useIsOnline } from '@/store';
-import { radii, spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { MoreNearbyStatus } from './MoreNearbyStatus';
 import { NearbyControls } from './NearbyControls';
 import { buildNearbyRows, type NearbyRow } from './nearbyRows';
 import { NoPicksNotice } from './NoPicksNotice';
-import { ProviderResultRow } from './ProviderResultRow';
+import { ProviderResultCell } from './ProviderResultCell';
 
-interface NearbyListProps {
+interface NearbyListProps extends Pick<ListContentProps, 'onScroll'> {
   origin: NearbyOrigin;
   filters: NearbyFilterState;
   onChooseCity: () => void;
-  onScroll: ScrollViewProps['onScroll'];
 }
 
+function setRowSpan(cell: { span?: number }, row: NearbyRow, _index: number, columnCount: number) {
+  cell.span = row.type === 'heading' || row.type === 'noPicks' ? columnCount : 1;
+}
+
+/** Nearby's three sections: one column on a phone, a grid on wider screens. */
 export function NearbyList({
   origin,
   filters,
   onChooseCity,
   onScroll,
 }: NearbyListProps): ReactNode {
-  const { colors } = useTheme();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const columnCount = useGridColumnCount();
   const { refreshPosition } = useLocation();
   const { locatedVenues, sections, providerSearch, moreNearby, filterCategories } =
     useNearbyResults(origin, filters);
@@ -59,11 +60,6 @@ export function NearbyList({
     [sections, hasMoreNearby, moreNearby],
   );
 
-  const openAddPlace = useCallback(
-    (providerPlace: ProviderPlace) => navigation.navigate('AddPlace', { providerPlace }),
-    [navigation],
-  );
-
   function refreshSearch(): void {
     void refreshPosition();
     providerSearch.retry();
@@ -71,23 +67,25 @@ export function NearbyList({
 
   function renderRow({ item: row }: { item: NearbyRow }) {
     switch (row.type) {
-      case 'title':
-        return <SectionTitle title={row.title} detail={row.detail} style={styles.title} />;
+      case 'heading':
+        return <SectionTitle title={row.title} detail={row.detail} style={gridStyles.heading} />;
       case 'venue':
         return (
-          <PickCard
-            venue={row.entry.venue}
-            place={row.entry.place}
-            rank={row.entry.rank}
-            distanceMeters={row.entry.distanceMeters}
-            terms={terms}
-            preferredFriendIds={friendIds}
-            style={styles.card}
-          />
+          <View style={gridStyles.card}>
+            <PickCard
+              venue={row.entry.venue}
+              place={row.entry.place}
+              rank={row.entry.rank}
+              distanceMeters={row.entry.distanceMeters}
+              terms={terms}
+              preferredFriendIds={friendIds}
+              style={styles.pickCard}
+            />
+          </View>
         );
       case 'noPicks':
         return (
-          <View style={styles.card}>
+          <View style={gridStyles.card}>
             <NoPicksNotice
               filters={filters}
               widerRadius={sections.widerRadius}
@@ -96,39 +94,22 @@ export function NearbyList({
           </View>
         );
       case 'providerResult':
-        return (
-          <View
-            style={[
-              styles.result,
-              { backgroundColor: colors.surface },
-              row.isFirst && styles.firstResult,
-              row.isLast && styles.lastResult,
-            ]}
-          >
-            <ProviderResultRow result={row.result} onSelect={openAddPlace} />
-            {!row.isLast && <Divider />}
-          </View>
-        );
+        return <ProviderResultCell result={row.result} isFirst={row.isFirst} isLast={row.isLast} />;
     }
   }
 
   return (
-    <LiveList
-      data={rows}
-      getKey={getRowKey}
-      getItemType={getRowType}
+    <SectionedList
+      rows={rows}
       resetKey={resetKey}
       renderItem={renderRow}
+      numColumns={columnCount}
+      overrideItemLayout={setRowSpan}
       onRefresh={refreshSearch}
       onScroll={onScroll}
-      ListFooterComponent={
-        hasMoreNearby ? (
-          <MoreNearbyStatus providerSearch={providerSearch} moreNearby={moreNearby} />
-        ) : null
-      }
-      contentContainerStyle={[contentColumnStyle, styles.content]}
-      ListHeaderComponent={
-        <View style={styles.header}>
+      contentContainerStyle={gridStyles.content}
+      header={
+        <View style={[gridStyles.fullWidth, styles.header]}>
           <NearbyControls
             filters={filters}
             categories={filterCategories}
@@ -140,32 +121,29 @@ export function NearbyList({
               title="Needs a connection"
               message="Showing saved places only."
               action={{ label: 'Try again', onPress: providerSearch.retry }}
-              style={styles.banner}
+              style={styles.notice}
             />
           )}
           {origin.city !== null && hasPicks && (
-            <AppText variant="caption" color="textSecondary" style={styles.caption}>
+            <AppText variant="caption" color="textSecondary" style={styles.notice}>
               All of {origin.city}, with distances from the centre.
             </AppText>
           )}
         </View>
+      }
+      footer={
+        hasMoreNearby && (
+          <View style={gridStyles.fullWidth}>
+            <MoreNearbyStatus providerSearch={providerSearch} moreNearby={moreNearby} />
+          </View>
+        )
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.xs },
-  banner: { marginBottom: spacing.xs },
-  caption: { marginBottom: spacing.xs },
-  title: { paddingTop: spacing.xs, paddingBottom: 10 },
-  card: { marginBottom: spacing.md },
-  result: { paddingHorizontal: spacing.md },
-  firstResult: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card, paddingTop: 2 },
-  lastResult: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-    paddingBottom: 2,
-  },
+  notice: { marginBottom: spacing.xs },
+  pickCard: { flexGrow: 1 },
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useGridColumnCount } from '@/components/lists/cardGrid';
 import { SkeletonRows } from '@/components/ui';
-import { formatCount, formatDistance } from '@/domain/formatting';
-import type { WiderRadius } from '@/domain/nearby';
+import { formatCount } from '@/domain/formatting';
+import { formatRadius, type WiderRadius } from '@/domain/nearby';
 import { useCitiesWithPicks } from '@/hooks/nearby/useCitiesWithPicks';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useFriends, useLoadStatus, useRefreshControl } from '@/store';
@@ -16,7 +17,7 @@ interface NoPicksNoticeProps {
   onChooseCity: () => void;
 }
 
-/** Says why Friends' picks is empty, with the one action that is most likely to fill it. */
+/** The empty state of Friends' picks: its cause, and the action most likely to resolve it. */
 export function NoPicksNotice({
   filters,
   widerRadius,
@@ -27,10 +28,11 @@ export function NoPicksNotice({
   const { refreshing, onRefresh } = useRefreshControl();
   const friends = useFriends();
   const cities = useCitiesWithPicks();
+  const columnCount = useGridColumnCount();
   const openFriends = () => navigation.navigate('Tabs', { screen: 'Friends' });
 
   if (loadStatus === 'loading' || (loadStatus === 'error' && refreshing)) {
-    return <SkeletonRows label="Loading friends’ picks" rowCount={2} />;
+    return <SkeletonRows label="Loading friends’ picks" rowCount={2} columnCount={columnCount} />;
   }
   if (loadStatus === 'error') {
     return (
@@ -53,11 +55,11 @@ export function NoPicksNotice({
     );
   }
   if (widerRadius) {
-    const radiusLabel = formatDistance(widerRadius.radiusMeters, 'metric');
+    const radiusLabel = formatRadius(widerRadius.radiusMeters);
     return (
       <NoticeCard
         icon="radar"
-        title={`No picks within ${formatDistance(filters.radiusMeters, 'metric')}`}
+        title={`No picks within ${formatRadius(filters.radiusMeters)}`}
         message={`Your friends have ${formatCount(widerRadius.pickCount, 'pick')} within ${radiusLabel}.`}
         action={{
           label: `Widen to ${radiusLabel}`,

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGridColumnCount } from '@/components/lists/cardGrid';
 import { AppText, Button, Card, CategoryTile, type Action, type IconName } from '@/components/ui';
 import { spacing } from '@/theme';
+
+/** Category ids, which select the tile's gradient: blue with an action, and grey without. */
+const ACTIVE_GRADIENT_ID = 'hotel';
+const NEUTRAL_GRADIENT_ID = 'other';
 
 interface NoticeCardProps {
   icon: IconName;
@@ -13,10 +18,14 @@ interface NoticeCardProps {
 
 /** A section's empty state, short enough to leave the next section in view. */
 export function NoticeCard({ icon, title, message, action }: NoticeCardProps): ReactNode {
+  const isInGrid = useGridColumnCount() > 1;
   return (
-    <Card contentStyle={styles.content}>
-      <View accessible role="status" style={styles.summary}>
-        <CategoryTile category={{ id: action ? 'hotel' : 'other', icon }} size={52} />
+    <Card contentStyle={[styles.content, isInGrid && styles.inlineContent]}>
+      <View accessible role="status" style={[styles.summary, isInGrid && styles.inlineSummary]}>
+        <CategoryTile
+          category={{ id: action ? ACTIVE_GRADIENT_ID : NEUTRAL_GRADIENT_ID, icon }}
+          size={52}
+        />
         <View style={styles.text}>
           <AppText variant="cardTitle">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -24,13 +33,16 @@ export function NoticeCard({ icon, title, message, action }: NoticeCardProps): R
           </AppText>
         </View>
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
+  inlineContent: { flexDirection: 'row', alignItems: 'center' },
+  inlineSummary: { flex: 1 },
+  action: { minWidth: 200 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
 });

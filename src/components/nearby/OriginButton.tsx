@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { layout, radii, spacing } from '@/theme';
 
-/** The header's subtitle, which names the searched area and opens the city search. */
-export function OriginButton({
-  label,
-  onPress,
-}: {
+interface OriginButtonProps {
   label: string;
   onPress: () => void;
-}): ReactNode {
+}
+
+/** The header's subtitle, which names the searched area and opens the city search. */
+export function OriginButton({ label, onPress }: OriginButtonProps): ReactNode {
   return (
     <Touchable aria-label={`Change area: ${label}`} onPress={onPress} style={styles.button}>
       <Icon name="map-marker" size={16} color="onArtwork" />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
+import { useGridColumnCount } from '@/components/lists/cardGrid';
 import {
   Card,
   contentColumnStyle,
@@ -13,7 +14,7 @@ import {
 import { listCityOptions, type CityOption } from '@/domain/cityOptions';
 import { useCitiesWithPicks } from '@/hooks/nearby/useCitiesWithPicks';
 import { useLocation } from '@/hooks/useLocation';
-import { spacing } from '@/theme';
+import { layout, spacing } from '@/theme';
 
 import { CityRow } from './CityRow';
 
@@ -54,26 +55,30 @@ export function OriginPrompt({
   onSearchCities,
 }: OriginPromptProps): ReactNode {
   const { title, message, action } = useLocationPrompt();
+  const columnCount = useGridColumnCount();
   const cities = listCityOptions('', useCitiesWithPicks().slice(0, MAX_CITY_COUNT), []);
 
+  if (isLocating) {
+    return (
+      <View style={[contentColumnStyle, styles.content, styles.skeleton]}>
+        <SkeletonRows label="Finding you" rowCount={3} columnCount={columnCount} />
+      </View>
+    );
+  }
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentColumnStyle, styles.content]}
     >
-      {isLocating ? (
-        <SkeletonRows label="Finding you" rowCount={3} />
-      ) : (
-        <EmptyState
-          isCompact={cities.length > 0}
-          illustration="location"
-          title={title}
-          message={message}
-          action={{ label: 'Choose a city', icon: 'magnify', onPress: onSearchCities }}
-          secondaryAction={action}
-        />
-      )}
-      {!isLocating && cities.length > 0 && (
+      <EmptyState
+        isCompact={cities.length > 0}
+        illustration="location"
+        title={title}
+        message={message}
+        action={{ label: 'Choose a city', icon: 'magnify', onPress: onSearchCities }}
+        secondaryAction={action}
+      />
+      {cities.length > 0 && (
         <>
           <SectionTitle title="Where friends have picks" />
           <Card contentStyle={styles.cities}>
@@ -89,5 +94,6 @@ export function OriginPrompt({
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingVertical: spacing.xl },
+  skeleton: { maxWidth: layout.maxGridWidth },
   cities: { paddingVertical: spacing.xs },
 });

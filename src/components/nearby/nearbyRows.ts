@@ -3,15 +3,15 @@ import { formatCount } from '@/domain/formatting';
 import type { NearbySections, NearbyVenue } from '@/domain/nearby';
 
 export type NearbyRow = { key: string } & (
-  | { type: 'title'; title: string; detail?: string }
+  | { type: 'heading'; title: string; detail?: string }
   | { type: 'venue'; entry: NearbyVenue }
   | { type: 'noPicks' }
   | { type: 'providerResult'; result: ProviderPlace; isFirst: boolean; isLast: boolean }
 );
 
-function createTitleRow(title: string, placeCount: number): NearbyRow {
+function createHeadingRow(title: string, placeCount: number): NearbyRow {
   const detail = placeCount > 0 ? formatCount(placeCount, 'place') : undefined;
-  return { key: title, type: 'title', title, detail };
+  return { key: title, type: 'heading', title, detail };
 }
 
 function createVenueRow(entry: NearbyVenue): NearbyRow {
@@ -23,14 +23,17 @@ export function buildNearbyRows(
   { picks, yourPlaces }: NearbySections,
   moreNearby: readonly ProviderPlace[] | null,
 ): NearbyRow[] {
-  const rows = [createTitleRow('Friends’ picks', picks.length), ...picks.map(createVenueRow)];
+  const rows = [createHeadingRow('Friends’ picks', picks.length), ...picks.map(createVenueRow)];
   if (picks.length === 0) rows.push({ key: 'noPicks', type: 'noPicks' });
   if (yourPlaces.length > 0) {
-    rows.push(createTitleRow('Your places', yourPlaces.length), ...yourPlaces.map(createVenueRow));
+    rows.push(
+      createHeadingRow('Your places', yourPlaces.length),
+      ...yourPlaces.map(createVenueRow),
+    );
   }
   if (moreNearby) {
     rows.push(
-      createTitleRow('More nearby', 0),
+      createHeadingRow('More nearby', 0),
       ...moreNearby.map((result, index) => ({
         key: result.providerRef,
         type: 'providerResult' as const,

@@ -1,10 +1,10 @@
-import { selectFeaturedLikeIn } from '@/domain/nearby';
+import { selectFeaturedLikeIn } from '@/domain/featuredLikeIn';
 import type { QueryTerms } from '@/domain/search';
 import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
 import { useFriendsById } from '@/store';
 
-export interface FeaturedNote {
+interface FeaturedNote {
   text: string;
   authorName: string;
 }

@@ -9,10 +9,8 @@ interface LikeInActions {
   likeVenue: (venue: Venue) => Promise<boolean>;
   /** Offers Undo when a note is lost with the like-in. */
   unlikeVenue: (venue: Venue) => Promise<boolean>;
-  /** A blank `note` removes the current one. */
+  /** A blank `note` removes the current one, keeps the like-in and offers Undo. */
   saveNote: (venue: Venue, note: string) => Promise<boolean>;
-  /** Keeps the like-in, and offers Undo. */
-  removeNote: (venue: Venue) => Promise<boolean>;
   /** Copies the viewer's like-in and note to the friends' places that lack it. */
   addMissingLikeIns: (venue: Venue) => Promise<boolean>;
 }
@@ -32,7 +30,7 @@ export function useLikeInActions(): LikeInActions {
       );
     }
 
-    // Restores each place separately, so a like-in on a private save never spreads to a friend's.
+    // Restores each place separately, so a like-in on a private save is never copied to a friend's.
     async function restoreLikeIns(venue: Venue): Promise<void> {
       for (const { id, note } of listLikedPlaces(venue)) await likeIn([id], note);
     }
@@ -60,7 +58,6 @@ export function useLikeInActions(): LikeInActions {
       unlikeVenue,
       saveNote: (venue, note) =>
         note.trim() === '' ? removeNote(venue) : likeIn(getPlaceIds(venue.places), note.trim()),
-      removeNote,
       addMissingLikeIns: (venue) =>
         likeIn(getPlaceIds(getPlacesMissingViewerLikeIn(venue)), venue.viewerLikeIn?.note),
     };

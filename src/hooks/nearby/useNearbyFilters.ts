@@ -7,7 +7,7 @@ import { useCategoriesById, useFriendsById, usePreference } from '@/store';
 export interface NearbyFilterState {
   radiusMeters: number;
   query: string;
-  /** They lag `query`, so typing never waits for the list. */
+  /** Parsed from a deferred `query`, so that rendering the list never blocks typing. */
   terms: QueryTerms;
   order: NearbyOrder;
   categoryId: string | null;
@@ -33,7 +33,7 @@ export function useNearbyFilters(): NearbyFilterState {
   const deferredQuery = useDeferredValue(query);
   const terms = useMemo(() => parseQuery(deferredQuery), [deferredQuery]);
 
-  // A removed friend or category must not go on filtering with no control to show it.
+  // A removed friend or category has no chip, so its filter could not be cleared.
   if (categoryId !== null && !categoriesById.has(categoryId)) setCategoryId(null);
   if (friendIds.some((id) => !friendsById.has(id))) {
     setFriendIds(friendIds.filter((id) => friendsById.has(id)));

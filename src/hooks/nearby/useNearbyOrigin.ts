@@ -9,10 +9,10 @@ import { useGeo } from '@/hooks/useGeo';
 import { useLocation } from '@/hooks/useLocation';
 import { useIsOnline, usePreference } from '@/store';
 
-/** A smaller change is GPS noise, and would repeat the provider search for nothing. */
+/** A smaller change is GPS noise, which must not repeat the provider search. */
 const MIN_MOVEMENT_METERS = 25;
 
-export interface NearbyOriginState {
+interface NearbyOriginState {
   /** Null until there is a position or a chosen city. */
   origin: NearbyOrigin | null;
   isLocating: boolean;
@@ -23,11 +23,12 @@ export interface NearbyOriginState {
   chooseCurrentPosition: () => void;
 }
 
-function useFilteredPosition(position: Coordinates | null): Coordinates | null {
-  const [filtered, setFiltered] = useState(position);
-  const isNoise = filtered && position && isWithinDistance(filtered, position, MIN_MOVEMENT_METERS);
-  if (filtered !== position && !isNoise) setFiltered(position);
-  return filtered;
+function useStablePosition(position: Coordinates | null): Coordinates | null {
+  const [stablePosition, setStablePosition] = useState(position);
+  const isNoise =
+    stablePosition && position && isWithinDistance(stablePosition, position, MIN_MOVEMENT_METERS);
+  if (stablePosition !== position && !isNoise) setStablePosition(position);
+  return stablePosition;
 }
 
 function useCityName(position: Coordinates | null): string | null {
@@ -41,7 +42,7 @@ function useCityName(position: Coordinates | null): string | null {
   return data?.city ?? null;
 }
 
-/** A city from the cache is centred among its picks until the server names its true centre. */
+/** A city from the cache uses the centre of its picks until the server returns its coordinates. */
 function useCityCenter(city: CityOption | null): Coordinates | null {
   const geo = useGeo();
   const isOnline = useIsOnline();
@@ -66,7 +67,7 @@ export function useNearbyOrigin(): NearbyOriginState {
     locate,
     refreshPosition,
   } = useLocation();
-  const position = useFilteredPosition(devicePosition);
+  const position = useStablePosition(devicePosition);
   const currentCityName = useCityName(position);
   const [chosenCity, setChosenCity] = useState<CityOption | null>(null);
   const [lastCity, setLastCity] = usePreference('lastCity');

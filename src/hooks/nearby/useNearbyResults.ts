@@ -17,7 +17,7 @@ import type { NearbyFilterState } from './useNearbyFilters';
 import { useProviderSearch } from './useProviderSearch';
 import type { RemoteSearch } from './useRemoteSearch';
 
-/** Its short chip lets the next one show on a phone, which signals that the row scrolls. */
+/** Its chip is short, so a phone shows part of the next one, which signals that the row scrolls. */
 const FIRST_CATEGORY_ID = 'cafe';
 
 export interface NearbyResults {
@@ -37,7 +37,7 @@ export function useNearbyResults(origin: NearbyOrigin, filters: NearbyFilterStat
   const categories = useCategories();
   const locatedVenues = useMemo(() => locateVenues(venues, origin), [venues, origin]);
 
-  // The provider knows neither friends' tastes nor custom categories.
+  // The provider cannot filter by friend or by custom category.
   const isCustomCategory = categories.some(({ id, ownerId }) => id === categoryId && ownerId);
   const providerSearch = useProviderSearch({
     center: friendIds.length > 0 || isCustomCategory ? null : origin,

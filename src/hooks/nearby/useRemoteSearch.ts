@@ -7,7 +7,7 @@ import { useActions, useIsOnline } from '@/store';
 const DEBOUNCE_MS = 250;
 const DEFAULT_STALE_TIME_MS = 5 * 60_000;
 
-export type RemoteSearchStatus = 'idle' | 'offline' | 'loading' | 'error' | 'success';
+type RemoteSearchStatus = 'idle' | 'offline' | 'loading' | 'error' | 'success';
 
 export interface RemoteSearch<Data> {
   status: RemoteSearchStatus;
