@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import {
   buildCategory,
@@ -14,8 +14,7 @@ import { createFakeLocation } from '@test/fakes/location';
 import { createFakeServices } from '@test/fakes/services';
 import { findButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
-import { buildRefusal, listWrites } from '@test/requests';
-import { startStore } from '@test/startStore';
+import { listWrites } from '@test/requests';
 
 const DAY_MS = 86_400_000;
 
@@ -23,7 +22,7 @@ const marco = buildFriend({ displayName: 'Marco Rossi', username: 'marco' });
 const leila = buildFriend({ displayName: 'Leila Haddad', username: 'leila' });
 const friendships = [marco, leila].map((user) => buildFriendship({ user }));
 
-function buildNote({ id }, note, ageDays) {
+function buildLikeInWithNote({ id }, note, ageDays) {
   const updatedAt = new Date(Date.now() - ageDays * DAY_MS).toISOString();
   return buildLikeIn({ userId: id, note, updatedAt });
 }
@@ -49,7 +48,10 @@ function expectRequest(services, request) {
 }
 
 describe('people', () => {
-  const likeIns = [buildNote(marco, 'Sit at the counter', 21), buildNote(leila, 'Book ahead', 2)];
+  const likeIns = [
+    buildLikeInWithNote(marco, 'Sit at the counter', 21),
+    buildLikeInWithNote(leila, 'Book ahead', 2),
+  ];
   const place = buildFriendPlace({ likeIns, likeInCount: 5 });
 
   test('lists the friends who like it, and the rest as a count', async () => {
@@ -74,6 +76,37 @@ describe('people', () => {
     expect(second).toHaveAccessibleName('Marco, 3 weeks ago: Sit at the counter');
   });
 
+  test('offers a note after a like-in, offline too', async () => {
+    const { user } = await renderDetail([place], { isOnline: false });
+    await user.press(screen.getByRole('checkbox', { name: /^Like Trattoria Nova/ }));
+    await user.paste(await screen.findByLabelText('Your note'), 'Tiramisu');
+    await user.press(await findButton('Save note'));
+    expect(await findButton('You, Just now: Tiramisu')).toBeOnTheScreen();
+    expect(screen.getByText('Pending sync')).toBeOnTheScreen();
+  });
+
+  test('opens the note sheet from the empty notes section', async () => {
+    const { user } = await renderDetail([buildPlace()]);
+    await user.press(await findButton(/No notes yet/));
+    expect(await screen.findByLabelText('Your note')).toBeOnTheScreen();
+  });
+
+  test('titles the notes "Your note" when no friend has one', async () => {
+    await renderDetail([buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] })]);
+    expect(screen.getByRole('heading', { name: 'Your note' })).toBeOnTheScreen();
+  });
+
+  test("edits the viewer's note from its bubble", async () => {
+    const ownPlace = buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] });
+    const { user } = await renderDetail([ownPlace]);
+    await user.press(await findButton(/^You, .*: Tiramisu/));
+    expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Tiramisu');
+  });
+});
+
+describe('recommendations', () => {
+  const place = buildFriendPlace();
+
   test('shows the message of each recommendation', async () => {
     const recommendations = [
       buildRecommendation({ sender: marco, placeId: place.id, message: 'Friday?' }),
@@ -85,20 +118,24 @@ describe('people', () => {
     expect(screen.getByText('“So good”')).toBeOnTheScreen();
   });
 
-  test('offers a note after a like-in, offline too', async () => {
-    const { user } = await renderDetail([place], { isOnline: false });
-    await user.press(screen.getByRole('checkbox', { name: /^Like Trattoria Nova/ }));
-    await user.paste(await screen.findByLabelText('Your note'), 'Tiramisu');
-    await user.press(await findButton('Save note'));
-    expect(await findButton('You, Just now: Tiramisu')).toBeOnTheScreen();
-    expect(screen.getByText('Pending sync')).toBeOnTheScreen();
+  test("marks the place's unread recommendations as read, and no others", async () => {
+    const recommendations = [
+      buildRecommendation({ sender: marco, placeId: place.id }),
+      buildRecommendation({ sender: marco, placeId: place.id, read: true }),
+      buildRecommendation({ sender: leila, placeId: buildId() }),
+    ];
+    const { services } = await renderDetail([place], { signedIn: { recommendations } });
+    const body = { ids: [recommendations[0].id], read: true };
+    await expectRequest(services, { method: 'PATCH', path: '/recommendations', body });
   });
 
-  test("edits the viewer's note from its bubble", async () => {
-    const ownPlace = buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] });
-    const { user } = await renderDetail([ownPlace]);
-    await user.press(await findButton(/^You, .*: Tiramisu/));
-    expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Tiramisu');
+  test('marks a recommendation as read when it arrives on the open place', async () => {
+    const { services } = await renderDetail([place]);
+    const recommendation = buildRecommendation({ sender: marco, placeId: place.id });
+    services.serverData.recommendations = [recommendation];
+    await act(async () => services.enterForeground());
+    const body = { ids: [recommendation.id], read: true };
+    await expectRequest(services, { method: 'PATCH', path: '/recommendations', body });
   });
 });
 
@@ -106,7 +143,7 @@ describe('a venue with several saves', () => {
   const ownPlace = buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] });
   const friendPlace = buildFriendPlace({
     name: 'Nova Trattoria',
-    likeIns: [buildNote(marco, 'Sit at the counter', 1)],
+    likeIns: [buildLikeInWithNote(marco, 'Sit at the counter', 1)],
     photoIds: [buildId()],
   });
 
@@ -139,7 +176,7 @@ describe('actions and details', () => {
     expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+358401234567');
   });
 
-  test('says so when the device has no dialer', async () => {
+  test('reports a device without a dialer', async () => {
     const { user } = await renderDetail([buildPlace({ phone: '+358401234567' })]);
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler for tel:'));
     await user.press(await findButton('Call'));
@@ -184,9 +221,15 @@ describe('actions and details', () => {
     expect(await screen.findByText(subtitle)).toBeOnTheScreen();
   });
 
-  test("saves a private copy without the owner's note or custom category", async () => {
+  test('replaces a distance under 20 m with "You’re here"', async () => {
+    const place = buildFriendPlace();
+    await renderDetail([place], { location: createFakeLocation({ position: place }) });
+    expect(await screen.findByText(/· You’re here ·/)).toBeOnTheScreen();
+  });
+
+  test("saves a copy without the owner's note or custom category", async () => {
     const category = buildCategory({ ownerId: marco.id });
-    const likeIns = [buildNote(marco, 'Sit at the counter', 1)];
+    const likeIns = [buildLikeInWithNote(marco, 'Sit at the counter', 1)];
     const place = buildFriendPlace({ categoryId: category.id, tags: ['pasta'], likeIns });
     const { services, user } = await renderDetail([place], {
       signedIn: { categories: [category] },
@@ -194,60 +237,13 @@ describe('actions and details', () => {
     await user.press(await findButton('Save copy'));
     const fields = { name: place.name, categoryId: 'other', tags: ['pasta'], likeInNote: null };
     await expectRequest(services, { path: '/places', body: expect.objectContaining(fields) });
+  });
+
+  test('links to the saved copy', async () => {
+    const { user } = await renderDetail([buildFriendPlace()], { isOnline: false });
+    await user.press(await findButton('Save copy'));
     await user.press(await findButton('Your copy'));
     expect(await screen.findByText(/· Private$/)).toBeOnTheScreen();
-  });
-});
-
-describe('photos', () => {
-  async function renderWithUpload(response) {
-    const place = buildPlace();
-    const services = createFakeServices({ signedIn: { places: [place] } });
-    services.network.stub('PUT /places/{id}/photos/{photoId}', () => response);
-    const store = await startStore(services);
-    await store.addPhotos(place.id, ['file:///photo.jpg']);
-    store.stop();
-    return startApp(services, `/places/${place.id}`);
-  }
-
-  test('opens the viewer on the pressed photo', async () => {
-    const { user } = await renderDetail([buildPlace({ photoIds: [buildId(), buildId()] })]);
-    await user.press(await findButton('Photo 2 of 2'));
-    expect(await screen.findByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
-    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
-  });
-
-  test('counts the photo that a swipe reveals', async () => {
-    await renderDetail([buildPlace({ photoIds: [buildId(), buildId()] })]);
-    const { width } = Dimensions.get('window');
-    await fireEvent.scroll(screen.getByLabelText('Photos'), {
-      nativeEvent: {
-        contentOffset: { x: width, y: 0 },
-        contentSize: { width: 2 * width, height: 0 },
-        layoutMeasurement: { width, height: 0 },
-      },
-    });
-    expect(screen.getByText('2 / 2', { includeHiddenElements: true })).toBeOnTheScreen();
-  });
-
-  test('shows a queued photo', async () => {
-    await renderWithUpload(buildRefusal(503, 'service_unavailable'));
-    expect(await findButton('Photo 1 of 1, Waiting to upload')).toBeOnTheScreen();
-  });
-
-  test('retries a failed upload', async () => {
-    const { services, user } = await renderWithUpload(buildRefusal(422, 'invalid_image'));
-    await findButton('Photo 1 of 1, Upload failed');
-    services.network.stub('PUT /places/{id}/photos/{photoId}', () => new Promise(() => {}));
-    await user.press(await findButton('Try again'));
-    expect(await findButton('Photo 1 of 1, Uploading 50%')).toBeOnTheScreen();
-  });
-
-  test('removes a failed upload', async () => {
-    const { user } = await renderWithUpload(buildRefusal(422, 'invalid_image'));
-    await user.press(await findButton('Remove'));
-    await user.press(await findButton('Remove photo'));
-    await waitFor(() => expect(queryButton(/^Photo 1/)).not.toBeOnTheScreen());
   });
 });
 

@@ -57,7 +57,8 @@ export function LikeInButton({
   const { isLikedByViewer, likeInCount } = venue;
   const isLarge = size === 'large';
   const { foreground, background, border } = COLORS[size][isLikedByViewer ? 'liked' : 'unliked'];
-  const largeLabel = `${isLikedByViewer ? 'You like it' : 'Like it'} · ${likeInCount}`;
+  const stateLabel = isLikedByViewer ? 'You like it' : 'Like it';
+  const largeLabel = likeInCount > 0 ? `${stateLabel} · ${likeInCount}` : stateLabel;
 
   function offerNote(): void {
     if (isLarge) return openNoteSheet(placeId);

@@ -15,6 +15,7 @@ import { getNoteError } from '@/domain/fieldSchemas';
 import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
 import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
 import { useNoteHint } from '@/hooks/likeIns/useNoteHint';
+import { useDeferredSessionExpiry } from '@/hooks/useDeferredSessionExpiry';
 import { useVenue } from '@/hooks/venues/useVenues';
 import { spacing } from '@/theme';
 
@@ -38,6 +39,7 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
   const isEditing = initialNote !== '';
   const hasUnsavedInput = note.trim() !== initialNote;
   const noteError = getNoteError(note);
+  useDeferredSessionExpiry(isOpen && hasUnsavedInput);
 
   async function submitNote(text: string): Promise<void> {
     if (!venue) return;

@@ -8,7 +8,7 @@ import { NoteSheet } from './NoteSheet';
 interface NoteSheetState {
   placeId: string;
   isOpen: boolean;
-  /** Gives each opening a fresh editor. */
+  /** The sheet's key, so each opening remounts it. */
   openCount: number;
 }
 

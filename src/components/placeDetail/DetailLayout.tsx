@@ -9,7 +9,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, contentColumnStyle, IconButton, Screen, WaveBackground } from '@/components/ui';
+import type { Category } from '@/api/types';
+import {
+  AppText,
+  CategoryCover,
+  contentColumnStyle,
+  IconButton,
+  Screen,
+  WaveBackground,
+} from '@/components/ui';
 import { useRefreshControl } from '@/store';
 import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 
@@ -29,8 +37,10 @@ export interface HeroFrame {
 interface DetailLayoutProps {
   /** Shown in the top bar once the hero has scrolled away. */
   title: string;
-  hasPhotos?: boolean;
-  renderHero: (frame: HeroFrame) => ReactNode;
+  /** Selects the hero's artwork. */
+  category: Category;
+  /** Covers the artwork, and makes the hero taller. */
+  renderPhotos?: (frame: HeroFrame) => ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -49,8 +59,8 @@ function useHeroFrame(hasPhotos: boolean): HeroFrame {
  */
 export function DetailLayout({
   title,
-  hasPhotos = false,
-  renderHero,
+  category,
+  renderPhotos,
   footer,
   children,
 }: DetailLayoutProps): ReactNode {
@@ -59,7 +69,7 @@ export function DetailLayout({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const refreshProps = useRefreshControl();
-  const frame = useHeroFrame(hasPhotos);
+  const frame = useHeroFrame(renderPhotos !== undefined);
   const scrollOffset = useSharedValue(0);
   const scrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
@@ -97,7 +107,9 @@ export function DetailLayout({
 
   const hero = (
     <View style={[{ width: frame.width, height: frame.height }, isWide && styles.wideHero]}>
-      {renderHero(frame)}
+      <CategoryCover category={category} emblemSize={70} style={styles.fill}>
+        {renderPhotos?.(frame)}
+      </CategoryCover>
     </View>
   );
 
@@ -107,7 +119,7 @@ export function DetailLayout({
       scrollEventThrottle={16}
       // The wide hero is sticky content, so that the full window width scrolls.
       stickyHeaderIndices={isWide ? [0] : []}
-      // Sheets render inside this view, which would otherwise take their first tap.
+      // Sheets render inside this view, which would otherwise consume their first tap.
       keyboardShouldPersistTaps="handled"
       refreshControl={
         <RefreshControl

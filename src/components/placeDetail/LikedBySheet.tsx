@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PagedRows } from '@/components/lists/PagedRows';
+import { FriendRows } from '@/components/sharing/FriendRows';
 import { Avatar, ListRow, Sheet } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import type { Venue } from '@/domain/venues';
@@ -38,18 +38,9 @@ export function LikedBySheet({ venue, isOpen, onClose }: LikedBySheetProps): Rea
     >
       <View>
         {venue.isLikedByViewer && <ListRow title="You" leading={<Avatar user={me} size={38} />} />}
-        <PagedRows
-          items={friends}
-          moreLabel="Show more friends"
-          renderItem={(friend) => (
-            <ListRow
-              key={friend.id}
-              title={friend.displayName}
-              subtitle={`@${friend.username}`}
-              leading={<Avatar user={friend} size={38} />}
-              onPress={() => openProfile(friend.id)}
-            />
-          )}
+        <FriendRows
+          friends={friends}
+          getActionProps={({ id }) => ({ onPress: () => openProfile(id) })}
         />
         {unnamedCount > 0 && (
           <ListRow

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PagedRows } from '@/components/lists/PagedRows';
-import { AppText, Icon } from '@/components/ui';
+import { AppText, Icon, Touchable } from '@/components/ui';
 import { formatCount, formatRelativeDate } from '@/domain/formatting';
 import { getFirstName } from '@/domain/userNames';
 import type { Venue } from '@/domain/venues';
@@ -27,17 +27,19 @@ export function NotesSection({ venue, onEditNote }: NotesSectionProps): ReactNod
   const { colors } = useTheme();
   const me = useMe();
   const friendsById = useFriendsById();
-  const nowMs = useCurrentTime();
+  const currentTimeMs = useCurrentTime();
 
   const notes = venue.likeIns.flatMap(({ userId, note, updatedAt }) => {
     const friend = friendsById.get(userId);
     return note && (friend || userId === me.id) ? [{ userId, friend, note, updatedAt }] : [];
   });
 
+  const hasFriendNote = notes.some(({ friend }) => friend);
+
   return (
     <Section
-      title="What friends say"
-      detail={notes.length > 0 ? formatCount(notes.length, 'note') : undefined}
+      title={notes.length > 0 && !hasFriendNote ? 'Your note' : 'What friends say'}
+      detail={hasFriendNote ? formatCount(notes.length, 'note') : undefined}
     >
       <PagedRows
         items={notes}
@@ -49,21 +51,21 @@ export function NotesSection({ venue, onEditNote }: NotesSectionProps): ReactNod
             author={friend ?? me}
             authorName={friend ? getFirstName(friend) : 'You'}
             note={note}
-            relativeDate={formatRelativeDate(updatedAt, nowMs)}
+            relativeDate={formatRelativeDate(updatedAt, currentTimeMs)}
             isOwn={!friend}
             onPress={friend ? () => navigation.navigate('FriendProfile', { userId }) : onEditNote}
           />
         )}
       />
       {notes.length === 0 && (
-        <View style={[styles.empty, { borderColor: colors.border }]}>
-          <Icon name="comment-quote-outline" />
+        <Touchable onPress={onEditNote} style={[styles.empty, { borderColor: colors.border }]}>
+          <Icon name="comment-plus-outline" color="primary" />
           <AppText variant="caption" color="textSecondary" style={styles.emptyText}>
             {venue.isLikedByViewer
               ? 'No notes yet. Add one: what to order, when to go, where to sit.'
               : 'No notes yet. Been here? Like it and tell friends what to know.'}
           </AppText>
-        </View>
+        </Touchable>
       )}
     </Section>
   );

@@ -8,17 +8,14 @@ import { usePhotoPager } from '@/hooks/placeDetail/usePhotoPager';
 import type { VenuePhoto } from '@/hooks/placeDetail/useVenuePhotos';
 import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 
+import type { HeroFrame } from './DetailLayout';
 import { getPhotoLabel, PhotoCaption } from './PhotoCaption';
 import { PhotoStepButtons } from './PhotoStepButtons';
 import { ProgressivePhoto } from './ProgressivePhoto';
 
-interface PhotoCarouselProps {
+interface PhotoCarouselProps extends HeroFrame {
   /** At least one photo. */
   photos: readonly VenuePhoto[];
-  width: number;
-  height: number;
-  /** The height at the bottom that the content below covers. */
-  overlap: number;
   onOpenPhoto: (index: number) => void;
 }
 

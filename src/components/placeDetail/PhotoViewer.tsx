@@ -52,9 +52,6 @@ export function PhotoViewer({
           >
             {placeName}
           </AppText>
-          <View style={styles.caption}>
-            {visiblePhoto && <PhotoCaption photo={visiblePhoto} />}
-          </View>
         </View>
         {/* A browser scrolls the focused view with the arrow keys. */}
         <ScrollView {...scrollViewProps} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
@@ -72,6 +69,9 @@ export function PhotoViewer({
           ))}
         </ScrollView>
         <View style={[styles.bar, styles.controls]}>
+          <View aria-hidden style={styles.caption}>
+            {visiblePhoto && <PhotoCaption photo={visiblePhoto} />}
+          </View>
           <PhotoStepButtons
             variant="header"
             index={index}
@@ -98,6 +98,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.screenMargin,
   },
   title: { flex: 1 },
-  caption: { maxWidth: '50%' },
+  caption: {
+    position: 'absolute',
+    left: layout.screenMargin,
+    right: layout.screenMargin,
+    bottom: BAR_HEIGHT + spacing.sm,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   controls: { justifyContent: 'center', gap: spacing.xl },
 });

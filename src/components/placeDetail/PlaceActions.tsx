@@ -20,7 +20,7 @@ export function PlaceActions({ venue, place, onShare }: PlaceActionsProps): Reac
   const { id: placeId, phone } = place;
   const { ownPlace } = venue;
 
-  async function handleSaveCopy(): Promise<void> {
+  async function saveCopyAndNotify(): Promise<void> {
     if (!(await saveCopy())) return;
     showToast({
       variant: 'success',
@@ -44,7 +44,7 @@ export function PlaceActions({ venue, place, onShare }: PlaceActionsProps): Reac
         <RoundActionButton
           icon="bookmark-plus-outline"
           label="Save copy"
-          onPress={handleSaveCopy}
+          onPress={saveCopyAndNotify}
         />
       )}
       {ownPlace?.id === placeId && (

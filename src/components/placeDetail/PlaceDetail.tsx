@@ -5,7 +5,7 @@ import type { Place } from '@/api/types';
 import { LikeInButton } from '@/components/likeIns/LikeInButton';
 import { OfflineBanner } from '@/components/lists/ListStates';
 import { ShareSheet } from '@/components/sharing/ShareSheet';
-import { Button, CategoryCover } from '@/components/ui';
+import { Button } from '@/components/ui';
 import type { Venue } from '@/domain/venues';
 import { useOpenNoteSheet } from '@/hooks/likeIns/useOpenNoteSheet';
 import { useVenuePhotos } from '@/hooks/placeDetail/useVenuePhotos';
@@ -35,7 +35,7 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
   const category = useCategory(place.categoryId);
   const photos = useVenuePhotos(venue, place);
   const openNoteSheet = useOpenNoteSheet();
-  // `openCount` gives each opening a fresh form.
+  // `openCount` is the sheet's key, so each opening remounts the form.
   const [shareSheet, setShareSheet] = useState({ isOpen: false, openCount: 0 });
   // Held here, because the carousel remounts when the layout changes between narrow and wide.
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
@@ -46,14 +46,8 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
   const editNote = () => openNoteSheet(place.id);
   const openShareSheet = () => setShareSheet({ isOpen: true, openCount: shareSheet.openCount + 1 });
 
-  function renderHero(frame: HeroFrame): ReactNode {
-    return (
-      <CategoryCover category={category} emblemSize={70} style={styles.cover}>
-        {photos.length > 0 && (
-          <PhotoCarousel {...frame} photos={photos} onOpenPhoto={setViewerIndex} />
-        )}
-      </CategoryCover>
-    );
+  function renderPhotos(frame: HeroFrame): ReactNode {
+    return <PhotoCarousel {...frame} photos={photos} onOpenPhoto={setViewerIndex} />;
   }
 
   const footer = (
@@ -75,8 +69,8 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
     <>
       <DetailLayout
         title={place.name}
-        hasPhotos={photos.length > 0}
-        renderHero={renderHero}
+        category={category}
+        renderPhotos={photos.length > 0 ? renderPhotos : undefined}
         footer={footer}
       >
         <PlaceHeading venue={venue} place={place} />
@@ -111,7 +105,6 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
 }
 
 const styles = StyleSheet.create({
-  cover: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   likeInButton: { flexGrow: 4 },
   noteButton: { flexGrow: 1, paddingHorizontal: spacing.md },

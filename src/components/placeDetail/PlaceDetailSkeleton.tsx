@@ -2,21 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/ui';
-import { radii, spacing, useIsWideLayout, useTheme } from '@/theme';
+import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
+import { useCategory } from '@/hooks/places/useCategory';
+import { radii, spacing } from '@/theme';
 
 import { DetailLayout } from './DetailLayout';
 
 const ACTION_COUNT = 4;
 
 export function PlaceDetailSkeleton(): ReactNode {
-  const { colors, headerGradient } = useTheme();
-  // The narrow hero is behind the light status bar.
-  const heroColor = useIsWideLayout() ? colors.skeleton : headerGradient[0];
+  const category = useCategory(FALLBACK_CATEGORY_ID);
   return (
-    <DetailLayout
-      title="Place"
-      renderHero={({ height }) => <View style={{ height, backgroundColor: heroColor }} />}
-    >
+    <DetailLayout title="Place" category={category}>
       <SkeletonGroup label="Loading the place">
         <Skeleton width="60%" height={26} />
         <Skeleton width="85%" />

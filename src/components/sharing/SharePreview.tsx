@@ -14,7 +14,7 @@ import { useCategory } from '@/hooks/places/useCategory';
 import { useCategories, useFriendsById } from '@/store';
 import { radii, spacing, useTheme } from '@/theme';
 
-function explainPreview(venue: Venue, place: Place, ownerName: string): string {
+function getPreviewExplanation(venue: Venue, place: Place, ownerName: string): string {
   if (!venue.ownPlace) {
     return `Sending saves your own copy and shares that, without ${ownerName}’s photos or notes.`;
   }
@@ -87,7 +87,7 @@ export function SharePreview({ venue, place }: { venue: Venue; place: Place }): 
           color="textHeading"
         />
         <AppText variant="caption" color="textHeading" style={styles.text}>
-          {explainPreview(venue, place, owner ? getFirstName(owner) : 'your friend')}
+          {getPreviewExplanation(venue, place, owner ? getFirstName(owner) : 'your friend')}
         </AppText>
       </View>
     </View>

@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Friend, Place } from '@/api/types';
-import { FriendChecklist } from '@/components/friends/FriendChecklist';
+import { FriendChecklist, SEARCHABLE_FRIEND_COUNT } from '@/components/friends/FriendChecklist';
 import { Banner, Button, EmptyState, Sheet, TextField } from '@/components/ui';
 import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
 import type { Venue } from '@/domain/venues';
 import { useShareForm } from '@/hooks/sharing/useShareForm';
+import { useDeferredSessionExpiry } from '@/hooks/useDeferredSessionExpiry';
 import { useFriends } from '@/store';
 import { spacing } from '@/theme';
 
 import { SharePreview } from './SharePreview';
 
 const TITLE = 'Share with friends';
-const MIN_SEARCHABLE_FRIEND_COUNT = 3;
 
 interface ShareSheetProps {
   venue: Venue;
@@ -55,11 +55,12 @@ function NoFriendsSheet({ isOpen, onClose }: Pick<ShareSheetProps, 'isOpen' | 'o
 export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): ReactNode {
   const friendCount = useFriends().length;
   const form = useShareForm(venue, place);
-  // Above a keyboard there is room for the preview or for the search results, not both.
+  // Above a keyboard there is room for the preview or for the friend list, not both.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasUnsavedInput = form.message.trim() !== '';
+  useDeferredSessionExpiry(isOpen && hasUnsavedInput);
   if (friendCount === 0) return <NoFriendsSheet isOpen={isOpen} onClose={onClose} />;
 
-  const isSearchable = friendCount >= MIN_SEARCHABLE_FRIEND_COUNT;
   const recipientCount = form.recipientIds.length;
 
   async function submitForm(): Promise<void> {
@@ -71,8 +72,8 @@ export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): 
       isOpen={isOpen}
       onClose={onClose}
       title={TITLE}
-      isFullHeight={isSearchable}
-      hasUnsavedInput={form.message.trim() !== ''}
+      isFullHeight={friendCount >= SEARCHABLE_FRIEND_COUNT}
+      hasUnsavedInput={hasUnsavedInput}
       footer={
         <>
           {form.status === 'failed' && (
@@ -107,7 +108,6 @@ export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): 
       <FriendChecklist
         selectedIds={form.recipientIds}
         onChange={form.setRecipientIds}
-        isSearchable={isSearchable}
         getStatus={(friend) => describeExistingAccess(venue, friend)}
       />
     </Sheet>

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Friend, Place } from '@/api/types';
-import { PagedRows } from '@/components/lists/PagedRows';
-import { AppText, Avatar, Button, ListRow, Sheet, useConfirm } from '@/components/ui';
+import { AppText, Button, Sheet, useConfirm } from '@/components/ui';
 import { getFirstName } from '@/domain/userNames';
 import { useActions } from '@/store';
+
+import { FriendRows } from './FriendRows';
 
 interface SharedWithSheetProps {
   place: Place;
@@ -49,6 +50,19 @@ export function SharedWithSheet({
     onClose();
   }
 
+  function renderStopButton(friend: Friend): ReactNode {
+    return (
+      <Button
+        variant="destructiveText"
+        size="small"
+        label="Stop sharing"
+        aria-label={`Stop sharing with ${friend.displayName}`}
+        onPress={() => stopSharing(friend)}
+        style={styles.stopButton}
+      />
+    );
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
@@ -67,27 +81,9 @@ export function SharedWithSheet({
         They see everything but your private notes. Only you see this list.
       </AppText>
       <View>
-        <PagedRows
-          items={friends}
-          moreLabel="Show more friends"
-          renderItem={(friend) => (
-            <ListRow
-              key={friend.id}
-              title={friend.displayName}
-              subtitle={`@${friend.username}`}
-              leading={<Avatar user={friend} size={38} />}
-              trailing={
-                <Button
-                  variant="destructiveText"
-                  size="small"
-                  label="Stop sharing"
-                  aria-label={`Stop sharing with ${friend.displayName}`}
-                  onPress={() => stopSharing(friend)}
-                  style={styles.stopButton}
-                />
-              }
-            />
-          )}
+        <FriendRows
+          friends={friends}
+          getActionProps={(friend) => ({ trailing: renderStopButton(friend) })}
         />
       </View>
     </Sheet>

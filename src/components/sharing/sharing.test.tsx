@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { SEARCHABLE_FRIEND_COUNT } from '@/components/friends/FriendChecklist';
 import { buildFriend, buildFriendship, buildId, buildLikeIn, buildPlace } from '@test/factories';
 import { findButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
@@ -63,7 +64,8 @@ describe('the Share sheet', () => {
   });
 
   test('searches friends without accents', async () => {
-    const { user } = await openShareSheet([place]);
+    const otherFriends = Array.from({ length: SEARCHABLE_FRIEND_COUNT }, () => buildFriend());
+    const { user } = await openShareSheet([place], { friends: [marco, paivi, ...otherFriends] });
     await user.paste(await screen.findByRole('searchbox', { name: 'Search friends' }), 'paivi');
     expect(await findCheckbox(/^Päivi/)).toBeOnTheScreen();
     expect(screen.queryByRole('checkbox', { name: /^Marco/ })).not.toBeOnTheScreen();
@@ -78,7 +80,7 @@ describe('the Share sheet', () => {
     expect(await findCheckbox('Marco Rossi, Already saved it')).toBeOnTheScreen();
   });
 
-  test('leads to Friends when there are none', async () => {
+  test('links to Friends when the viewer has none', async () => {
     const { user } = await openShareSheet([place], { friends: [] });
     await user.press(await findButton('Add a friend'));
     expect(await screen.findByRole('heading', { name: 'Friends' })).toBeOnTheScreen();
@@ -143,7 +145,7 @@ describe("sharing a friend's place", () => {
   });
 });
 
-describe('who can see it', () => {
+describe('the Shared with sheet', () => {
   const place = buildPlace({ sharedWith: [marco.id, leila.id] });
 
   test.each([

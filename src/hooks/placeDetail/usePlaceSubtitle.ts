@@ -10,6 +10,9 @@ import { useDistanceFormatter } from '@/hooks/useDistanceFormatter';
 import { useLocation } from '@/hooks/useLocation';
 import { useFriendsById, useViewerId } from '@/store';
 
+/** About the accuracy of a position fix. */
+const ON_SITE_RADIUS_METERS = 20;
+
 /** "Restaurant · Helsinki · 350 m · Shared by Marco". It never prompts for the location. */
 export function usePlaceSubtitle(place: Place): string {
   const category = useCategory(place.categoryId);
@@ -26,6 +29,13 @@ export function usePlaceSubtitle(place: Place): string {
     return friendCount === 0 ? 'Private' : `Shared with ${formatCount(friendCount, 'friend')}`;
   }
 
-  const distance = position && formatDistance(getDistanceMeters(position, place));
-  return [category.name, place.city, distance, describeSharing()].filter(Boolean).join(' · ');
+  function describeDistance(): string | null {
+    if (!position) return null;
+    const distanceMeters = getDistanceMeters(position, place);
+    return distanceMeters < ON_SITE_RADIUS_METERS ? 'You’re here' : formatDistance(distanceMeters);
+  }
+
+  return [category.name, place.city, describeDistance(), describeSharing()]
+    .filter(Boolean)
+    .join(' · ');
 }
