@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createAccount, createPlace, makeFriends, sharePlace } from '@test/server/accounts';
+import { createPlace, sharePlace } from '@test/server/accounts';
 
+import { createAccountWithFriends } from './support/createAccountWithFriends';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
 
@@ -19,51 +20,45 @@ async function focusWithTab(target: Locator) {
   throw new Error(`${MAX_TAB_COUNT} presses of Tab did not focus ${target}`);
 }
 
-async function pressKeyOn(target: Locator, key: 'Enter' | 'Space') {
+async function focusAndPressKey(target: Locator, key: 'Enter' | 'Space') {
   await focusWithTab(target);
   await target.page().keyboard.press(key);
 }
 
-async function typeInto(page: Page, label: string, text: string) {
+async function typeIntoField(page: Page, label: string, text: string) {
   await focusWithTab(getField(page, label));
   await page.keyboard.type(text);
-}
-
-async function createFriends() {
-  const [aino, marco] = await Promise.all([createAccount('Aino'), createAccount('Marco')]);
-  await makeFriends(aino, marco);
-  return { aino, marco };
 }
 
 test('a place is saved and shared by keyboard alone, without location access', async ({
   openApp,
 }) => {
-  const { aino } = await createFriends();
+  const [aino] = await createAccountWithFriends('Marco');
   const page = await openApp({ position: null });
 
   await test.step('sign in', async () => {
-    await typeInto(page, 'Email', aino.email);
-    await typeInto(page, 'Password', aino.password);
+    await typeIntoField(page, 'Email', aino.email);
+    await typeIntoField(page, 'Password', aino.password);
     await page.keyboard.press('Enter');
   });
 
   await test.step('save a place', async () => {
-    await pressKeyOn(getButton(page, 'Add'), 'Enter');
-    await pressKeyOn(getButton(page, /^Pick from nearby results/), 'Enter');
+    await focusAndPressKey(getButton(page, 'Add'), 'Enter');
+    await focusAndPressKey(getButton(page, /^Pick from nearby results/), 'Enter');
     await expect(page.getByText('Where should we look?')).toBeVisible();
-    await pressKeyOn(getButton(page, 'Choose a city').last(), 'Enter');
+    await focusAndPressKey(getButton(page, 'Choose a city').last(), 'Enter');
     await expect(getField(page, 'Search cities')).toBeFocused();
-    await typeInto(page, 'Search cities', 'Helsinki');
-    await pressKeyOn(getButton(page, /^Helsinki/).first(), 'Enter');
-    await typeInto(page, 'Search in Helsinki', 'Ateneum');
-    await pressKeyOn(getButton(page, /^Ateneum, /).first(), 'Enter');
-    await pressKeyOn(getButton(page, 'Save place'), 'Enter');
+    await typeIntoField(page, 'Search cities', 'Helsinki');
+    await focusAndPressKey(getButton(page, /^Helsinki/).first(), 'Enter');
+    await typeIntoField(page, 'Search in Helsinki', 'Ateneum');
+    await focusAndPressKey(getButton(page, /^Ateneum, /).first(), 'Enter');
+    await focusAndPressKey(getButton(page, 'Save place'), 'Enter');
   });
 
   await test.step('share it', async () => {
-    await pressKeyOn(getButton(page, 'Share'), 'Enter');
-    await pressKeyOn(page.getByRole('checkbox', { name: 'Marco' }), 'Space');
-    await pressKeyOn(getButton(page, 'Send'), 'Enter');
+    await focusAndPressKey(getButton(page, 'Share'), 'Enter');
+    await focusAndPressKey(page.getByRole('checkbox', { name: 'Marco' }), 'Space');
+    await focusAndPressKey(getButton(page, 'Send'), 'Enter');
   });
 
   await expect(page.getByText(/Shared with 1 friend/).first()).toBeVisible();
@@ -71,17 +66,17 @@ test('a place is saved and shared by keyboard alone, without location access', a
 });
 
 test("a friend's pick is found, liked and given a note by keyboard alone", async ({ openApp }) => {
-  const { aino, marco } = await createFriends();
+  const [aino, marco] = await createAccountWithFriends('Marco');
   await sharePlace(marco, await createPlace(marco, { name: 'Trattoria Nova' }), aino);
   const page = await openApp({ account: aino });
 
-  await pressKeyOn(page.getByRole('tab', { name: 'Nearby' }), 'Enter');
-  await pressKeyOn(getButton(page, /^Trattoria Nova, number 1/), 'Enter');
+  await focusAndPressKey(page.getByRole('tab', { name: 'Nearby' }), 'Enter');
+  await focusAndPressKey(getButton(page, /^Trattoria Nova, number 1/), 'Enter');
   await expect(page.getByRole('heading', { name: 'What friends say' })).toBeVisible();
-  await pressKeyOn(page.getByRole('checkbox', { name: /^Like Trattoria Nova/ }), 'Space');
+  await focusAndPressKey(page.getByRole('checkbox', { name: /^Like Trattoria Nova/ }), 'Space');
   await expect(getField(page, 'Your note')).toBeFocused();
   await page.keyboard.type('Ask for the tiramisu');
-  await pressKeyOn(getButton(page, 'Save note'), 'Enter');
+  await focusAndPressKey(getButton(page, 'Save note'), 'Enter');
 
   await expect(getButton(page, 'Edit note')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: /^Like Trattoria Nova/ })).toBeFocused();

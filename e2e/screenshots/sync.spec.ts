@@ -6,8 +6,9 @@ import type { Operation, OutboxEntry } from '@/sync/operations';
 import { buildPlace } from '@test/factories';
 import { createAccount, createPlace } from '@test/server/accounts';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureScreenWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 /** Queues `operations` as an earlier offline session would have, without any form validation. */
 async function storeOperations(page: Page, userId: string, operations: Operation[]) {
@@ -63,10 +64,9 @@ test('refused changes', async ({ openApp }) => {
 
   await page.reload();
   await expect(page.getByText('2 changes couldn’t be saved')).toBeVisible();
-  await expect(page.getByText('Couldn’t save your changes to Trattoria Nova')).toBeInViewport();
-  await captureScreen(page, 'sync-refusal');
-  await page.getByRole('button', { name: 'Review' }).click();
+  await captureScreenWithText(page, 'sync-refusal', 'Couldn’t save your changes to Trattoria Nova');
+  await getButton(page, 'Review').click();
   await captureScreen(page, 'sync-drafts');
-  await page.getByRole('button', { name: 'Discard: New place' }).click();
+  await getButton(page, /^Discard: New place/).click();
   await captureScreen(page, 'sync-discard');
 });
