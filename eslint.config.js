@@ -3,12 +3,14 @@ const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** The layers of `src/`, outermost first. A layer imports only from the layers after it. */
-const LAYERS = [['screens'], ['components', 'hooks'], ['store'], ['sync'], ['api']];
+const LAYERS = [['screens'], ['components', 'hooks'], ['store'], ['sync'], ['services'], ['api']];
+const NON_DOMAIN_DIRECTORIES = [...LAYERS.flat(), 'navigation', 'theme'];
+const TOOLING_DIRECTORIES = ['./benchmarks', './dev', './e2e', './scripts', './test'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer.map((directory) => `./src/${directory}`),
   from: LAYERS.slice(0, index + 1).flatMap((outer) => outer.map((name) => `./src/${name}`)),
-  message: 'Imports point one way: screens, components and hooks, store, sync, api.',
+  message: 'Imports point one way: screens, components and hooks, store, sync, services, api.',
 }));
 
 const MISSING_IN_HERMES = 'Hermes does not implement it.';
@@ -50,7 +52,7 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: ['./src', './index.ts'], from: ['./dev', './test'] }] },
+        { zones: [...layerZones, { target: ['./src', './index.ts'], from: TOOLING_DIRECTORIES }] },
       ],
       'no-restricted-globals': [
         'error',
@@ -78,7 +80,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(@/(?!domain/)|react|expo)',
+              regex: `^(react|expo|(@/|(\\.\\./)+)(${NON_DOMAIN_DIRECTORIES.join('|')})\\b)`,
               allowTypeImports: true,
               message: 'src/domain holds pure functions and imports only types from the app.',
             },
