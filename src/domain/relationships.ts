@@ -1,5 +1,7 @@
 import type { Friend, Friendship, PublicUser } from '@/api/types';
 
+import { isOnboarding } from './userNames';
+
 /** A friendship or a request, from the viewer's side. */
 export interface Relationship {
   status: 'friend' | 'incoming' | 'sent';
@@ -33,6 +35,8 @@ function applyChange(current: Relationship | undefined, change: FriendshipChange
       return current && { ...current, status: 'friend' as const };
     case 'decline':
     case 'cancel':
+      // The server refuses both once the request has been accepted.
+      return current?.status === 'friend' ? current : undefined;
     case 'remove':
       return undefined;
   }
@@ -54,13 +58,18 @@ export function buildRelationships(
   return relationships;
 }
 
-/** The first incoming request or accepted friendship of `current` that `previous` lacks. */
+/**
+ * The first incoming request or accepted friendship of `current` that `previous` lacks. A user who
+ * signed up with an invite counts only once they have a name.
+ */
 export function findNewRelationship(
   previous: readonly Friendship[],
   current: readonly Friendship[],
 ): Relationship | undefined {
-  const previousRelationships = buildRelationships(previous, []);
+  const hasNamedUser = ({ user }: Friendship) => !isOnboarding(user);
+  const previousRelationships = buildRelationships(previous.filter(hasNamedUser), []);
   return current
+    .filter(hasNamedUser)
     .map(createRelationship)
     .find(
       ({ status, user }) =>

@@ -1,6 +1,12 @@
 import type { PublicUser } from '@/api/types';
 
 const MAX_NAME_COUNT = 2;
+const PROVISIONAL_USERNAME_PATTERN = /^user\d{10}$/;
+
+/** Until onboarding, the server sends a provisional username as `displayName`. */
+export function isOnboarding({ displayName, username }: PublicUser): boolean {
+  return displayName === username && PROVISIONAL_USERNAME_PATTERN.test(username);
+}
 
 export function getFirstName({ displayName }: Pick<PublicUser, 'displayName'>): string {
   return displayName.trim().split(/\s+/)[0] ?? displayName;

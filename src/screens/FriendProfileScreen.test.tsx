@@ -7,6 +7,7 @@ import { renderApp } from '@test/renderApp';
 import { listWrites } from '@test/requests';
 
 jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `pinfolk:/${path}`,
   openURL: jest.fn(),
 }));

@@ -6,8 +6,8 @@ import { MissingFriendState } from '@/components/friends/MissingFriendState';
 import { IconButton, Screen, StackHeader, useConfirm } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import { getFirstName } from '@/domain/userNames';
+import { useChangeFriendship } from '@/hooks/friends/useChangeFriendship';
 import { useFriendship } from '@/hooks/friends/useFriendship';
-import { useChangeFriendship } from '@/hooks/friends/useRelationships';
 import { useSharingCounts } from '@/hooks/friends/useSharingCounts';
 import type { RootScreenProps } from '@/navigation/types';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PublicUser } from '@/api/types';
 import { Button, Card } from '@/components/ui';
 import type { Relationship } from '@/domain/relationships';
-import { useChangeFriendship } from '@/hooks/friends/useRelationships';
+import { useChangeFriendship } from '@/hooks/friends/useChangeFriendship';
 import { spacing } from '@/theme';
 
 import { UserSummary } from './UserSummary';

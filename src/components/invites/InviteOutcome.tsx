@@ -6,9 +6,10 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import { AppText, Avatar, Banner, Button, type ButtonProps } from '@/components/ui';
 import { getFirstName } from '@/domain/userNames';
-import { useChangeFriendship } from '@/hooks/friends/useRelationships';
+import { useChangeFriendship } from '@/hooks/friends/useChangeFriendship';
 import { useSharingCounts } from '@/hooks/friends/useSharingCounts';
-import { useInviteRedemption, type InvitePreview } from '@/hooks/invites/useReceivedInvite';
+import type { InvitePreview } from '@/hooks/invites/useInvitePreview';
+import { useInviteRedemption } from '@/hooks/invites/useInviteRedemption';
 import { spacing } from '@/theme';
 
 type InviteStatus = InvitePreview['status'];
@@ -49,7 +50,7 @@ interface InviteOutcomeProps {
   onClose: () => void;
 }
 
-/** Who sent an invite, its state, and the one thing that the viewer can do about it. */
+/** Who sent an invite, its state, and the action that the state allows. */
 export function InviteOutcome({ preview, onClose }: InviteOutcomeProps): ReactNode {
   const navigation = useNavigation();
   const changeFriendship = useChangeFriendship();

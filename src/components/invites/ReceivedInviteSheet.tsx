@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import { Banner, Button, Sheet, SkeletonRows, TextField } from '@/components/ui';
 import { parseInviteCode } from '@/domain/typedInput';
-import { useInvitePreview } from '@/hooks/invites/useReceivedInvite';
+import { useInvitePreview } from '@/hooks/invites/useInvitePreview';
 
 import { InviteOutcome } from './InviteOutcome';
 
@@ -71,7 +71,7 @@ export function ReceivedInviteSheet({
   onClose,
 }: ReceivedInviteSheetProps): ReactNode {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Your invite" icon="ticket-outline">
+    <Sheet isOpen={isOpen} onClose={onClose} title="Join a friend" icon="ticket-outline">
       <InviteLookup key={initialCode} initialCode={initialCode} onClose={onClose} />
     </Sheet>
   );

@@ -98,7 +98,7 @@ describe('a link', () => {
     const { credentials } = services.tokenStorage;
     services.tokenStorage.credentials = null;
     const { unmount } = await startApp(services, `/invite/${CODE}`);
-    await findButton('Sign in');
+    await findButton('Create account');
     await unmount();
 
     services.tokenStorage.credentials = credentials;
@@ -113,7 +113,7 @@ describe('a link', () => {
 
     await startApp(services);
     await screen.findByText('No places yet');
-    expect(screen.queryByText('Your invite')).toBeNull();
+    expect(screen.queryByText('Join a friend')).toBeNull();
   });
 
   test.each([

@@ -1,5 +1,5 @@
+import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
 
 import { getInviteLinkCode } from '@/domain/inviteLinks';
 import { useActions } from '@/store';

@@ -1,8 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/api/client';
 import type { Schemas } from '@/api/types';
-import { useActions, useApi } from '@/store';
+import { useApi } from '@/store';
 
 export type InvitePreview = Schemas['InvitePreview'];
 
@@ -27,24 +27,5 @@ export function useInvitePreview(code: string | null): {
     error: isFetching ? null : error,
     isLoading: isFetching,
     reload: () => void refetch(),
-  };
-}
-
-/** `onRedeemed` runs once the new friendship has been pulled. */
-export function useInviteRedemption(
-  code: string,
-  onRedeemed: () => void,
-): { redeemInvite: () => void; isRedeeming: boolean; error: Error | null } {
-  const api = useApi();
-  const { refresh } = useActions();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () =>
-      unwrapResponse(api.POST('/invites/{code}/redemption', { params: { path: { code } } })),
-    onSuccess: () => refresh(),
-  });
-  return {
-    redeemInvite: () => mutate(undefined, { onSuccess: onRedeemed }),
-    isRedeeming: isPending,
-    error,
   };
 }
