@@ -10,10 +10,13 @@ test('an invite link survives sign-in and a reload, and asks first', async ({ op
   const [aino, marco] = await Promise.all(['Aino', 'Marco'].map(createAccount));
   const code = await createInviteCode(aino);
   const page = await openApp({ path: `/invite/${code}` });
-  await expect(page).toHaveURL('/sign-in');
+  await expect(page).toHaveURL('/sign-up');
   // A reload aborts an IndexedDB write that has not committed.
   await expect.poll(() => readStoredValues(page)).toContain(code);
   await page.reload();
+  await expect(getButton(page, 'Create account')).toBeVisible();
+  await getButton(page, 'Sign in').click();
+  await expect(page).toHaveURL('/sign-in');
   await signIn(page, marco);
 
   await getButton(page, 'Accept invite').click();

@@ -13,6 +13,12 @@ export async function signIn(page: Page, { email, password }: { email: string; p
 /** Starts on Sign-in. */
 export async function signUp(page: Page, email: string) {
   await getButton(page, 'Create an account').click();
+  await submitSignUpForm(page, email);
+}
+
+/** Sign-in has the same fields, so this first waits for Sign-up. */
+export async function submitSignUpForm(page: Page, email: string) {
+  await expect(getButton(page, 'Create account')).toBeVisible();
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(PASSWORD);
   await getButton(page, 'Create account').click();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildMe } from '@test/factories';
 import { createFakeLocation } from '@test/fakes/location';
@@ -26,7 +27,7 @@ test('saves the name, and the phone number in E.164', async () => {
   await fillField('Phone (optional)', '+358 (0)40-123 4567');
   await submitName(' Aino  Laine ');
 
-  await screen.findByRole('button', { name: 'Allow location' });
+  await screen.findByText('Step 2 of 2');
   expect(listRequestBodies(services, 'PATCH /me')).toEqual([
     { displayName: 'Aino Laine', phone: '+358401234567' },
   ]);
@@ -40,23 +41,32 @@ test('requires a name', async () => {
   expect(await screen.findByText('Name required')).toBeOnTheScreen();
 });
 
-test.each([
-  ['Allow location', 'denied'],
-  ['Not now', 'undetermined'],
-])('"%s" leads to Places with the permission %s', async (buttonName, expectedPermission) => {
-  const { services } = await renderOnboarding();
-
-  await submitName();
-  await pressButton(buttonName);
-
-  expect(await screen.findByText('No places yet')).toBeOnTheScreen();
-  expect(await services.location.getPermission()).toBe(expectedPermission);
+const LOCATION_BUTTONS = Platform.select({
+  ios: [['Continue', 'denied']],
+  default: [
+    ['Allow location', 'denied'],
+    ['Not now', 'undetermined'],
+  ],
 });
+
+test.each(LOCATION_BUTTONS)(
+  '"%s" leads to Places with the permission %s',
+  async (buttonName, expectedPermission) => {
+    const { services } = await renderOnboarding();
+    await submitName();
+    await screen.findByText('Step 2 of 2');
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText('No places yet')).toBeOnTheScreen();
+    expect(await services.location.getPermission()).toBe(expectedPermission);
+  },
+);
 
 test('resumes at the location step after a restart', async () => {
   const { services, unmount } = await renderOnboarding();
   await submitName();
-  await screen.findByRole('button', { name: 'Allow location' });
+  await screen.findByText('Step 2 of 2');
 
   await unmount();
   await startApp(services);

@@ -7,6 +7,19 @@ import { fillField, pressButton, waitForFieldValue } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
 import { buildRefusal, listRequestBodies, stubMeUpdate, stubSession } from '@test/requests';
 
+// iOS draws this button natively, with the label that its `buttonType` selects.
+jest.mock('expo-apple-authentication', () => {
+  const { Button } = jest.requireActual('react-native');
+  const actual = jest.requireActual('expo-apple-authentication');
+  const titles = { [actual.AppleAuthenticationButtonType.CONTINUE]: 'Continue with Apple' };
+  return {
+    ...actual,
+    AppleAuthenticationButton: ({ buttonType, onPress }) => (
+      <Button title={titles[buttonType]} onPress={onPress} />
+    ),
+  };
+});
+
 const CREDENTIAL = { identityToken: 'identity-token', nonce: 'nonce', fullName: 'Aino Laine' };
 const NEW_USER = buildMe({ displayName: null });
 
@@ -67,10 +80,13 @@ describe('sign-in', () => {
     expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
   });
 
-  test('says that an invite is waiting', async () => {
+  test('is reachable from an invite link, and keeps the invite', async () => {
     await renderApp({ path: '/invite/K7M2QX9P' });
+    await screen.findByRole('button', { name: 'Create account' });
 
-    expect(await screen.findByText('An invite is waiting')).toBeOnTheScreen();
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('Sign in to join your friend.')).toBeOnTheScreen();
   });
 });
 
@@ -82,10 +98,17 @@ describe('an identity provider', () => {
     expect(screen.queryByRole('button', { name: 'Continue with Google' })).toBeNull();
   });
 
+  test('shows the whole label that its guidelines allow', async () => {
+    const google = { kind: 'prompt', name: 'google', requestCredential: async () => null } as const;
+    await renderApp({ services: { identityProviders: [google] } });
+
+    expect(screen.getByText('Continue with Google')).toBeOnTheScreen();
+  });
+
   test('sends its token with the nonce and the waiting invite', async () => {
     const { services } = await renderWithApple(undefined, '/invite/K7M2QX9P');
     stubSession(services, 'POST /auth/session', { user: NEW_USER, isNewAccount: true });
-    await screen.findByText('An invite is waiting');
+    await screen.findByRole('button', { name: 'Create account' });
 
     await pressButton('Continue with Apple');
 
@@ -109,7 +132,7 @@ describe('an identity provider', () => {
     await waitForFieldValue('Your name', 'Aino Laine');
     await pressButton('Continue');
 
-    await screen.findByRole('button', { name: 'Allow location' });
+    await screen.findByText('Step 2 of 2');
     expect(services.serverData.me.displayName).toBe('Aino Laine');
   });
 
@@ -145,6 +168,12 @@ describe('an identity provider', () => {
 });
 
 describe('sign-up', () => {
+  test('opens from an invite link, with its code', async () => {
+    await renderApp({ path: '/invite/K7M2QX9P' });
+
+    await waitForFieldValue('Invite code (optional)', 'K7M2QX9P');
+  });
+
   test.each([
     ['a pasted link', 'https://pinfolk.example/invite/k7m2qx9p', 'K7M2QX9P'],
     ['malformed text', 'K7M', null],

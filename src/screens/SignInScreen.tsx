@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -33,21 +33,23 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
     if (!signIn.isPending) signIn.mutate(credentials);
   });
 
+  const isExpired = session.status === 'signedOut' && session.isExpired;
+  // Most users who open an invite link have no account yet.
+  const isInvitee = inviteCode !== null && !isExpired;
+  useEffect(() => {
+    if (isInvitee) navigation.navigate('SignUp');
+  }, [isInvitee, navigation]);
+
   return (
     <AuthScreen title="Pinfolk" subtitle="Your places. Your friends’ best finds." isHeroLarge>
-      {session.status === 'signedOut' && session.isExpired && (
+      {isExpired && (
         <Banner
           icon="lock-clock"
           title="Your session has ended"
           message="Sign in again to pick up where you left off."
         />
       )}
-      {inviteCode !== null && (
-        <InviteWaitingBanner
-          message="Sign in or create an account to join your friend."
-          action={{ label: 'I’m new', onPress: () => navigation.navigate('SignUp') }}
-        />
-      )}
+      {inviteCode !== null && <InviteWaitingBanner message="Sign in to join your friend." />}
       <EmailField
         control={control}
         name="email"

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.screenMargin,
     paddingVertical: spacing.xl,
   },
-  spaciousHero: { paddingTop: 52, paddingBottom: 56 },
+  spaciousHero: { paddingTop: 36, paddingBottom: 44 },
   back: { position: 'absolute', top: 10, left: layout.screenMargin },
   title: { marginTop: spacing.sm },
   subtitle: { maxWidth: '100%' },

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui';
 import type { EmbeddedIdentityProvider, IdentityCredential } from '@/services/identity/types';
 import { layout, useTheme } from '@/theme';
 
-import { PROVIDER_LABELS } from './IdentityButton';
+import { PROVIDER_LABELS } from './providerLabels';
 
 interface EmbeddedIdentityButtonProps {
   provider: EmbeddedIdentityProvider;
@@ -44,7 +44,6 @@ export function EmbeddedIdentityButton({
         variant="offline"
         message={`${PROVIDER_LABELS[provider.name]} sign-in didn’t load.`}
         action={{ label: 'Reload', onPress: () => setHasFailed(false) }}
-        style={styles.fullWidth}
       />
     );
   }
@@ -53,20 +52,13 @@ export function EmbeddedIdentityButton({
       <View
         ref={containerRef}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={[styles.fullWidth, styles.container]}
+        style={styles.container}
       />
-      {isLoading && (
-        <ActivityIndicator
-          aria-label="Signing in"
-          color={colors.primary}
-          style={styles.fullWidth}
-        />
-      )}
+      {isLoading && <ActivityIndicator aria-label="Signing in" color={colors.primary} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fullWidth: { width: '100%' },
   container: { minHeight: layout.minTouchTarget, alignItems: 'center', justifyContent: 'center' },
 });

@@ -10,7 +10,8 @@ import { useServices } from '@/services/ServicesProvider';
 import { spacing, useTheme } from '@/theme';
 
 import { EmbeddedIdentityButton } from './EmbeddedIdentityButton';
-import { IdentityButton, PROVIDER_LABELS } from './IdentityButton';
+import { PromptIdentityButton } from './PromptIdentityButton';
+import { PROVIDER_LABELS } from './providerLabels';
 
 function IdentityError({ error, providerLabel }: { error: Error; providerLabel: string }) {
   const navigation = useNavigation();
@@ -53,7 +54,7 @@ export function IdentitySignIn(): ReactNode {
       <View style={styles.buttons}>
         {identityProviders.map((provider) =>
           provider.kind === 'prompt' ? (
-            <IdentityButton
+            <PromptIdentityButton
               key={provider.name}
               provider={provider}
               isLoading={isPending && latestProvider === provider.name}
@@ -80,5 +81,5 @@ export function IdentitySignIn(): ReactNode {
 const styles = StyleSheet.create({
   separator: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rule: { flex: 1, height: 2, borderRadius: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  buttons: { gap: spacing.md },
 });

@@ -1,19 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Banner, type Action } from '@/components/ui';
+import { Banner } from '@/components/ui';
 
-interface InviteWaitingBannerProps {
-  message: string;
-  action?: Action;
-}
-
-export function InviteWaitingBanner({ message, action }: InviteWaitingBannerProps): ReactNode {
-  return (
-    <Banner
-      icon="account-heart-outline"
-      title="An invite is waiting"
-      message={message}
-      action={action}
-    />
-  );
+export function InviteWaitingBanner({ message }: { message: string }): ReactNode {
+  return <Banner icon="account-heart-outline" title="An invite is waiting" message={message} />;
 }

@@ -10,7 +10,7 @@ interface SubmitButtonProps {
   isPending: boolean;
   /** The failure of the latest submission. */
   error: Error | null;
-  /** A way forward from `error`, offered in its banner. */
+  /** The recovery action in the banner of `error`. */
   errorAction?: Action;
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button, Card, ListRow } from '@/components/ui';
@@ -26,7 +26,7 @@ export function LocationStep(): ReactNode {
   }
 
   return (
-    <AuthScreen title="See what’s near you" subtitle="Pinfolk works best with your location.">
+    <AuthScreen title="See what’s nearby" subtitle="Pinfolk works best with your location.">
       <StepIndicator stepNumber={2} />
       <Card style={styles.card} contentStyle={styles.cardContent}>
         <ListRow
@@ -42,16 +42,23 @@ export function LocationStep(): ReactNode {
         <ListRow
           icon="shield-lock-outline"
           title="Never tracked"
-          subtitle="Your position isn’t stored or shown to friends"
+          subtitle="Your position isn’t stored or shared"
         />
       </Card>
-      <Button
-        icon="crosshairs-gps"
-        label="Allow location"
-        isLoading={isPrompting}
-        onPress={requestPermission}
-      />
-      <Button variant="text" label="Not now" onPress={finishOnboarding} />
+      {Platform.OS === 'ios' ? (
+        // Apple's guidelines allow only one neutral button before the system's prompt.
+        <Button label="Continue" isLoading={isPrompting} onPress={requestPermission} />
+      ) : (
+        <>
+          <Button
+            icon="crosshairs-gps"
+            label="Allow location"
+            isLoading={isPrompting}
+            onPress={requestPermission}
+          />
+          <Button variant="text" label="Not now" onPress={finishOnboarding} />
+        </>
+      )}
     </AuthScreen>
   );
 }
