@@ -1,16 +1,12 @@
 import * as v from 'valibot';
 
 const pushDataSchema = v.variant('type', [
-  v.object({
-    type: v.literal('recommendation'),
-    placeId: v.string(),
-    recommendationId: v.string(),
-  }),
+  v.object({ type: v.literal('recommendation'), placeId: v.string() }),
   v.object({ type: v.literal('like_in'), placeId: v.string() }),
   v.object({ type: v.literal('friend_request') }),
 ]);
 
-export type PushData = v.InferOutput<typeof pushDataSchema>;
+type PushData = v.InferOutput<typeof pushDataSchema>;
 
 /** Returns null for `data` that this build does not know. */
 export function parsePushData(data: unknown): PushData | null {

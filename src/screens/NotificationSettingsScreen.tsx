@@ -45,7 +45,7 @@ export function NotificationSettingsScreen(): ReactNode {
         ))}
       </RowGroup>
       <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-        Recommendations always reach your Inbox, and requests your Friends tab.
+        You’ll always find recommendations in your Inbox, and requests in Friends.
       </AppText>
     </ScrollScreen>
   );

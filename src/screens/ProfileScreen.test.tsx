@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildFriendship, buildLikeIn, buildMe, buildPlace, VIEWER_ID } from '@test/factories';
 import { createFakeFiles } from '@test/fakes/files';
@@ -16,6 +16,13 @@ jest.mock('expo-constants', () => ({
 
 function renderProfile(subpath = '', options: FakeServicesOptions = {}) {
   return renderApp({ path: `/profile${subpath}`, signedIn: {}, ...options });
+}
+
+async function confirmSignOut() {
+  await pressButton('Sign out');
+  await screen.findByRole('heading', { name: 'Sign out?' });
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+  await screen.findByRole('button', { name: 'Sign in' });
 }
 
 describe('Profile', () => {
@@ -57,27 +64,29 @@ describe('Profile', () => {
     );
   });
 
-  test('signing out deletes the token and the exported files', async () => {
+  test('signing out deletes the token', async () => {
+    const { services } = await renderProfile();
+
+    await confirmSignOut();
+
+    await waitFor(() => expect(services.tokenStorage.credentials).toBeNull());
+  });
+
+  test('signing out deletes the exported files', async () => {
     const files = createFakeFiles();
     await files.exportFile({ name: 'places.geojson', mimeType: 'application/geo+json', text: '' });
-    const { services, user } = await renderProfile('', { services: { files } });
+    await renderProfile('', { services: { files } });
 
-    await pressButton('Sign out');
-    await screen.findByRole('heading', { name: 'Sign out?' });
-    await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+    await confirmSignOut();
 
-    await screen.findByRole('button', { name: 'Sign in' });
-    await waitFor(() => expect(services.tokenStorage.credentials).toBeNull());
     expect(files.exportedFiles).toEqual([]);
   });
 
-  test('signing out removes the delivered notifications', async () => {
+  test('signing out dismisses the delivered notifications', async () => {
     const notifications = createFakeNotifications();
-    const { user } = await renderProfile('', { services: { notifications } });
+    await renderProfile('', { services: { notifications } });
 
-    await pressButton('Sign out');
-    await screen.findByRole('heading', { name: 'Sign out?' });
-    await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+    await confirmSignOut();
 
     await waitFor(() => expect(notifications.device.dismissCount).toBe(1));
   });
@@ -167,6 +176,18 @@ describe('Edit profile', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('removes the photo once confirmed', async () => {
+    const me = buildMe({ avatarUrl: '/users/1/avatar/1' });
+    const { services } = await renderProfile('/edit', { signedIn: { me } });
+    stubMeUpdate(services, 'DELETE /me/avatar', { avatarUrl: null });
+
+    await pressButton('Change photo');
+    await pressButton('Remove photo');
+    await pressButton('Remove');
+
+    expect(await screen.findByRole('button', { name: 'Add a photo' })).toBeOnTheScreen();
   });
 
   test('a failed photo upload can be retried', async () => {

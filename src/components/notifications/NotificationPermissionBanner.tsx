@@ -12,7 +12,7 @@ export function NotificationPermissionBanner(): ReactNode {
       return (
         <Banner
           icon="cellphone"
-          message="Notifications arrive in the Pinfolk phone app. What you choose here applies to all your phones."
+          message="These choices apply to the Pinfolk app on your phone. The website sends no notifications."
         />
       );
     case 'undetermined':

@@ -4,13 +4,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { parsePushData } from '@/domain/pushData';
 import { usePushTokenRegistration } from '@/hooks/notifications/usePushTokenRegistration';
 import { useServices } from '@/services/ServicesProvider';
-import { useActions } from '@/store';
 
 /** Registers the device for push, and opens the subject of a tapped notification. */
 export function PushNotifications(): null {
   const navigation = useNavigation();
   const { notifications } = useServices();
-  const { markRecommendationsRead } = useActions();
   usePushTokenRegistration();
 
   const openSubject = useEffectEvent((data: unknown) => {
@@ -18,10 +16,9 @@ export function PushNotifications(): null {
     if (!push) return;
     if (push.type === 'friend_request') {
       navigation.navigate('Tabs', { screen: 'Friends' }, { pop: true });
-      return;
+    } else {
+      navigation.navigate('PlaceDetail', { placeId: push.placeId });
     }
-    if (push.type === 'recommendation') void markRecommendationsRead([push.recommendationId]);
-    navigation.navigate('PlaceDetail', { placeId: push.placeId });
   });
 
   useEffect(() => notifications?.subscribeToTaps((data) => openSubject(data)), [notifications]);

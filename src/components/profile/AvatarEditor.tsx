@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessages';
 import { PhotoProblemBanner } from '@/components/photos/PhotoProblemBanner';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
-import { Avatar, Banner, Button, ListRow, showToast } from '@/components/ui';
+import { Avatar, Banner, Button, ListRow, showToast, useConfirm } from '@/components/ui';
 import { useUpdateAvatar } from '@/hooks/profile/useUpdateAvatar';
 import { usePhotoChooser } from '@/hooks/usePhotoChooser';
 import type { PhotoSource } from '@/services/photoPicker';
@@ -17,6 +17,7 @@ export function AvatarEditor(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { choosePhotos, isPreparing, problem } = usePhotoChooser();
   const update = useUpdateAvatar();
+  const confirm = useConfirm();
 
   function saveAvatar(uri: string | null): void {
     const message = uri === null ? 'Photo removed' : 'Photo saved';
@@ -28,9 +29,15 @@ export function AvatarEditor(): ReactNode {
     if (photo) saveAvatar(photo.uri);
   }
 
-  function removeAvatar(): void {
+  async function removeAvatar(): Promise<void> {
     setIsSheetOpen(false);
-    saveAvatar(null);
+    const isConfirmed = await confirm({
+      title: 'Remove your photo?',
+      message: 'Friends will see your initials instead.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) saveAvatar(null);
   }
 
   return (

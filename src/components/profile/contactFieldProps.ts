@@ -10,7 +10,7 @@ export const NAME_FIELD_PROPS = {
 
 export const PHONE_FIELD_PROPS = {
   label: 'Phone (optional)',
-  hint: 'Only your friends see it, so they can call you.',
+  hint: 'Only friends see it, to call you.',
   inputMode: 'tel',
   autoComplete: 'tel',
   enterKeyHint: 'done',

@@ -6,11 +6,11 @@ import type { Me } from '@/api/types';
 import { showToast } from '@/components/ui';
 import { useActions, useApi, useMe } from '@/store';
 
-export type NotificationSettings = Me['notificationSettings'];
+type NotificationSettings = Me['notificationSettings'];
 
 const MUTATION_KEY = ['notificationSettings'];
 
-/** A change shows at once, and is reverted with a toast if the server does not take it. */
+/** A change shows at once, and is reverted with a toast if the server does not save it. */
 export function useNotificationSettings(): {
   settings: NotificationSettings;
   changeSettings: (changes: Partial<NotificationSettings>) => void;

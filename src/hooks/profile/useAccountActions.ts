@@ -43,16 +43,12 @@ type AccountActions = Record<'signOut' | 'signOutOtherDevices' | 'deleteAccount'
 export function useAccountActions(): AccountActions {
   const api = useApi();
   const actions = useActions();
-  const { files, notifications } = useServices();
+  const { files } = useServices();
   const confirm = useConfirm();
   const unsyncedCount = useUnsyncedCount();
 
   async function endSession(): Promise<void> {
-    await Promise.allSettled([
-      files.deleteExports(),
-      notifications?.dismissAll(),
-      actions.signOut(),
-    ]);
+    await Promise.allSettled([files.deleteExports(), actions.signOut()]);
   }
 
   function requireConfirmation(options: ConfirmOptions, action: BlockingAction): BlockingAction {
