@@ -48,7 +48,7 @@ describe('the list', () => {
     expect(await findButton('Select all in Helsinki')).toBeOnTheScreen();
   });
 
-  test('drops that offer once a place is shared', async () => {
+  test('does not offer to share once a place is shared', async () => {
     await renderFriends([friendship], [buildPlace({ sharedWith: [marco.id] })]);
     await findButton('Marco Rossi, @marco');
     expect(screen.queryByRole('button', { name: 'Share places with Marco' })).toBeNull();
@@ -122,6 +122,33 @@ describe('requests', () => {
     await waitFor(() => expect(services.serverData.friendships).toEqual([]));
   });
 
+  test('cancels a request only while it is pending', async () => {
+    const { services, user } = await renderFriends([sentRequest]);
+    const handler = jest.fn(() => ({ status: 204 }));
+    services.network.stub('DELETE /friendships/{id}', handler);
+
+    await user.press(await findButton('Cancel request to Marco Rossi'));
+
+    const expectedRequest = expect.objectContaining({ query: { status: 'pending' } });
+    await waitFor(() => expect(handler).toHaveBeenCalledWith(expectedRequest));
+  });
+
+  test.each([
+    ['Cancel request to Marco Rossi', 'DELETE', sentRequest],
+    ['Decline Marco Rossi', 'PATCH', incomingRequest],
+  ])('"%s" announces a friendship that has already started', async (label, method, request) => {
+    const { services, user } = await renderFriends([request]);
+    services.network.stub(`${method} /friendships/{id}`, () => {
+      services.serverData.friendships = [friendship];
+      return buildRefusal(409, 'friend_request_not_pending');
+    });
+
+    await user.press(await findButton(label));
+
+    expect(await screen.findByText('Marco is now your friend')).toBeOnTheScreen();
+    expect(await findButton('Marco Rossi, @marco')).toBeOnTheScreen();
+  });
+
   test('cancels a sent request without an error when it is already gone', async () => {
     const { services, user } = await renderFriends([sentRequest]);
     services.network.stub('DELETE /friendships/{id}', () => {
@@ -132,6 +159,25 @@ describe('requests', () => {
     await waitFor(() => expect(listWrites(services)).toHaveLength(1));
     expect(await screen.findByText('No friends yet')).toBeOnTheScreen();
     expect(screen.queryByText(/Couldn’t/)).toBeNull();
+  });
+});
+
+describe('an invited friend without a name', () => {
+  const provisionalName = 'user3915072188';
+  const user = { ...marco, displayName: provisionalName, username: provisionalName };
+
+  test('is listed without the provisional username', async () => {
+    await renderFriends([{ ...friendship, user }]);
+    expect(await findButton('New friend, Setting up their profile')).toBeOnTheScreen();
+  });
+
+  test('is announced once the name arrives', async () => {
+    const { services } = await renderFriends([{ ...friendship, user }]);
+
+    services.serverData.friendships = [friendship];
+    await act(async () => services.enterForeground());
+
+    expect(await screen.findByText('Marco is now your friend')).toBeOnTheScreen();
   });
 });
 

@@ -67,6 +67,7 @@ export function SharePlacesScreen({
       illustration="search"
       title="No matches"
       message="Try another name or tag."
+      action={{ label: 'Show all places', onPress: () => setQuery('') }}
     />
   ) : (
     <EmptyState

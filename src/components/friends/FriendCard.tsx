@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PublicUser } from '@/api/types';
-import { Button, Card, Icon } from '@/components/ui';
+import { Button, Card, Icon, ListRow } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
-import { getFirstName } from '@/domain/userNames';
+import { getFirstName, isOnboarding } from '@/domain/userNames';
 import { spacing } from '@/theme';
 
 import { UserSummary } from './UserSummary';
@@ -25,11 +25,24 @@ export const FriendCard = memo(function FriendCard({
 }: FriendCardProps) {
   const navigation = useNavigation();
   const detail = receivedCount > 0 ? `Shares ${formatCount(receivedCount, 'place')}` : undefined;
+  const openProfile = () => navigation.navigate('FriendProfile', { userId: friend.id });
 
+  if (isOnboarding(friend)) {
+    return (
+      <Card contentStyle={styles.onboardingContent}>
+        <ListRow
+          icon="account-clock-outline"
+          title="New friend"
+          subtitle="Setting up their profile"
+          onPress={openProfile}
+        />
+      </Card>
+    );
+  }
   return (
     <Card
       label={[friend.displayName, `@${friend.username}`, detail].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('FriendProfile', { userId: friend.id })}
+      onPress={openProfile}
       contentStyle={styles.content}
       accessory={
         isSharingOffered && (
@@ -52,5 +65,6 @@ export const FriendCard = memo(function FriendCard({
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  onboardingContent: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   shareButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

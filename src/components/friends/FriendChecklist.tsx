@@ -31,7 +31,7 @@ export function FriendChecklist({
 }: FriendChecklistProps): ReactNode {
   const friends = useFriends();
   const [query, setQuery] = useState('');
-  const [leadingIds] = useState(() => new Set(selectedIds));
+  const [initialSelectedIds] = useState(() => new Set(selectedIds));
 
   const terms = parseQuery(query);
   const matches = friends
@@ -40,7 +40,7 @@ export function FriendChecklist({
     )
     .sort(
       (a, b) =>
-        Number(leadingIds.has(b.id)) - Number(leadingIds.has(a.id)) ||
+        Number(initialSelectedIds.has(b.id)) - Number(initialSelectedIds.has(a.id)) ||
         getPriority(b) - getPriority(a),
     );
 

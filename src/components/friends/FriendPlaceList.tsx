@@ -5,10 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Friend } from '@/api/types';
 import { PickCard } from '@/components/likeIns/PickCard';
-import { getRowKey, getRowType } from '@/components/lists/listRows';
 import { OfflineBanner } from '@/components/lists/ListStates';
-import { LiveList } from '@/components/lists/LiveList';
-import { contentColumnStyle, EmptyState, SectionTitle } from '@/components/ui';
+import { rowStyles, SectionedList } from '@/components/lists/SectionedList';
+import { EmptyState, SectionTitle } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import { getFirstName } from '@/domain/userNames';
 import { useVenues } from '@/hooks/venues/useVenues';
@@ -16,14 +15,13 @@ import { spacing } from '@/theme';
 
 import { buildFriendPlaceRows, type FriendPlaceRow } from './friendPlaceRows';
 
-/** A friend's places, each quoting that friend's note when there is one. */
-export function FriendPlaceList({
-  friend,
-  header,
-}: {
+interface FriendPlaceListProps {
   friend: Friend;
   header: ReactNode;
-}): ReactNode {
+}
+
+/** A friend's places, each quoting that friend's note when there is one. */
+export function FriendPlaceList({ friend, header }: FriendPlaceListProps): ReactNode {
   const venues = useVenues();
   const insets = useSafeAreaInsets();
   const rows = useMemo(() => buildFriendPlaceRows(venues, friend.id), [venues, friend.id]);
@@ -35,10 +33,10 @@ export function FriendPlaceList({
         <SectionTitle
           title={row.title}
           detail={formatCount(row.placeCount, 'place')}
-          style={styles.heading}
+          style={rowStyles.heading}
         />
       ) : (
-        <View style={styles.card}>
+        <View style={rowStyles.card}>
           <PickCard venue={row.venue} place={row.place} preferredFriendIds={friendIds} />
         </View>
       ),
@@ -46,32 +44,27 @@ export function FriendPlaceList({
   );
 
   return (
-    <LiveList
-      data={rows}
-      getKey={getRowKey}
-      getItemType={getRowType}
+    <SectionedList
+      rows={rows}
       renderItem={renderRow}
-      ListHeaderComponent={
+      header={
         <View style={styles.header}>
           <OfflineBanner />
           {header}
         </View>
       }
-      ListEmptyComponent={
+      emptyState={
         <EmptyState
           isCompact
           title="Nothing shared yet"
           message={`The places ${getFirstName(friend)} shares with you will appear here, with their notes.`}
         />
       }
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumnStyle, paddingTop: spacing.xl },
   header: { gap: spacing.md, paddingBottom: spacing.lg },
-  heading: { paddingTop: spacing.xs, paddingBottom: 10 },
-  card: { paddingBottom: spacing.md },
 });

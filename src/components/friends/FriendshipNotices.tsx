@@ -12,7 +12,7 @@ export function FriendshipNotices(): null {
   const navigation = useNavigation();
   const friendships = useFriendships();
   const hasCompletedPull = useHasCompletedPull();
-  const previousRef = useRef<readonly Friendship[] | null>(null);
+  const previousFriendshipsRef = useRef<readonly Friendship[] | null>(null);
 
   const showNotice = useEffectEvent(({ status, user }: Relationship) => {
     if (status === 'incoming') {
@@ -26,11 +26,9 @@ export function FriendshipNotices(): null {
       });
       return;
     }
-    // Until onboarding, a user who signed up with an invite has only a provisional username.
-    const hasName = user.displayName !== user.username;
     showToast({
       variant: 'success',
-      message: hasName ? `${getFirstName(user)} is now your friend` : 'You have a new friend',
+      message: `${getFirstName(user)} is now your friend`,
       action: {
         label: 'Share places',
         onPress: () => navigation.navigate('SharePlaces', { friendId: user.id }),
@@ -39,11 +37,12 @@ export function FriendshipNotices(): null {
   });
 
   useEffect(() => {
-    // The first pull on a device brings old friendships, which are not announced.
+    // The first pull on a device returns existing friendships, which are not announced.
     if (!hasCompletedPull) return;
     const relationship =
-      previousRef.current && findNewRelationship(previousRef.current, friendships);
-    previousRef.current = friendships;
+      previousFriendshipsRef.current &&
+      findNewRelationship(previousFriendshipsRef.current, friendships);
+    previousFriendshipsRef.current = friendships;
     if (relationship) showNotice(relationship);
   }, [friendships, hasCompletedPull]);
 

@@ -16,7 +16,7 @@ export function MissingFriendState({ title }: { title: string }): ReactNode {
         <EmptyState
           illustration="locked"
           title="No longer a friend"
-          message="You can’t see each other’s places any more. Your own places are still in your book."
+          message="You can’t see each other’s places any more. Copies you saved are still yours."
           action={{
             label: 'Back to Friends',
             onPress: () => navigation.navigate('Tabs', { screen: 'Friends' }, { pop: true }),

@@ -3,18 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/api/types';
-import { getRowKey, getRowType } from '@/components/lists/listRows';
-import { LiveList } from '@/components/lists/LiveList';
+import { SectionedList, type ListContentProps } from '@/components/lists/SectionedList';
 import { PlaceThumbnail } from '@/components/places/PlaceCover';
-import {
-  Badge,
-  Button,
-  Card,
-  CheckboxRow,
-  contentColumnStyle,
-  ListRow,
-  SectionTitle,
-} from '@/components/ui';
+import { Badge, Button, Card, CheckboxRow, ListRow, SectionTitle } from '@/components/ui';
 import type { PlaceSelection, SelectionRow } from '@/hooks/friends/usePlaceSelection';
 import { useCategory } from '@/hooks/places/useCategory';
 import { layout, spacing } from '@/theme';
@@ -52,21 +43,12 @@ function PlaceOption({ place, isShared, isChecked, onChange }: PlaceOptionProps)
   );
 }
 
-interface PlaceSelectionListProps extends PlaceSelection {
-  /** See `LiveList`. */
-  resetKey: string;
-  header: ReactNode;
-  emptyState: ReactNode;
-}
-
 export function PlaceSelectionList({
-  rows,
   selectedIds,
   setSelected,
-  resetKey,
   header,
-  emptyState,
-}: PlaceSelectionListProps): ReactNode {
+  ...listProps
+}: PlaceSelection & ListContentProps): ReactNode {
   function renderRow({ item: row }: ListRenderItemInfo<SelectionRow>) {
     if (row.type === 'place') {
       return (
@@ -101,21 +83,15 @@ export function PlaceSelectionList({
   }
 
   return (
-    <LiveList
-      data={rows}
-      getKey={getRowKey}
-      getItemType={getRowType}
-      resetKey={resetKey}
+    <SectionedList
+      {...listProps}
       renderItem={renderRow}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={<View>{emptyState}</View>}
-      contentContainerStyle={styles.content}
+      header={<View style={styles.header}>{header}</View>}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumnStyle, paddingTop: spacing.xl, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   heading: { minHeight: layout.minTouchTarget + spacing.xs },
   selectAll: { marginRight: -spacing.sm },

@@ -17,9 +17,7 @@ export function UserSummary({ user, detail }: UserSummaryProps): ReactNode {
     <View style={styles.summary}>
       <Avatar user={user} size={52} />
       <View style={styles.text}>
-        <AppText variant="cardTitle" numberOfLines={2}>
-          {user.displayName}
-        </AppText>
+        <AppText variant="cardTitle">{user.displayName}</AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           @{user.username}
         </AppText>
