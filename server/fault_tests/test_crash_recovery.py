@@ -12,14 +12,8 @@ import httpx2
 from PIL import Image
 
 from tests.auth.support import sign_up
-from tests.places.support import (
-    build_place_body,
-    create_friendship,
-    edit_place,
-    get_place,
-    get_versions,
-    upload_photo,
-)
+from tests.friendships.support import create_friendship
+from tests.places.support import build_place_body, edit_place, get_place, get_versions, upload_photo
 from tests.support import Account
 
 WRITER_COUNT = 6

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 from limits.storage import MemoryStorage
-from sqlalchemy import delete
+from sqlalchemy import delete, event
 from sqlalchemy.orm import Session
 
 from dev.databases import (
@@ -23,6 +23,8 @@ from pinfolk.migrations.runner import upgrade_database
 from pinfolk.models.users import User
 from pinfolk.rate_limits.limiter import RateLimiter
 from pinfolk.settings import DatabaseSettings, Settings
+from tests.friendships.support import create_friendship
+from tests.places.support import create_place
 from tests.support import PASSWORD, Account
 
 PASSWORD_HASH_ROUNDS = 4
@@ -127,3 +129,54 @@ def create_user(client, engine, settings):
             return Account(client, user.id, user.email, user.username, token)
 
     return insert_user
+
+
+@pytest.fixture
+def owner(create_user):
+    return create_user("Aino")
+
+
+@pytest.fixture
+def create_friend(create_user, owner, push_sender):
+    """Create a friend of `owner`, and clear the recorded pushes."""
+
+    def create_owners_friend(display_name="Bea", **columns):
+        friend = create_user(display_name, **columns)
+        create_friendship(owner, friend)
+        push_sender.sent.clear()
+        return friend
+
+    return create_owners_friend
+
+
+@pytest.fixture
+def friend(create_friend):
+    return create_friend()
+
+
+@pytest.fixture
+def stranger(create_user):
+    return create_user("Sam")
+
+
+@pytest.fixture
+def private_place_id(owner):
+    return create_place(owner)
+
+
+@pytest.fixture
+def shared_place_id(owner, friend):
+    return create_place(owner, shared_with=[friend])
+
+
+@pytest.fixture
+def executed_statements(engine):
+    """The SQL statements that `engine` has run. Clear the list before the measured request."""
+    statements = []
+
+    def record_statement(statement, **_):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    yield statements
+    event.remove(engine, "before_cursor_execute", record_statement)

@@ -36,12 +36,17 @@ def test_reset_replaces_the_password(client, create_user, reset_password):
     assert sign_in(client, aino.email, NEW_PASSWORD).status_code == 200
 
 
-def test_reset_ends_other_sessions_and_starts_one(client, create_user, reset_password):
+def test_reset_ends_the_other_sessions(create_user, reset_password):
     aino = create_user()
 
-    result = reset_password(aino)
+    reset_password(aino)
 
     assert aino.get("/me").status_code == 401
+
+
+def test_reset_starts_a_session(client, create_user, reset_password):
+    result = reset_password(create_user())
+
     assert get_me(client, result["token"]).status_code == 200
 
 
@@ -89,6 +94,11 @@ def test_only_an_unconfirmed_account_opens_on_its_friends(
     result = reset_password(create_user(is_email_confirmed=was_confirmed))
 
     assert result["shouldReviewFriends"] is not was_confirmed
+
+
+def test_reset_confirms_the_address(create_user, reset_password):
+    result = reset_password(create_user(is_email_confirmed=False))
+
     assert result["user"]["isEmailConfirmed"] is True
 
 

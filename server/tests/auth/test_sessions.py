@@ -3,7 +3,6 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 from pydantic import SecretStr
-from sqlalchemy import event
 
 from pinfolk.auth.tokens import decode_session_token, encode_session_token
 from tests.auth.support import get_me, sign_in
@@ -65,15 +64,10 @@ def test_signing_out_other_devices_leaves_other_users_signed_in(create_user):
     assert marco.get("/me").status_code == 200
 
 
-def test_authentication_takes_one_query(create_user, engine):
+def test_authentication_takes_one_query(create_user, executed_statements):
     aino = create_user()
-    statements = []
+    executed_statements.clear()
 
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
     aino.get("/users", params={"query": ""})
-    event.remove(engine, "before_cursor_execute", record_statement)
 
-    assert len(statements) == 1
+    assert len(executed_statements) == 1

@@ -7,15 +7,9 @@ from pinfolk.geo.importer import import_region
 from pinfolk.models.geo import Region
 from tests.auth.support import get_last_code
 from tests.contract.examples import POSITION
+from tests.friendships.support import create_friendship, request_friendship
 from tests.geo.extracts import create_extract
-from tests.places.support import (
-    create_category,
-    create_friendship,
-    create_photo,
-    create_place,
-    recommend_place,
-    request_friendship,
-)
+from tests.places.support import create_category, create_photo, create_place, recommend_place
 from tests.support import encode_image, get_json
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from pinfolk.friendships import service
 from pinfolk.models.friendships import Friendship
-from tests.places.support import create_friendship, request_friendship
+from tests.friendships.support import create_friendship, request_friendship
 from tests.support import get_error, get_json
 
 
@@ -61,12 +61,13 @@ def test_an_accepted_friendship_cannot_be_declined(addressee, request_url):
     assert get_error(response) == (409, "friend_request_not_pending")
 
 
-def test_a_third_user_cannot_answer_or_delete_a_request(create_user, request_url):
-    stranger = create_user()
+def test_a_third_user_cannot_answer_a_request(stranger, request_url):
+    response = stranger.patch(request_url, json={"status": "accepted"})
 
-    answered = stranger.patch(request_url, json={"status": "accepted"})
+    assert get_error(response) == (404, "friendship_not_found")
 
-    assert get_error(answered) == (404, "friendship_not_found")
+
+def test_a_third_user_cannot_delete_a_request(stranger, request_url):
     assert get_error(stranger.delete(request_url)) == (404, "friendship_not_found")
 
 
@@ -156,16 +157,19 @@ def test_a_friend_never_gets_the_email_address(requester, addressee):
     assert requester.email not in addressee.get("/friendships").text
 
 
-def test_the_friend_limit_applies_to_both_users(
-    requester, addressee, request_url, create_user, monkeypatch
-):
-    monkeypatch.setattr(service, "MAX_FRIENDS", 1)
-    create_friendship(requester, create_user())
+class TestRequesterAtTheFriendLimit:
+    @pytest.fixture(autouse=True)
+    def reach_friend_limit(self, requester, request_url, create_user, monkeypatch):
+        monkeypatch.setattr(service, "MAX_FRIENDS", 1)
+        create_friendship(requester, create_user())
 
-    accepted = addressee.patch(request_url, json={"status": "accepted"})
-    requested = request_friendship(requester, create_user())
+    def test_their_request_cannot_be_accepted(self, addressee, request_url):
+        response = addressee.patch(request_url, json={"status": "accepted"})
 
-    assert get_error(accepted) == get_error(requested) == (409, "friend_limit_reached")
+        assert get_error(response) == (409, "friend_limit_reached")
+
+    def test_they_cannot_send_a_request(self, requester, stranger):
+        assert get_error(request_friendship(requester, stranger)) == (409, "friend_limit_reached")
 
 
 def test_a_request_and_its_acceptance_each_send_one_push(

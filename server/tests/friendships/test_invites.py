@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from pinfolk.invites.codes import parse_invite_code
 from pinfolk.models.friendships import Invite
-from tests.places.support import create_friendship, request_friendship
+from tests.friendships.support import create_friendship, request_friendship
 from tests.support import get_error, get_json
 
 
@@ -49,10 +49,15 @@ def test_an_invite_lasts_14_days(inviter):
     assert timedelta(days=13, hours=23) < lifetime <= timedelta(days=14)
 
 
-def test_a_preview_names_the_inviter_and_changes_nothing(invitee, code):
+def test_a_preview_names_the_inviter(invitee, code):
     preview = get_json(invitee.get(f"/invites/{code}"))
 
     assert (preview["status"], preview["inviter"]["displayName"]) == ("valid", "Aino")
+
+
+def test_a_preview_creates_no_friendship(invitee, code):
+    get_json(invitee.get(f"/invites/{code}"))
+
     assert list_friendship_statuses(invitee) == []
 
 

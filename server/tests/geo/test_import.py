@@ -25,6 +25,12 @@ def test_command_names_the_region_after_the_file(extract, run_command, tmp_path)
     result = run_command("import", extract.write_file(tmp_path / "tampere.osm.pbf"))
 
     assert result.stdout == "Imported region tampere with 1 place.\n"
+
+
+def test_list_shows_each_region_with_its_place_count(extract, import_extract, run_command):
+    extract.add_cafe("Cafe")
+    import_extract(extract, "tampere")
+
     assert run_command("list").stdout.startswith("tampere\t1 place\t")
 
 

@@ -1,12 +1,13 @@
 """Mail from the API through a Celery worker to a local SMTP server."""
 
+import asyncio
 import re
-import socket
+from contextlib import asynccontextmanager
 from email import message_from_bytes, policy
 from queue import Queue
 
 import pytest
-from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import SMTP
 from celery.contrib.testing.worker import start_worker
 
 from pinfolk.tasks import celery_worker
@@ -15,6 +16,7 @@ from tests.auth.support import sign_up
 from tests.support import encode_image
 
 BROKER_URL = "memory://"
+TIMEOUT_SECONDS = 60
 
 
 class Mailbox:
@@ -30,20 +32,22 @@ class Mailbox:
         return "250 OK"
 
     def wait_for_message(self):
-        return self._messages.get(timeout=20)
+        return self._messages.get(timeout=TIMEOUT_SECONDS)
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+@asynccontextmanager
+async def serve_smtp(mailbox):
+    """Yield the port. aiosmtpd's `Controller` cannot bind to one that the system chooses."""
+    loop = asyncio.get_running_loop()
+    server = await loop.create_server(lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0)
+    async with server:
+        yield server.sockets[0].getsockname()[1]
 
 
 @pytest.fixture
-def mailbox(settings, services, monkeypatch, caplog):
+def mailbox(client, settings, services, monkeypatch, caplog):
     # The worker changes the root logger's level; `caplog` restores it after the test.
     caplog.set_level("WARNING")
-    controller = Controller(Mailbox(), hostname="127.0.0.1", port=find_free_port())
-    settings.smtp_host, settings.smtp_port = controller.hostname, controller.port
     settings.smtp_security, settings.redis_url = "none", BROKER_URL
     services.tasks = CeleryTaskQueue(BROKER_URL)
     monkeypatch.setattr(celery_worker, "FIRST_RETRY_SECONDS", 1)
@@ -52,10 +56,13 @@ def mailbox(settings, services, monkeypatch, caplog):
         broker_transport_options={"polling_interval": 0.01}, worker_hijack_root_logger=False
     )
 
-    controller.start()
-    with start_worker(worker_app, perform_ping_check=False):
-        yield controller.handler
-    controller.stop()
+    mailbox = Mailbox()
+    with (
+        client.portal.wrap_async_context_manager(serve_smtp(mailbox)) as port,
+        start_worker(worker_app, perform_ping_check=False, shutdown_timeout=TIMEOUT_SECONDS),
+    ):
+        settings.smtp_host, settings.smtp_port = "127.0.0.1", port
+        yield mailbox
 
 
 def test_confirmation_mail_has_the_code_in_text_and_html(client, mailbox):

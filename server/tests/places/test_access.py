@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.friendships.support import remove_friend
 from tests.places.support import (
     build_place_body,
     create_photo,
@@ -11,7 +12,6 @@ from tests.places.support import (
     get_place,
     get_versions,
     recommend_place,
-    remove_friend,
 )
 from tests.support import encode_image, get_json
 
@@ -124,13 +124,16 @@ def test_an_unreadable_record_answers_exactly_like_a_missing_one(stranger, ids):
             assert unreadable.json() == missing.json(), endpoint
 
 
-def test_private_notes_and_shares_go_to_the_owner_only(owner, friend):
+def test_private_notes_go_to_the_owner_only(owner, friend):
     place_id = create_place(owner, shared_with=[friend], notes="Door code 1234")
 
-    own_view, friend_view = get_place(owner, place_id), get_place(friend, place_id)
+    assert get_place(owner, place_id)["notes"] == "Door code 1234"
+    assert get_place(friend, place_id)["notes"] is None
 
-    assert (own_view["notes"], own_view["sharedWith"]) == ("Door code 1234", [str(friend.id)])
-    assert (friend_view["notes"], friend_view["sharedWith"]) == (None, [])
+
+def test_the_list_of_shares_goes_to_the_owner_only(owner, friend, shared_place_id):
+    assert get_place(owner, shared_place_id)["sharedWith"] == [str(friend.id)]
+    assert get_place(friend, shared_place_id)["sharedWith"] == []
 
 
 def test_no_response_reveals_a_non_friend_who_liked_a_place(owner, friend, create_friend):

@@ -41,10 +41,15 @@ def test_a_place_cannot_use_another_users_category(owner, friend, private_place_
     assert get_error(created) == get_error(edited) == (422, "unknown_category")
 
 
-def test_a_repeated_id_returns_the_category_to_its_creator_only(owner, stranger):
+def test_a_repeated_id_returns_the_category_to_its_creator(owner):
     category = get_json(create_category(owner))
 
     assert get_json(create_category(owner, id=category["id"], name="Other name")) == category
+
+
+def test_another_users_id_is_refused(owner, stranger):
+    category = get_json(create_category(owner))
+
     assert get_error(create_category(stranger, id=category["id"])) == (409, "id_conflict")
 
 

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.places.support import recommend_place, remove_friend
+from tests.friendships.support import remove_friend
+from tests.places.support import recommend_place
 from tests.support import encode_image, get_json
 
 

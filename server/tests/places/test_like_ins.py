@@ -1,13 +1,7 @@
 import pytest
 
-from tests.places.support import (
-    create_friendship,
-    create_place,
-    get_place,
-    like_place,
-    remove_friend,
-    share_place,
-)
+from tests.friendships.support import create_friendship, remove_friend
+from tests.places.support import create_place, get_place, like_place, share_place
 from tests.support import get_json
 
 

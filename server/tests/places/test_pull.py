@@ -3,15 +3,14 @@ from uuid import uuid4
 import pytest
 
 from pinfolk.places.schemas import PlaceResponse
+from tests.friendships.support import create_friendship, remove_friend
 from tests.places.support import (
-    create_friendship,
     create_photo,
     create_place,
     edit_place,
     get_place,
     get_versions,
     like_place,
-    remove_friend,
     share_place,
 )
 from tests.support import get_error, get_json

@@ -1,7 +1,6 @@
 """List and pull endpoints run a fixed number of queries, the session check included."""
 
 import pytest
-from sqlalchemy import event
 
 from tests.places.support import (
     create_category,
@@ -15,20 +14,13 @@ from tests.support import get_json
 
 
 @pytest.fixture
-def count_queries(engine):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
+def count_queries(executed_statements):
     def count_request_queries(send_request):
-        statements.clear()
+        executed_statements.clear()
         assert send_request().status_code in (200, 304)
-        return len(statements)
+        return len(executed_statements)
 
-    event.listen(engine, "before_cursor_execute", record_statement)
-    yield count_request_queries
-    event.remove(engine, "before_cursor_execute", record_statement)
+    return count_request_queries
 
 
 def test_each_list_takes_one_query_however_long_it_is(owner, create_friend, count_queries):

@@ -8,6 +8,7 @@ import pytest
 from sqlalchemy import text
 
 from pinfolk.models.places import LikeIn, PlaceShare
+from tests.friendships.support import request_friendship
 from tests.places.support import (
     build_place_body,
     create_photo,
@@ -15,7 +16,6 @@ from tests.places.support import (
     edit_place,
     get_place,
     get_versions,
-    request_friendship,
     upload_photo,
 )
 from tests.support import count_rows, get_json, list_stored_files

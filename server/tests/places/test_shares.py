@@ -1,24 +1,20 @@
 from uuid import uuid4
 
-from tests.places.support import (
-    create_friendship,
-    create_place,
-    get_place,
-    get_versions,
-    remove_friend,
-    request_friendship,
-    share_place,
-)
+from tests.friendships.support import create_friendship, remove_friend, request_friendship
+from tests.places.support import create_place, get_place, get_versions, share_place
 from tests.support import get_error, get_json
 
 
-def test_a_share_makes_the_place_readable_without_notifying(
-    owner, friend, private_place_id, push_sender
-):
+def test_a_share_makes_the_place_readable(owner, friend, private_place_id):
     place = share_place(owner, private_place_id, friend)
 
     assert place["visibility"] == "friends_selected"
     assert list(get_versions(friend)) == [private_place_id]
+
+
+def test_a_share_sends_no_recommendation_or_push(owner, friend, private_place_id, push_sender):
+    share_place(owner, private_place_id, friend)
+
     assert (get_json(friend.get("/recommendations")), push_sender.sent) == ([], [])
 
 

@@ -9,8 +9,9 @@ from dataclasses import dataclass, field
 from random import Random
 from uuid import UUID, uuid4
 
+from tests.friendships.support import request_friendship
 from tests.places.reference_model import ReferenceModel
-from tests.places.support import build_place_body, edit_place, recommend_place, request_friendship
+from tests.places.support import build_place_body, edit_place, recommend_place
 from tests.support import Account, get_json
 
 STEP_COUNT = int(os.environ.get("STATEFUL_STEP_COUNT", "400"))

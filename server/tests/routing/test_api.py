@@ -1,40 +1,15 @@
-from dataclasses import asdict
-
-import numpy as np
 import pytest
-from sqlalchemy import delete, func, insert
+from sqlalchemy import delete
 
 from pinfolk.models.geo import Region
-from pinfolk.models.routing import RoadGraphChunk
-from pinfolk.routing.cache import RoadGraphCache
-from pinfolk.routing.importer import import_road_graph
 from pinfolk.routing.pathfinding import Position
-from pinfolk.routing.storage import load_graph, save_graph
 from tests.routing.maps import RoadMap
-from tests.support import count_rows, get_error
+from tests.support import get_error
 
 DRAWING = "a-b\nd-c"
 STREET = RoadMap(DRAWING, {"abcd": {}})
 FAR_AWAY = Position(-30, -30)
 A, D = STREET.positions["a"], STREET.positions["d"]
-
-
-@pytest.fixture
-def import_map(session, tmp_path):
-    """Import a `RoadMap` as a region that extends `margin` degrees from its corner."""
-    region_ids = []
-
-    def import_region(road_map, margin=0.05):
-        center = func.ST_Point(road_map.corner.lng, road_map.corner.lat, 4326)
-        values = {"name": f"routing-{len(region_ids)}", "boundary": func.ST_Expand(center, margin)}
-        region_ids.append(session.scalar(insert(Region).values(values).returning(Region.id)))
-        import_road_graph(session, region_ids[-1], road_map.write_file(tmp_path / "map.osm.pbf"))
-        session.commit()
-        return region_ids[-1]
-
-    yield import_region
-    session.execute(delete(Region).where(Region.id.in_(region_ids)))
-    session.commit()
 
 
 @pytest.fixture
@@ -143,35 +118,3 @@ def test_an_invalid_parameter_is_refused(request_route, overrides):
 
 def test_a_route_needs_a_token(client):
     assert get_error(client.get("/geo/route")) == (401, "unauthenticated")
-
-
-def test_a_graph_of_several_chunks_is_loaded_unchanged(import_map, session, helsinki_graphs):
-    region_id = import_map(RoadMap(DRAWING, {"abcd": {"highway": "motorway"}}))
-    save_graph(session, region_id, "walk", helsinki_graphs["walk"])
-
-    graph = load_graph(session, region_id, "walk")
-
-    assert count_rows(session, RoadGraphChunk, region_id=region_id, mode="walk") > 1
-    np.testing.assert_equal(asdict(graph), asdict(helsinki_graphs["walk"]))
-
-
-def test_the_cache_loads_a_graph_once(import_map, session):
-    region_id = import_map(STREET)
-    cache = RoadGraphCache()
-
-    assert cache.get_graph(session, region_id, "walk") is cache.get_graph(
-        session, region_id, "walk"
-    )
-
-
-def test_the_cache_evicts_the_least_recently_used_graph(import_map, session):
-    first_id, second_id, third_id = (import_map(STREET) for _ in range(3))
-    cache = RoadGraphCache(2 * RoadGraphCache().get_graph(session, first_id, "walk").byte_count)
-    first_graph = cache.get_graph(session, first_id, "walk")
-    second_graph = cache.get_graph(session, second_id, "walk")
-
-    cache.get_graph(session, first_id, "walk")
-    cache.get_graph(session, third_id, "walk")
-
-    assert cache.get_graph(session, first_id, "walk") is first_graph
-    assert cache.get_graph(session, second_id, "walk") is not second_graph

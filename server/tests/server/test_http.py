@@ -40,8 +40,11 @@ def test_unhandled_exception_is_a_500_that_the_web_client_can_read(app, client, 
     assert response.headers["Access-Control-Allow-Origin"] == settings.web_url
 
 
-def test_unknown_route_and_method_have_the_error_shape(client):
+def test_unknown_route_has_the_error_shape(client):
     assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
+def test_unknown_method_has_the_error_shape(client):
     assert get_error(client.post("/health")) == (405, "method_not_allowed")
 
 

@@ -8,7 +8,8 @@ from pinfolk.mail.sender import SmtpMailSender
 from pinfolk.production import create_production_services
 from pinfolk.tasks.runner import TaskRunner
 from tests.auth.support import sign_in, sign_up
-from tests.places.support import create_friendship, create_place, recommend_place
+from tests.friendships.support import create_friendship
+from tests.places.support import create_place, recommend_place
 from tests.support import get_error
 
 
@@ -46,13 +47,21 @@ def outage(request):
     request.getfixturevalue(request.param)
 
 
-def test_api_answers_503_without_postgresql_and_then_recovers(client, create_user, database_url):
+def test_api_answers_503_without_postgresql(client, create_user, database_url):
     aino = create_user()
 
     with refuse_connections(database_url):
         responses = [aino.get("/me"), client.get("/health"), sign_in(client, aino.email)]
 
     assert {get_error(response) for response in responses} == {(503, "service_unavailable")}
+
+
+def test_api_recovers_when_postgresql_returns(create_user, database_url):
+    aino = create_user()
+
+    with refuse_connections(database_url):
+        aino.get("/me")
+
     assert aino.get("/me").status_code == 200
 
 

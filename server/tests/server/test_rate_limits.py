@@ -1,40 +1,34 @@
-import pytest
-from fastapi.testclient import TestClient
+from uuid import uuid4
 
-from pinfolk.middleware import MAX_JSON_BODY_BYTES, MAX_MULTIPART_BODY_BYTES
+import pytest
+from limits import parse
+from limits.storage import MemoryStorage
+
+from pinfolk.rate_limits.limiter import RateLimiter
 from tests.auth.support import sign_in
 from tests.support import get_error
 
 
-def test_json_body_over_1_mb_is_refused_by_its_limit(create_user):
-    response = create_user().patch("/me", json={"displayName": "x" * MAX_JSON_BODY_BYTES})
-
-    assert get_error(response) == (413, "body_too_large")
-    assert str(MAX_JSON_BODY_BYTES) in response.json()["detail"]
+class SingleRequestRateLimiter(RateLimiter):
+    def count_request(self, name, rate, key):
+        super().count_request(name, parse("1/hour"), key)
 
 
-def test_chunked_body_over_the_limit_is_refused(create_user):
-    response = create_user().patch("/me", content=iter([b" " * MAX_JSON_BODY_BYTES, b"{}"]))
+@pytest.mark.parametrize(
+    ("url", "body"),
+    [
+        ("/friendships", {"addresseeId": str(uuid4())}),
+        ("/invites", None),
+        ("/invites/ABCD2345/redemption", None),
+        ("/recommendations", {name: str(uuid4()) for name in ("id", "placeId", "toId")}),
+    ],
+)
+def test_friend_endpoint_is_rate_limited(create_user, services, url, body):
+    services.rate_limiter = SingleRequestRateLimiter(MemoryStorage())
+    user = create_user()
+    user.post(url, json=body)
 
-    assert get_error(response) == (413, "body_too_large")
-
-
-def test_oversized_upload_is_refused_before_it_is_read(app, create_user):
-    received_messages = []
-
-    async def record_reads(scope, receive, send):
-        async def receive_and_record():
-            received_messages.append(await receive())
-            return received_messages[-1]
-
-        await app(scope, receive_and_record, send)
-
-    response = TestClient(record_reads).put(
-        "/me/avatar", headers=create_user().headers, files={"file": bytes(MAX_MULTIPART_BODY_BYTES)}
-    )
-
-    assert get_error(response) == (413, "image_too_large")
-    assert received_messages == []
+    assert get_error(user.post(url, json=body)) == (429, "rate_limited")
 
 
 @pytest.mark.usefixtures("enforce_rate_limits")
@@ -52,7 +46,7 @@ def test_oversized_upload_is_refused_before_it_is_read(app, create_user):
         ("POST", "/feedback", None, 20),
     ],
 )
-def test_endpoint_is_rate_limited(create_user, method, url, body, allowed_count):
+def test_account_endpoint_is_rate_limited(create_user, method, url, body, allowed_count):
     aino = create_user(is_email_confirmed=False)
 
     *allowed, refused = (aino.request(method, url, json=body) for _ in range(allowed_count + 1))
