@@ -48,8 +48,8 @@ function getCardNames() {
     .map((card) => card.props.accessibilityLabel.split(',')[0]);
 }
 
-function expectCards(names) {
-  return waitFor(() => expect(getCardNames()).toEqual(names));
+function waitForCardNames(expectedNames) {
+  return waitFor(() => expect(getCardNames()).toEqual(expectedNames));
 }
 
 /** Returns a signed-in device that has never completed a pull. */
@@ -64,7 +64,7 @@ function createDeviceWithoutCache(isOnline) {
 describe('cards', () => {
   test('ranks places by like-in count, then by last edit', async () => {
     await renderPlaces();
-    await expectCards(['Trattoria Nova', 'Bäckerei Süß', 'Lamp Room']);
+    await waitForCardNames(['Trattoria Nova', 'Bäckerei Süß', 'Lamp Room']);
   });
 
   test.each([
@@ -117,7 +117,7 @@ describe('cards', () => {
     const { services } = await renderPlaces([bakery]);
     services.serverData.places = [bakery, trattoria];
     await act(async () => services.enterForeground());
-    await expectCards(['Trattoria Nova', 'Bäckerei Süß']);
+    await waitForCardNames(['Trattoria Nova', 'Bäckerei Süß']);
   });
 });
 
@@ -128,7 +128,7 @@ describe('filters', () => {
   ])('limits the list to %s', async (name, expectedNames) => {
     const { user } = await renderPlaces();
     await user.press(screen.getByRole('radio', { name }));
-    await expectCards(expectedNames);
+    await waitForCardNames(expectedNames);
   });
 
   test.each([
@@ -137,7 +137,7 @@ describe('filters', () => {
   ])('finds a place by "%s"', async (query, expectedName) => {
     const { user } = await renderPlaces();
     await user.paste(screen.getByLabelText('Search names and tags'), query);
-    await expectCards([expectedName]);
+    await waitForCardNames([expectedName]);
   });
 
   test('widens a search that has no match in the current scope', async () => {
@@ -145,7 +145,7 @@ describe('filters', () => {
     await user.press(screen.getByRole('radio', { name: 'Mine' }));
     await user.paste(screen.getByLabelText('Search names and tags'), 'jazz');
     await user.press(await screen.findByRole('button', { name: 'Search all places' }));
-    await expectCards(['Lamp Room']);
+    await waitForCardNames(['Lamp Room']);
   });
 
   test.each([
@@ -181,10 +181,14 @@ describe('states', () => {
     expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
   });
 
-  test('keeps cached places under a banner while offline', async () => {
+  test('shows a banner while offline', async () => {
     await renderPlaces([bakery], false);
     expect(await screen.findByText(/^You’re offline/)).toBeOnTheScreen();
-    await expectCards(['Bäckerei Süß']);
+  });
+
+  test('shows cached places while offline', async () => {
+    await renderPlaces([bakery], false);
+    await waitForCardNames(['Bäckerei Süß']);
   });
 
   test('shows skeletons during the first load', async () => {

@@ -20,6 +20,11 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
   return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }
 
+/** Renders `children` in the dark theme, whatever the user's preference. */
+export function DarkThemeScope({ children }: { children: ReactNode }): ReactNode {
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return use(ThemeContext);
 }

@@ -10,7 +10,7 @@ import { getCoverPhotoId, type Venue } from '@/domain/venues';
 import { useCategory } from '@/hooks/places/useCategory';
 import { useSharingSummary } from '@/hooks/places/useSharingSummary';
 import { useIsPending } from '@/store';
-import { spacing, useTheme } from '@/theme';
+import { spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { PlaceCover } from './PlaceCover';
 import { SharingLabel } from './SharingLabel';
@@ -31,8 +31,10 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
   const category = useCategory(place.categoryId);
   const isPending = useIsPending(venue.places.map(({ id }) => id));
   const sharing = useSharingSummary(venue, place);
-  // The cards of a grid row have one height, so each of them keeps its footer.
-  const hasFooter = useGridColumnCount() > 1 || place.tags.length > 0;
+  const isLargeText = useIsLargeText();
+  const isInGrid = useGridColumnCount() > 1;
+  // Without tags, a phone's card is shorter and shows its sharing beside the city.
+  const hasFooter = place.tags.length > 0 || isInGrid || isLargeText;
   const labelParts = [
     place.name,
     category.name,
@@ -57,7 +59,13 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
         />
         <View style={[styles.notch, { backgroundColor: colors.surface }]}>
           <Icon name={parseIconName(category.icon)} size={15} color="textHeading" />
-          <AppText variant="smallLabel" color="textHeading" numberOfLines={1} style={styles.shrink}>
+          <AppText
+            variant="smallLabel"
+            color="textHeading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.shrink}
+          >
             {category.name}
           </AppText>
         </View>
@@ -66,7 +74,7 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
 
       <View style={styles.body}>
         <View style={styles.heading}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle" numberOfLines={isLargeText ? 4 : 2}>
             {place.name}
           </AppText>
           <View style={styles.subtitle}>
@@ -85,7 +93,7 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
         </View>
         {hasFooter && (
           <View style={styles.footer}>
-            <View style={styles.tags}>
+            <View style={[styles.tags, isLargeText && styles.wrap]}>
               {place.tags.slice(0, MAX_TAG_COUNT).map((tag, index) => (
                 // An index key lets a recycled card reuse its views.
                 <TagPill key={index} label={tag} />
@@ -137,5 +145,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   tags: { maxWidth: '100%', flexDirection: 'row', gap: 6 },
+  wrap: { flexWrap: 'wrap' },
   shrink: { flexShrink: 1 },
 });

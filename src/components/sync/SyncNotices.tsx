@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Recommendation } from '@/api/types';
-import { showToast } from '@/components/ui';
+import { hideToast, showToast, type ToastOptions } from '@/components/ui';
 import { useActions, useNextNotice, type SyncNotice } from '@/store';
 
 import { describeNotice } from './describeNotice';
@@ -10,21 +10,36 @@ import { describeNotice } from './describeNotice';
 /** A toast replaces the one before it, so the next notice waits for this duration. */
 const MIN_DISPLAY_TIME_MS = 4000;
 
-/** Shows what the background sync reports as toasts, one after another. */
+/** Shows the sync engine's notices as toasts, in order. An open Inbox replaces a recommendation's. */
 export function SyncNotices(): null {
   const navigation = useNavigation();
   const notice = useNextNotice();
   const { dismissNotice } = useActions();
+  const recommendationToastRef = useRef<ToastOptions>(null);
 
   function openRecommendation({ placeId }: Recommendation): void {
     if (placeId) navigation.navigate('PlaceDetail', { placeId });
   }
 
+  const isInboxOpen = useEffectEvent(() => navigation.getState()?.routes.at(-1)?.name === 'Inbox');
+
   const showNotice = useEffectEvent((nextNotice: SyncNotice) => {
-    const isInboxOpen = navigation.getState()?.routes.at(-1)?.name === 'Inbox';
-    if (nextNotice.type === 'recommendation' && isInboxOpen) return;
-    showToast(describeNotice(nextNotice, openRecommendation));
+    const toast = describeNotice(nextNotice, openRecommendation);
+    if (nextNotice.type === 'recommendation') {
+      if (isInboxOpen()) return;
+      recommendationToastRef.current = toast;
+    }
+    showToast(toast);
   });
+
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        const toast = recommendationToastRef.current;
+        if (toast && isInboxOpen()) hideToast(toast);
+      }),
+    [navigation],
+  );
 
   useEffect(() => {
     if (!notice) return;

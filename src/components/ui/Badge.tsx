@@ -22,7 +22,13 @@ export function Badge({ label, icon, tone = 'info', style }: BadgeProps): ReactN
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <AppText variant="smallLabel" color={foreground} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="smallLabel"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { layout, radii, spacing, useTheme } from '@/theme';
+import { layout, radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -35,12 +35,17 @@ export function Banner({
   style,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[VARIANTS[variant].tone];
   useAnnouncement(variant === 'error' ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <View accessible role={variant === 'info' ? 'status' : 'alert'} style={styles.content}>
+      <View
+        accessible
+        role={variant === 'info' ? 'status' : 'alert'}
+        style={[styles.content, isLargeText && styles.fullWidth]}
+      >
         <Icon name={icon ?? VARIANTS[variant].icon} size={20} color={foreground} />
         <View style={styles.text}>
           {title !== undefined && (
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
   action: {
     minHeight: layout.minTouchTarget,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -30,9 +30,10 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps): ReactNode {
   const { height } = useWindowDimensions();
-  const isSmall = isCompact || height < FULL_SIZE_MIN_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const isSmall = isCompact || isLargeText || height < FULL_SIZE_MIN_WINDOW_HEIGHT;
   return (
-    <View style={[styles.container, isSmall && styles.compact]}>
+    <View style={[styles.container, isSmall && styles.compact, isLargeText && styles.fullWidth]}>
       <Illustration name={illustration} tileSize={isSmall ? 54 : 90} />
       <AppText
         role="heading"
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 56,
   },
+  fullWidth: { maxWidth: '100%', paddingHorizontal: 0 },
   compact: { paddingVertical: spacing.lg },
   action: { marginTop: spacing.lg },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -105,7 +105,7 @@ export function FormScreen({
         ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        style={styles.fill}
+        style={styles.form}
       >
         {hero}
         <View
@@ -132,6 +132,8 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // A browser scrolls only far enough to reveal the caret of a focused field.
+  form: { flex: 1, ...(Platform.OS === 'web' && { scrollPaddingBottom: 140 }) },
   content: { gap: spacing.lg, paddingTop: spacing.xl },
   footer: { borderTopWidth: 1, paddingTop: spacing.md },
   footerContent: { gap: spacing.sm },

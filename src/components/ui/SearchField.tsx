@@ -31,7 +31,7 @@ export function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={1.3}
       {...inputProps}
       blurredBorderColor={isOutlined ? 'border' : 'surface'}
       focusedBorderColor="primary"

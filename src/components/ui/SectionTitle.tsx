@@ -23,13 +23,19 @@ export function SectionTitle({ title, detail, trailing, style }: SectionTitlePro
         variant="sectionTitle"
         color="textHeading"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.6}
         style={styles.title}
       >
         {title}
       </AppText>
       <View style={[styles.rule, { backgroundColor: colors.border }]} />
       {detail !== undefined && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.6}
+          style={styles.detail}
+        >
           {detail}
         </AppText>
       )}
@@ -41,5 +47,6 @@ export function SectionTitle({ title, detail, trailing, style }: SectionTitlePro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
   rule: { flexGrow: 1, minWidth: spacing.md, height: 2, borderRadius: 1 },
 });

@@ -20,15 +20,20 @@ import { ToastCard, type ToastOptions } from './ToastCard';
 const DURATION_MS = 3500;
 const EXTENDED_DURATION_MS = 7000;
 /** From the safe area to the content below a header with a search field. */
-const HEADER_HEIGHT = 136;
+const HEADER_HEIGHT = 132;
 /** From the safe area to the bottom of a header's Back button and bell. */
 const TITLE_ROW_HEIGHT = 60;
 
-/** Kept outside the library, so that the toast continues in the next viewport. */
+/** Kept outside the library, so that the toast continues after its modal layer closes. */
 let currentToast: { options: ToastOptions; endTimeMs: number } | null = null;
 
 function clearCurrentToast(): void {
   currentToast = null;
+}
+
+function hideCurrentToast(): void {
+  clearCurrentToast();
+  Toast.hide();
 }
 
 function presentCurrentToast(): void {
@@ -48,6 +53,11 @@ export function showToast(options: ToastOptions): void {
   currentToast = { options, endTimeMs: Date.now() + durationMs };
   presentCurrentToast();
   AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+/** Hides the toast that was shown with `options`, unless another has replaced it. */
+export function hideToast(options: ToastOptions): void {
+  if (currentToast?.options === options) hideCurrentToast();
 }
 
 /**
@@ -89,10 +99,7 @@ interface ToastProviderProps {
 export function ToastProvider({ resetKey, children }: ToastProviderProps): ReactNode {
   const [hostIds, setHostIds] = useState<string[]>([]);
 
-  useLayoutEffect(() => {
-    clearCurrentToast();
-    Toast.hide();
-  }, [resetKey]);
+  useLayoutEffect(hideCurrentToast, [resetKey]);
 
   return (
     <SetHostIdsContext value={setHostIds}>
@@ -102,13 +109,17 @@ export function ToastProvider({ resetKey, children }: ToastProviderProps): React
   );
 }
 
-/** Shows toasts in a modal layer. It omits their actions, which would navigate behind the layer. */
+/**
+ * Shows toasts in a modal layer, without their actions, which would navigate behind it. Mounting it
+ * hides an earlier toast, which would cover the layer's header.
+ */
 export function ModalToastHost(): ReactNode {
   const id = useId();
   const hostIds = use(HostIdsContext);
   const setHostIds = use(SetHostIdsContext);
 
   useLayoutEffect(() => {
+    hideCurrentToast();
     setHostIds((ids) => [...ids, id]);
     return () => setHostIds((ids) => ids.filter((otherId) => otherId !== id));
   }, [id, setHostIds]);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '@/theme';
+import { darkTheme, DarkThemeScope, radii, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -23,6 +23,7 @@ export interface ToastOptions {
   action?: Action;
 }
 
+/** Dark in both themes, which separates it from the search field, cards and sheets. */
 export function ToastCard({
   message,
   detail,
@@ -31,39 +32,40 @@ export function ToastCard({
   action,
   onHide,
 }: ToastOptions & { onHide: () => void }): ReactNode {
-  const { colors, shadows } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface, boxShadow: shadows.raised }]}>
-      <View style={styles.content}>
-        <Icon name={icon ?? VARIANTS[variant].icon} size={24} color={VARIANTS[variant].color} />
-        <View role="alert" style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={3} maxFontSizeMultiplier={1.4}>
-            {message}
-          </AppText>
-          {detail ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              {detail}
+    <DarkThemeScope>
+      <View style={styles.card}>
+        <View style={styles.content}>
+          <Icon name={icon ?? VARIANTS[variant].icon} size={24} color={VARIANTS[variant].color} />
+          <View role="alert" style={styles.text}>
+            <AppText variant="bodyStrong" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+              {message}
             </AppText>
-          ) : null}
+            {detail ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.4}
+              >
+                {detail}
+              </AppText>
+            ) : null}
+          </View>
         </View>
+        {action && (
+          <Button
+            variant="text"
+            size="small"
+            label={action.label}
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+          />
+        )}
       </View>
-      {action && (
-        <Button
-          variant="tonal"
-          size="small"
-          label={action.label}
-          onPress={() => {
-            onHide();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
+    </DarkThemeScope>
   );
 }
 
@@ -75,13 +77,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.tile,
+    backgroundColor: darkTheme.colors.primaryContainer,
+    boxShadow: darkTheme.shadows.raised,
   },
   content: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 2 },
 });

@@ -31,7 +31,7 @@ export * from './Skeleton';
 export * from './StackHeader';
 export * from './TagPill';
 export * from './TextField';
-export { showToast } from './Toast';
+export { hideToast, showToast } from './Toast';
 export type { ToastOptions } from './ToastCard';
 export * from './ToggleRows';
 export * from './Touchable';

@@ -100,6 +100,17 @@ describe('showToast', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
+  test('hides the toast when a sheet opens', async () => {
+    await renderUi(null);
+    await showUndoToast();
+    await screen.rerender(
+      <UiProvider>
+        <OpenSheet />
+      </UiProvider>,
+    );
+    expect(screen.queryByText('Removed')).toBeNull();
+  });
+
   test('removes the toast when resetKey changes', async () => {
     await render(<UiProvider resetKey="signedIn" />);
     await showUndoToast();
