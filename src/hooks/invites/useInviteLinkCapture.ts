@@ -1,5 +1,5 @@
-import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
+import { Linking } from 'react-native';
 
 import { getInviteLinkCode } from '@/domain/inviteLinks';
 import { useActions } from '@/store';
@@ -13,6 +13,7 @@ export function useInviteLinkCapture(): void {
       const code = url && getInviteLinkCode(url);
       if (code) setPreference('pendingInviteCode', code);
     }
+    // On the web, expo-linking returns the current URL, which the navigator has already replaced.
     void Linking.getInitialURL().then(captureCode);
     const subscription = Linking.addEventListener('url', ({ url }) => captureCode(url));
     return () => subscription.remove();
