@@ -1,9 +1,13 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import type { LocationPermission, LocationService } from '@/services/location';
+import {
+  MAX_POSITION_AGE_MS,
+  type LocationPermission,
+  type LocationService,
+} from '@/services/location';
 
-const RECENT_POSITION = { maxAge: 60_000, requiredAccuracy: 100 };
+const RECENT_POSITION = { maxAge: MAX_POSITION_AGE_MS, requiredAccuracy: 100 };
 // Closing Android's settings dialog returns the app to the foreground, which reads the position
 // again, so a read that may open the dialog would reopen it after every refusal.
 const FRESH_POSITION = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };

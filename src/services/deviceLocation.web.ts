@@ -1,6 +1,10 @@
 import * as Location from 'expo-location';
 
-import type { LocationPermission, LocationService } from '@/services/location';
+import {
+  MAX_POSITION_AGE_MS,
+  type LocationPermission,
+  type LocationService,
+} from '@/services/location';
 
 // A browser never prompts again after a refusal, so `denied` maps to `blocked`.
 const PERMISSIONS: Record<Location.PermissionStatus, LocationPermission> = {
@@ -22,7 +26,7 @@ export const deviceLocation: LocationService = {
       navigator.geolocation.getCurrentPosition(
         ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
         (error) => reject(new Error(`Geolocation error ${error.code}: ${error.message}`)),
-        { enableHighAccuracy: true, maximumAge: 60_000, timeout: 15_000 },
+        { enableHighAccuracy: true, maximumAge: MAX_POSITION_AGE_MS, timeout: 15_000 },
       );
     });
   },
