@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { createEmail } from '@test/server/accounts';
+import { createEmail, getApiUrl } from '@test/server/accounts';
 
 import { completeOnboarding, signUp } from './support/auth';
 import { expect, test } from './support/fixtures';
@@ -42,8 +42,16 @@ test('two new users become friends, and one likes the place that the other share
     await getButton(ownerPage, 'Add').click();
     await getField(ownerPage, 'Name').fill('Trattoria Nova');
     await expect(ownerPage.getByText('current position')).toBeVisible();
-    const placeId = await savePlace(ownerPage);
-    await expect(ownerPage.getByText('Pending sync')).toHaveCount(0);
+    // A place that the server does not have yet would also show as no longer shared.
+    const [placeId] = await Promise.all([
+      savePlace(ownerPage),
+      ownerPage.waitForResponse(
+        (response) =>
+          response.url() === `${getApiUrl()}/places` &&
+          response.request().method() === 'POST' &&
+          response.ok(),
+      ),
+    ]);
     await friendPage.goto(`/places/${placeId}`);
     await expect(friendPage.getByText('No longer shared')).toBeVisible();
     await getButton(friendPage, 'Back').click();

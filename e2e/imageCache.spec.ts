@@ -1,6 +1,7 @@
 import { createAccount, createPlace, getApiUrl } from '@test/server/accounts';
 
 import { expect, test } from './support/fixtures';
+import { countStoredImages, readStoredValues } from './support/readStoredValues';
 import { uploadPhotos } from './support/uploadPhotos';
 
 test('a photo that was seen once shows without the server', async ({ openApp }) => {
@@ -10,6 +11,8 @@ test('a photo that was seen once shows without the server', async ({ openApp }) 
   const cover = page.getByRole('button', { name: /^Trattoria Nova/ }).locator('img');
   const getCoverWidth = () => cover.evaluate((image: HTMLImageElement) => image.naturalWidth);
   await expect.poll(getCoverWidth).toBeGreaterThan(0);
+  await expect.poll(() => readStoredValues(page)).toContain('Trattoria Nova');
+  await expect.poll(() => countStoredImages(page)).toBe(1);
 
   await page.route(`${getApiUrl()}/**`, (route) => route.abort());
   await page.reload();

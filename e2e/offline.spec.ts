@@ -12,17 +12,17 @@ import {
 } from '@test/server/accounts';
 
 import { expect, test } from './support/fixtures';
+import { readStoredValues } from './support/readStoredValues';
 
-/** Cuts off the API only, so that a page can still load the web client's files. */
+/** Blocks the API only, so that a page can still load the web client's files. */
 async function blockApi(context: BrowserContext) {
   await context.route(`${getApiUrl()}/**`, (route) => route.abort());
 }
 
-async function restoreApi(context: BrowserContext) {
-  await context.unrouteAll();
-  // The `online` event spares the test the wait for the next poll.
-  await context.setOffline(true);
-  await context.setOffline(false);
+async function restoreApi(page: Page) {
+  await page.context().unrouteAll();
+  // A return to the foreground syncs at once, whereas the next poll can take 15 s.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
 async function createViewerWithPlaces(names: string[]) {
@@ -51,6 +51,7 @@ test('a cold start without the server shows the cache and sends queued writes la
   const { viewer, places } = await createViewerWithPlaces(['Löyly']);
   const page = await openApp({ account: viewer });
   await expect(getLikeInButton(page, 'Löyly')).toBeVisible();
+  await expect.poll(() => readStoredValues(page)).toContain('Löyly');
   await blockApi(page.context());
   await getLikeInButton(page, 'Löyly').click();
   await expect(page.getByText('Pending sync')).toBeVisible();
@@ -59,7 +60,7 @@ test('a cold start without the server shows the cache and sends queued writes la
 
   await expect(getLikeInButton(page, 'Löyly')).toBeChecked();
   await expect(page.getByText('Pending sync')).toBeVisible();
-  await restoreApi(page.context());
+  await restoreApi(page);
   await expect(page.getByText('Pending sync')).toBeHidden();
   expect(await getLikeInCounts(viewer, places)).toEqual([2]);
 });
@@ -86,7 +87,7 @@ test('two tabs share one outbox, and send each write once', async ({ openApp }) 
   await context.setOffline(false);
   for (const tab of [firstTab, secondTab])
     await expect(tab.getByText('Pending sync')).toHaveCount(0);
-  expect(likeInStatuses).toEqual([200, 200]);
+  await expect.poll(() => likeInStatuses).toEqual([200, 200]);
   expect(await getLikeInCounts(viewer, places)).toEqual([2, 2]);
 });
 

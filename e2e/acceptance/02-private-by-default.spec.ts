@@ -2,7 +2,7 @@ import { createAccount, createPlace, makeFriends, sharePlace } from '@test/serve
 
 import { expect, test } from '../support/fixtures';
 import { getField } from '../support/locators';
-import { addPhotos, drawPhoto } from '../support/photos';
+import { addPhotos, readSeedPhoto } from '../support/photos';
 import { fetchPlace, savePlace } from '../support/placeForm';
 
 test('Acceptance check 2: Private by default', async ({ openApp }) => {
@@ -17,7 +17,7 @@ test('Acceptance check 2: Private by default', async ({ openApp }) => {
   await getField(ownerPage, 'Phone').fill('040 123 4567');
   await ownerPage.getByRole('button', { name: 'Add tags' }).click();
   await getField(ownerPage, 'Tags').pressSequentially('Pasta\ndate night\n');
-  await addPhotos(ownerPage, [await drawPhoto(ownerPage)]);
+  await addPhotos(ownerPage, [await readSeedPhoto('pasta')]);
   await expect(ownerPage.getByRole('button', { name: 'Photo 1, cover' })).toBeVisible();
   const placeId = await savePlace(ownerPage);
 

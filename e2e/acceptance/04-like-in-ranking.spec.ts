@@ -18,8 +18,8 @@ test('Acceptance check 4: Like-in ranking', async ({ openApp }) => {
       (await getTopOffset(likeInButton)) < (await getTopOffset(otherButton));
     return { likeInButton, isRankedFirst };
   });
-  expect(await ownerView.isRankedFirst()).toBe(false);
-  expect(await friendView.isRankedFirst()).toBe(false);
+  await expect.poll(ownerView.isRankedFirst).toBe(false);
+  await expect.poll(friendView.isRankedFirst).toBe(false);
 
   await friendView.likeInButton.click();
 

@@ -1,6 +1,6 @@
 import { createAccount, createEmail } from '@test/server/accounts';
 
-import { completeOnboarding, signUp } from '../support/auth';
+import { completeOnboarding, submitSignUpForm } from '../support/auth';
 import { expect, test } from '../support/fixtures';
 import { getFriendCard } from '../support/friends';
 import { getButton, openTab } from '../support/locators';
@@ -15,7 +15,7 @@ test('Acceptance check 9: Invite', async ({ openApp }) => {
   const inviteUrl = new URL(/http\S+/.exec(message)![0]);
 
   const inviteePage = await openApp({ path: inviteUrl.pathname });
-  await signUp(inviteePage, createEmail());
+  await submitSignUpForm(inviteePage, createEmail());
   await completeOnboarding(inviteePage, 'Marco');
 
   await expect(

@@ -1,16 +1,28 @@
 import type { Page } from '@playwright/test';
 
-/** Returns the committed values of `src/services/keyValueStorage.web.ts`, joined by newlines. */
-export function readStoredValues(page: Page) {
+/** Reads in a transaction of its own, so it returns only committed values. */
+function readObjectStore(page: Page, databaseName: string, storeName: string) {
   return page.evaluate(
-    () =>
-      new Promise<string>((resolve) => {
-        const request = indexedDB.open('pinfolk-data');
+    (names) =>
+      new Promise<string[]>((resolve) => {
+        const request = indexedDB.open(names.databaseName);
         request.onsuccess = () => {
-          const read = request.result.transaction('values').objectStore('values').getAll();
-          read.onsuccess = () => resolve(read.result.join('\n'));
+          const transaction = request.result.transaction(names.storeName);
+          const readRequest = transaction.objectStore(names.storeName).getAll();
+          readRequest.onsuccess = () => resolve(readRequest.result.map(String));
           request.result.close();
         };
       }),
+    { databaseName, storeName },
   );
+}
+
+/** Returns the values of `src/services/keyValueStorage.web.ts`, joined by newlines. */
+export async function readStoredValues(page: Page) {
+  return (await readObjectStore(page, 'pinfolk-data', 'values')).join('\n');
+}
+
+/** Counts the images of `src/services/imageStorage.web.ts`. */
+export async function countStoredImages(page: Page) {
+  return (await readObjectStore(page, 'pinfolk-images', 'blobs')).length;
 }
