@@ -34,7 +34,7 @@ export async function chooseVisibility(...names: string[]) {
 
 /** Presses Save, waits until the form has closed, and returns the queued operations. */
 export async function saveForm(services) {
-  await pressButton(/^Save (place|changes|as new place)$/);
+  await pressButton(/^Save (place|changes|as new)$/);
   await waitForFormToClose();
   return listQueuedOperations(services);
 }

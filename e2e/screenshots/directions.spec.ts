@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import type { Place } from '@/api/types';
 import { type Account, createAccount, createPlace } from '@test/server/accounts';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureScreenWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { waitForMapIdle } from '../support/map';
 
@@ -31,7 +31,7 @@ test.beforeAll(async () => {
   });
 });
 
-const getPath = ({ id }: Pick<Place, 'id'>) => `/places/${id}/directions`;
+const getDirectionsPath = ({ id }: Pick<Place, 'id'>) => `/places/${id}/directions`;
 
 async function captureDirections(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text)).toBeVisible();
@@ -39,7 +39,7 @@ async function captureDirections(page: Page, text: string | RegExp, name: string
   await captureScreen(page, name);
 }
 
-async function showWalkingRoute(page: Page) {
+async function waitForWalkingRoute(page: Page) {
   await expect(page.getByText(/on foot$/)).toBeVisible();
   await waitForMapIdle(page);
 }
@@ -47,19 +47,19 @@ async function showWalkingRoute(page: Page) {
 const selectDriving = (page: Page) => page.getByRole('radio', { name: 'Drive' }).click();
 
 test('walking route', async ({ openApp }) => {
-  const page = await openApp({ account, path: getPath(nearPlace) });
+  const page = await openApp({ account, path: getDirectionsPath(nearPlace) });
   await captureDirections(page, /on foot$/, 'directions-walk');
 });
 
 test('driving route', async ({ openApp }) => {
-  const page = await openApp({ account, path: getPath(nearPlace) });
+  const page = await openApp({ account, path: getDirectionsPath(nearPlace) });
   await selectDriving(page);
   await captureDirections(page, /by car$/, 'directions-drive');
 });
 
 test('route loading', async ({ openApp }) => {
-  const page = await openApp({ account, path: getPath(nearPlace) });
-  await showWalkingRoute(page);
+  const page = await openApp({ account, path: getDirectionsPath(nearPlace) });
+  await waitForWalkingRoute(page);
   await page.route(ROUTE_URL_PATTERN, () => {});
   await selectDriving(page);
   await expect(page.getByRole('progressbar', { name: 'Finding the route' })).toBeVisible();
@@ -71,8 +71,8 @@ for (const { name, status, code, text } of [
   { name: 'error', status: 500, code: 'internal_error', text: 'Couldn’t get the route' },
 ]) {
   test(`route request answered with ${code}`, async ({ openApp }) => {
-    const page = await openApp({ account, path: getPath(nearPlace) });
-    await showWalkingRoute(page);
+    const page = await openApp({ account, path: getDirectionsPath(nearPlace) });
+    await waitForWalkingRoute(page);
     await page.route(ROUTE_URL_PATTERN, (route) =>
       route.fulfill({ status, json: { code, detail: 'Stubbed failure' } }),
     );
@@ -82,25 +82,34 @@ for (const { name, status, code, text } of [
 }
 
 test('place outside the imported regions', async ({ openApp }) => {
-  const page = await openApp({ account, path: getPath(farPlace) });
+  const page = await openApp({ account, path: getDirectionsPath(farPlace) });
   await captureDirections(page, 'No routes in this area yet', 'directions-outside-coverage');
 });
 
 test('directions offline', async ({ openApp }) => {
-  const page = await openApp({ account, path: getPath(nearPlace) });
-  await showWalkingRoute(page);
+  const page = await openApp({ account, path: getDirectionsPath(nearPlace) });
+  await waitForWalkingRoute(page);
   await page.context().setOffline(true);
   await selectDriving(page);
   await captureDirections(page, 'Needs a connection', 'directions-offline');
 });
 
 test('directions with location refused', async ({ openApp }) => {
-  const page = await openApp({ account, path: getPath(nearPlace), position: null });
+  const page = await openApp({ account, path: getDirectionsPath(nearPlace), position: null });
   await captureDirections(page, 'Location is off', 'directions-location-off');
 });
 
 test('directions to a place that is no longer shared', async ({ openApp }) => {
-  const page = await openApp({ account, path: getPath({ id: randomUUID() }) });
-  await expect(page.getByText('No longer shared')).toBeVisible();
-  await captureScreen(page, 'directions-no-longer-shared');
+  const page = await openApp({ account, path: getDirectionsPath({ id: randomUUID() }) });
+  await captureScreenWithText(page, 'directions-no-longer-shared', 'No longer shared');
+});
+
+test('directions during the first load', async ({ openApp }) => {
+  const page = await openApp({
+    account,
+    path: getDirectionsPath(nearPlace),
+    beforeLoad: (page) => page.route('**/places/versions', () => {}),
+  });
+  await expect(page.getByRole('progressbar', { name: 'Loading the place' })).toBeVisible();
+  await captureScreen(page, 'directions-first-load');
 });

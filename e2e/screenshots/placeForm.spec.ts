@@ -2,30 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
-import {
-  type Account,
-  createAccount,
-  createPlace,
-  makeFriends,
-  sharePlace,
-} from '@test/server/accounts';
+import { type Account, createPlace, sharePlace } from '@test/server/accounts';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureScreenWithText } from '../support/captureScreen';
+import { createAccountWithFriends } from '../support/createAccountWithFriends';
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/locators';
+import { closeSheet, getField } from '../support/locators';
 import { waitForMapIdle } from '../support/map';
-import { addPhotos, drawPhoto, TEXT_FILE } from '../support/photos';
+import { addPhotos, readSeedPhoto, TEXT_FILE } from '../support/photos';
 import { savePlace } from '../support/placeForm';
+
+const LISBON = { lat: 38.7139, lng: -9.1394 };
 
 let account: Account;
 let friend: Account;
 
 test.beforeAll(async () => {
-  account = await createAccount('Aino Virtanen');
-  for (const name of ['Leila Haddad', 'Marco Rossi']) {
-    friend = await createAccount(name);
-    await makeFriends(account, friend);
-  }
+  [account, friend] = await createAccountWithFriends('Marco Rossi', 'Leila Haddad');
   await createPlace(account, { name: 'Little Crane', tags: ['terrace', 'brunch', 'cosy'] });
 });
 
@@ -40,11 +33,6 @@ function scrollToTop(locator: Locator) {
   });
 }
 
-async function closeSheet(page: Page) {
-  await pressButton(page, 'Close');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 test('a new place', async ({ openApp }) => {
   const page = await openApp({ account, path: '/places/new' });
   await expect(getField(page, 'City')).toHaveValue('Helsinki');
@@ -52,7 +40,10 @@ test('a new place', async ({ openApp }) => {
   await captureScreen(page, 'place-form-empty');
   await scrollToTop(page.getByRole('heading', { name: 'Location' }));
   await captureScreen(page, 'place-form-location');
+});
 
+test('a nearby result with photos', async ({ openApp }) => {
+  const page = await openApp({ account, path: '/places/new' });
   await pressButton(page, 'Pick from nearby results');
   const firstResult = page
     .getByRole('dialog')
@@ -63,17 +54,16 @@ test('a new place', async ({ openApp }) => {
   await firstResult.click();
   await getField(page, 'What should friends know?').fill('Get the cacio e pepe at the counter.');
   await addPhotos(page, [
-    await drawPhoto(page),
-    await drawPhoto(page, { leftColor: '#17866A', rightColor: '#BFE3C0' }),
+    await readSeedPhoto('pasta'),
+    await readSeedPhoto('wine'),
     { ...TEXT_FILE, mimeType: 'image/jpeg' },
   ]);
-  await expect(page.getByText(/isn’t a photo/)).toBeVisible();
-  await captureScreen(page, 'place-form-photos');
+  await captureScreenWithText(page, 'place-form-photos', /isn’t a photo/);
   await pressButton(page, 'Photo 2');
   await captureScreen(page, 'place-form-photo-actions');
 });
 
-test('sheets', async ({ openApp }) => {
+test('the sheets of the form', async ({ openApp }) => {
   const page = await openApp({ account, path: '/places/new' });
   await pressButton(page, 'Add photos');
   await captureScreen(page, 'place-form-photo-source');
@@ -90,18 +80,43 @@ test('sheets', async ({ openApp }) => {
   await captureScreen(page, 'place-form-new-category');
 });
 
-test('questions', async ({ openApp }) => {
+test('confirmations', async ({ openApp }) => {
   const position = { lat: 60.1685, lng: 24.946 };
   const page = await openApp({ account, path: '/places/new', position });
   await getField(page, 'Name').fill('Little Crane');
-  await expect(page.getByText(/already in your places/)).toBeVisible();
-  await captureScreen(page, 'place-form-already-saved');
+  await captureScreenWithText(page, 'place-form-already-saved', /already in your places/);
   await getField(page, 'City').fill('Lisbon');
   await pressButton(page, 'Save place');
   await captureScreen(page, 'place-form-presence');
   await pressButton(page, 'Move the pin');
-  await page.context().setOffline(true);
+  await pressButton(page, 'Back');
+  await captureScreenWithText(page, 'place-form-discard', 'Keep editing');
+});
+
+test('a place outside the imported regions', async ({ openApp }) => {
+  const page = await openApp({ account, path: '/places/new', position: LISBON });
+  await expect(getField(page, 'City')).toHaveValue('Lisbon');
   await pressButton(page, 'Pick from nearby results');
+  await captureScreenWithText(page, 'place-form-nearby-no-data', 'No place data here');
+  await closeSheet(page);
+  await scrollToTop(page.getByRole('heading', { name: 'Location' }));
+  await waitForMapIdle(page);
+  await page.getByRole('region', { name: /^Map / }).click({ position: { x: 100, y: 140 } });
+  await captureScreenWithText(page, 'place-form-moved-pin', /from you\./);
+  await pressButton(page, 'Choose a city');
+  await getField(page, 'Search cities').fill('Porto');
+  await pressButton(page, /^Porto/);
+  await captureScreenWithText(page, 'place-form-city', /put the pin in Porto/);
+});
+
+test('nearby results without matches or a connection', async ({ openApp }) => {
+  const page = await openApp({ account, path: '/places/new' });
+  await waitForMapIdle(page);
+  await pressButton(page, 'Pick from nearby results');
+  await page.getByRole('searchbox', { name: 'Search around the pin' }).fill('zzzz');
+  await captureScreenWithText(page, 'place-form-nearby-no-matches', 'Nothing found');
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox', { name: 'Search around the pin' }).fill('coffee');
   await expect(page.getByRole('dialog').getByText('Needs a connection')).toBeVisible();
   await captureScreen(page, 'place-form-nearby-offline');
 });
@@ -119,7 +134,7 @@ test('without location, with errors', async ({ openApp }) => {
   await captureScreen(page, 'place-form-location-off');
 });
 
-test('editing', async ({ openApp }) => {
+test('an edited place with uploads', async ({ openApp }) => {
   const place = await createPlace(account, {
     name: 'The Old Observation Tower Café and Legendary Doughnut Bakery',
     categoryId: 'cafe',
@@ -140,14 +155,12 @@ test('editing', async ({ openApp }) => {
     const headers = { 'Access-Control-Allow-Origin': '*' };
     await route.fulfill({ status: 422, headers, json: { code: 'invalid_image', detail: '' } });
   });
-  const photo = await drawPhoto(page);
-  await addPhotos(page, [photo, photo, photo]);
+  await addPhotos(page, await Promise.all(['harbour', 'buns', 'coffee'].map(readSeedPhoto)));
   await expect(page.getByRole('button', { name: 'Photo 3' })).toBeVisible();
   await savePlace(page);
   await expect.poll(() => uploadCount).toBe(2);
   await page.goto(`/places/${place.id}/edit`);
-  await expect(page.getByText('A photo didn’t upload')).toBeVisible();
-  await captureScreen(page, 'place-form-uploads');
+  await captureScreenWithText(page, 'place-form-uploads', 'A photo didn’t upload');
 
   await getField(page, 'Phone').fill('040');
   await pressButton(page, 'Save changes');
@@ -162,12 +175,20 @@ test('editing', async ({ openApp }) => {
   await captureScreen(page, 'place-form-deleted-elsewhere');
 });
 
+test('an edited place during the first load', async ({ openApp }) => {
+  const page = await openApp({
+    account,
+    path: `/places/${randomUUID()}/edit`,
+    beforeLoad: (page) => page.route('**/places/versions', () => {}),
+  });
+  await expect(page.getByRole('progressbar', { name: 'Loading the place' })).toBeVisible();
+  await captureScreen(page, 'place-form-loading');
+});
+
 test('places that cannot be edited', async ({ openApp }) => {
   const place = await sharePlace(friend, await createPlace(friend, { name: 'Nova' }), account);
   const page = await openApp({ account, path: `/places/${place.id}/edit` });
-  await expect(page.getByText('This is a friend’s place')).toBeVisible();
-  await captureScreen(page, 'place-form-not-owner');
+  await captureScreenWithText(page, 'place-form-not-owner', 'This is a friend’s place');
   await page.goto(`/places/${randomUUID()}/edit`);
-  await expect(page.getByText('No longer shared')).toBeVisible();
-  await captureScreen(page, 'place-form-missing');
+  await captureScreenWithText(page, 'place-form-missing', 'No longer shared');
 });

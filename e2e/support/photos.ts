@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 interface PhotoFile {
@@ -25,25 +27,27 @@ export const TEXT_FILE: PhotoFile = {
   buffer: Buffer.from('Soup of the day'),
 };
 
+/** One of the demo data's illustrations. */
+export async function readSeedPhoto(pictureName: string): Promise<PhotoFile> {
+  const buffer = await readFile(`server/dev/seed/pictures/${pictureName}.webp`);
+  return { name: `${pictureName}.webp`, mimeType: 'image/webp', buffer };
+}
+
 /** Draws a JPEG that fades from `leftColor` to `rightColor`. */
 export async function drawPhoto(
   page: Page,
-  { width = 800, height = 600, leftColor = '#D9502E', rightColor = '#F5C26B' } = {},
+  options: { width: number; height: number; leftColor: string; rightColor: string },
 ): Promise<PhotoFile> {
-  const dataUrl = await page.evaluate(
-    (options) => {
-      const { width, height } = options;
-      const canvas = Object.assign(document.createElement('canvas'), { width, height });
-      const context = canvas.getContext('2d')!;
-      const gradient = context.createLinearGradient(0, 0, width, 0);
-      gradient.addColorStop(0, options.leftColor);
-      gradient.addColorStop(1, options.rightColor);
-      context.fillStyle = gradient;
-      context.fillRect(0, 0, width, height);
-      return canvas.toDataURL('image/jpeg');
-    },
-    { width, height, leftColor, rightColor },
-  );
+  const dataUrl = await page.evaluate(({ width, height, leftColor, rightColor }) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    const context = canvas.getContext('2d')!;
+    const gradient = context.createLinearGradient(0, 0, width, 0);
+    gradient.addColorStop(0, leftColor);
+    gradient.addColorStop(1, rightColor);
+    context.fillStyle = gradient;
+    context.fillRect(0, 0, width, height);
+    return canvas.toDataURL('image/jpeg');
+  }, options);
   const buffer = Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
 }

@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
 import type { Place } from '@/api/types';
 import { type Account, getApiUrl } from '@test/server/accounts';
 
-function getSeedPicturePath(pictureName: string) {
-  return `server/dev/seed/pictures/${pictureName}.webp`;
-}
+import { readSeedPhoto } from './photos';
 
 /** Uploads the seed's illustrations named in `pictureNames`, in order. */
 export async function uploadPhotos(owner: Account, place: Place, pictureNames: string[]) {
   for (const pictureName of pictureNames) {
+    const { name, buffer } = await readSeedPhoto(pictureName);
     const body = new FormData();
-    body.append('file', new Blob([await readFile(getSeedPicturePath(pictureName))]), 'photo.webp');
+    body.append('file', new Blob([Uint8Array.from(buffer)]), name);
     const response = await fetch(`${getApiUrl()}/places/${place.id}/photos/${randomUUID()}`, {
       method: 'PUT',
       headers: { Authorization: `Bearer ${owner.token}` },

@@ -1,6 +1,8 @@
+import type { TravelMode } from '@/services/routing';
+
 import type { Coordinates } from './distance';
 
-export type MapsProvider = 'apple' | 'google';
+type MapsProvider = 'apple' | 'google';
 
 const APPLE_DIRECTION_FLAGS = { drive: 'd', walk: 'w' };
 const GOOGLE_TRAVEL_MODES = { drive: 'driving', walk: 'walking' };
@@ -12,7 +14,7 @@ const GOOGLE_TRAVEL_MODES = { drive: 'driving', walk: 'walking' };
 export function buildDeviceMapsUrl(
   provider: MapsProvider,
   destination: Coordinates,
-  mode: 'drive' | 'walk',
+  mode: TravelMode,
 ): string {
   // `toFixed` keeps a value near 0 out of exponent notation.
   const coordinates = `${destination.lat.toFixed(6)},${destination.lng.toFixed(6)}`;

@@ -9,7 +9,7 @@ export type PhotoProblem =
   | { type: 'unreadable'; fileCount: number }
   | { type: 'overLimit'; fileCount: number };
 
-export interface PhotoChooser {
+interface PhotoChooser {
   /** Resolves with at most `maxCount` photos, and with none on cancellation. Never rejects. */
   choosePhotos: (source: PhotoSource, maxCount?: number) => Promise<PreparedPhoto[]>;
   /** True from the moment that files are picked until they are resized. */

@@ -8,7 +8,7 @@ import { saveForm } from '@test/placeForm';
 import { renderApp, startApp } from '@test/renderApp';
 import { listQueuedOperations } from '@test/requests';
 
-const NEXT_DOOR = { lat: 60.1701, lng: 24.9447 };
+const NEARBY_POSITION = { lat: 60.1701, lng: 24.9447 };
 const CURRENT_POSITION_NOTICE = /^At your current position/;
 
 async function renderNamedPlace(options = {}) {
@@ -35,9 +35,18 @@ describe('with location access', () => {
     await renderNamedPlace();
     await screen.findByText(CURRENT_POSITION_NOTICE);
 
-    await dragPin(NEXT_DOOR);
+    await dragPin(NEARBY_POSITION);
 
     expect(screen.queryByText(CURRENT_POSITION_NOTICE)).toBeNull();
+  });
+
+  test('a moved pin states its distance from the viewer', async () => {
+    await renderNamedPlace();
+    await screen.findByText(CURRENT_POSITION_NOTICE);
+
+    await dragPin(NEARBY_POSITION);
+
+    expect(screen.getByText(/^\d+.(m|ft) from you\./)).toBeOnTheScreen();
   });
 
   test('a typed address with an unmoved pin is saved once the user says they are there', async () => {
@@ -67,9 +76,11 @@ describe('with location access', () => {
     const { services } = await renderNamedPlace();
     await fillField('City', 'Kallio');
 
-    await dragPin(NEXT_DOOR);
+    await dragPin(NEARBY_POSITION);
 
-    expect(await saveForm(services)).toMatchObject([{ fields: { ...NEXT_DOOR, city: 'Kallio' } }]);
+    expect(await saveForm(services)).toMatchObject([
+      { fields: { ...NEARBY_POSITION, city: 'Kallio' } },
+    ]);
   });
 
   test('a late position does not move a pin that the user has placed', async () => {
@@ -78,10 +89,10 @@ describe('with location access', () => {
     const location = { ...createFakeLocation(), getPosition: () => position };
     const { services } = await renderNamedPlace({ location });
 
-    await pressMap(NEXT_DOOR);
+    await pressMap(NEARBY_POSITION);
     await act(() => resolvePosition(HELSINKI));
 
-    expect(await saveForm(services)).toMatchObject([{ fields: NEXT_DOOR }]);
+    expect(await saveForm(services)).toMatchObject([{ fields: NEARBY_POSITION }]);
   });
 
   test('a late address does not replace that of a nearby result', async () => {
@@ -97,7 +108,7 @@ describe('with location access', () => {
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('Kluuvikatu 3');
   });
 
-  test('choosing another city takes the pin away from the current position', async () => {
+  test('choosing another city removes the pin from the current position', async () => {
     await renderNamedPlace();
 
     await chooseLisbon();
@@ -111,10 +122,20 @@ describe('with location access', () => {
     const searchPlaces = jest.fn(createFakeGeo().searchPlaces);
     await renderNamedPlace({ geo: createFakeGeo({ searchPlaces }) });
 
-    await dragPin(NEXT_DOOR);
+    await dragPin(NEARBY_POSITION);
     await pickNearbyResult('Corner Bakery');
 
-    expect(searchPlaces).toHaveBeenCalledWith(expect.objectContaining(NEXT_DOOR));
+    expect(searchPlaces).toHaveBeenCalledWith(expect.objectContaining(NEARBY_POSITION));
+  });
+
+  test('an area without place data offers no search field', async () => {
+    const searchPlaces = async () => ({ hasCoverage: false, results: [] });
+    await renderNamedPlace({ geo: createFakeGeo({ searchPlaces }) });
+
+    await pressButton(/^Pick from nearby results/);
+
+    await screen.findByText('No place data here');
+    expect(screen.queryByRole('searchbox', { name: 'Search around the pin' })).toBeNull();
   });
 
   test('a second nearby result does not inherit the first one’s phone', async () => {
@@ -130,21 +151,21 @@ describe('with location access', () => {
 });
 
 describe('without location access', () => {
-  const createOptions = () => ({ location: createFakeLocation({ permission: 'blocked' }) });
+  const createBlockedOptions = () => ({ location: createFakeLocation({ permission: 'blocked' }) });
 
   test('the pin must be placed by hand', async () => {
-    const { services } = await renderNamedPlace(createOptions());
+    const { services } = await renderNamedPlace(createBlockedOptions());
     await pressButton('Save place');
     await screen.findByText('Put the pin on the map.');
 
-    await pressMap(NEXT_DOOR);
+    await pressMap(NEARBY_POSITION);
 
     expect(screen.queryByText('Put the pin on the map.')).toBeNull();
-    expect(await saveForm(services)).toMatchObject([{ fields: NEXT_DOOR }]);
+    expect(await saveForm(services)).toMatchObject([{ fields: NEARBY_POSITION }]);
   });
 
   test('Use my location leads to Settings', async () => {
-    await renderNamedPlace(createOptions());
+    await renderNamedPlace(createBlockedOptions());
 
     await pressButton('Use my location');
 
@@ -161,7 +182,7 @@ describe('without location access', () => {
 
   test('nearby results are searched around a chosen city', async () => {
     const searchPlaces = jest.fn(createFakeGeo().searchPlaces);
-    await renderNamedPlace({ ...createOptions(), geo: createFakeGeo({ searchPlaces }) });
+    await renderNamedPlace({ ...createBlockedOptions(), geo: createFakeGeo({ searchPlaces }) });
 
     await chooseLisbon();
     await pickNearbyResult('Corner Bakery');
@@ -171,7 +192,7 @@ describe('without location access', () => {
   });
 
   test('the next form starts in the last chosen city', async () => {
-    const { services, unmount } = await renderNamedPlace(createOptions());
+    const { services, unmount } = await renderNamedPlace(createBlockedOptions());
     await chooseLisbon();
     await unmount();
 

@@ -61,7 +61,7 @@ describe('saving', () => {
     expect(await listQueuedOperations(services)).toEqual([]);
   });
 
-  test('the two kinds of note are kept apart', async () => {
+  test('the like-in note and the private notes are saved separately', async () => {
     const { services } = await renderNamedPlace();
     await fillField('What should friends know?', 'Sit at the counter.');
     await pressButton('Add private notes');
@@ -247,7 +247,7 @@ describe('photos', () => {
 });
 
 describe('leaving', () => {
-  test('a form that only filled itself in closes without a question', async () => {
+  test('a form with only prefilled values closes without a confirmation', async () => {
     await renderAddPlace();
 
     await pressButton('Back');
@@ -264,7 +264,7 @@ describe('leaving', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Trattoria Nova');
   });
 
-  test('Discard closes the form and saves nothing', async () => {
+  test('Discard closes the form', async () => {
     await renderNamedPlace();
 
     await pressButton('Back');

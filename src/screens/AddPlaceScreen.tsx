@@ -3,11 +3,11 @@ import * as v from 'valibot';
 
 import { PlaceForm } from '@/components/placeForm/PlaceForm';
 import { SavedPlaceNotice } from '@/components/placeForm/SavedPlaceNotice';
+import { hasPersonalInput } from '@/domain/placeForm/changes';
 import { providerPlaceSchema } from '@/domain/placeForm/schema';
 import {
   EMPTY_PLACE_FORM,
   getProviderValues,
-  hasPersonalInput,
   type PlaceFormValues,
 } from '@/domain/placeForm/values';
 import { usePlaceForm } from '@/hooks/placeForm/usePlaceForm';

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,7 @@ export function MapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const cardColumnWidth = Math.min(MAX_CARD_COLUMN_WIDTH, useWindowDimensions().width);
+  const [cardColumnHeight, setCardColumnHeight] = useState(0);
 
   const { venues, scope, unfilteredCount } = useFilteredVenues();
   const { position, refreshPosition } = useLocation();
@@ -52,6 +53,7 @@ export function MapScreen(): ReactElement {
         camera={viewport.camera}
         interaction="full"
         pins={pins}
+        captionOffset={cardColumnHeight}
         selectedPinId={firstSelectedVenue?.id}
         viewerPosition={position}
         onPress={selection.clearSelection}
@@ -63,9 +65,12 @@ export function MapScreen(): ReactElement {
           style={[styles.buttons, firstSelectedVenue && !isWide && styles.buttonsBesidePreview]}
         >
           {isWide && <ZoomButtons onScale={viewport.scaleBy} />}
-          <LocateButton onLocate={viewport.showNeighbourhood} />
+          <LocateButton onLocate={viewport.showNeighborhood} />
         </View>
-        <View style={[styles.cardColumn, { width: cardColumnWidth }]}>
+        <View
+          style={[styles.cardColumn, { width: cardColumnWidth }]}
+          onLayout={({ nativeEvent }) => setCardColumnHeight(nativeEvent.layout.height)}
+        >
           {pins.length === 0 && (
             <MapCardScrollView>
               <EmptyMapCard hasPlaces={unfilteredCount > 0} />

@@ -71,6 +71,7 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
   return (
     <Card style={styles.card} contentStyle={styles.content}>
       <View style={styles.row}>
+        {/* The `hotel` gradient is the brand's blue. */}
         <CategoryTile category={{ id: 'hotel', icon }} />
         <View style={styles.text}>
           <AppText role="heading" aria-level={2} variant="sectionTitle" color="textHeading">

@@ -17,8 +17,8 @@ export function LocateButton({
   const { location } = useServices();
   const { position, isLocating, locate } = useLocation();
 
-  async function showViewer(): Promise<void> {
-    // A fresh position can take seconds, so the known one answers the tap.
+  async function locateViewer(): Promise<void> {
+    // Reading a fresh position can take seconds, so the map first moves to the known one.
     if (position) onLocate(position);
     const freshPosition = await locate();
     if (freshPosition) {
@@ -47,7 +47,7 @@ export function LocateButton({
       color={isLocating ? 'textSecondary' : 'primary'}
       label="Locate me"
       aria-busy={isLocating}
-      onPress={showViewer}
+      onPress={locateViewer}
     />
   );
 }

@@ -16,7 +16,7 @@ async function renderPicker(initialProps = {}) {
   const onChange = jest.fn();
   const buildElement = (props) => (
     <ThemeProvider preference="light">
-      <PinPicker position={null} onChange={onChange} {...props} />
+      <PinPicker position={null} icon="heart" onChange={onChange} {...props} />
     </ThemeProvider>
   );
   const { rerender } = await render(buildElement(initialProps));

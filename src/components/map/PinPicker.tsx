@@ -23,8 +23,9 @@ interface PinPickerProps {
   onChange: (position: Coordinates) => void;
   /** Moves the map to a city, and leaves the pin where it is. */
   cityCenter?: Coordinates | null;
+  viewerPosition?: Coordinates | null;
   /** The category icon on the pin. */
-  icon?: string;
+  icon: string;
   hasError?: boolean;
 }
 
@@ -40,7 +41,8 @@ export function PinPicker({
   position,
   onChange,
   cityCenter = null,
-  icon = 'heart',
+  viewerPosition,
+  icon,
   hasError = false,
 }: PinPickerProps): ReactElement {
   const { colors, shadows } = useTheme();
@@ -100,6 +102,7 @@ export function PinPicker({
         camera={camera}
         interaction="embedded"
         pins={pins}
+        viewerPosition={viewerPosition}
         onPress={pickPosition}
         onPinDragEnd={pickPosition}
         onRegionChange={setVisibleRegion}

@@ -59,7 +59,7 @@ export function VenuePreview({
   const listRef = useRef<FlatList<Venue>>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
-  // Saves a keyboard user from tabbing through the remaining pins.
+  // Without this, keyboard focus would pass through the remaining pins first.
   useEffect(() => containerRef.current?.focus(), []);
 
   function showPage(index: number): void {

@@ -40,6 +40,8 @@ export interface MapCanvasProps {
   pins: readonly MapPin[];
   /** The points of the map's bottom edge that other content covers. */
   bottomInset?: number;
+  /** The points by which the web map raises its coverage caption, to clear a card. */
+  captionOffset?: number;
   selectedPinId?: string;
   viewerPosition?: Coordinates | null;
   /** Memoise the array. */

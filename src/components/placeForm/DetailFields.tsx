@@ -47,6 +47,7 @@ export function DetailFields(): ReactNode {
           name="phone"
           label="Phone"
           icon="phone-outline"
+          placeholder="Number to call"
           inputMode="tel"
           autoComplete="off"
           autoFocus={requestedName === 'phone'}
@@ -72,6 +73,7 @@ export function DetailFields(): ReactNode {
           control={control}
           name="notes"
           label="Private notes"
+          placeholder="Who to ask for, the door code…"
           hint="Only you can read these."
           characterLimit={MAX_PRIVATE_NOTES_LENGTH}
           multiline

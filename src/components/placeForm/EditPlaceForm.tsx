@@ -61,7 +61,7 @@ export function EditPlaceForm({ initialPlace }: { initialPlace: Place }): ReactN
     <PlaceForm
       form={formState.form}
       title="Edit place"
-      saveLabel={isDeletedElsewhere ? 'Save as new place' : 'Save changes'}
+      saveLabel={isDeletedElsewhere ? 'Save as new' : 'Save changes'}
       place={place}
       onSave={handleSave}
       notice={

@@ -2,10 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { LOCATION_SETTINGS_HINT, OPEN_SETTINGS_ACTION } from '@/components/links/systemSettings';
 import { PinPicker } from '@/components/map/PinPicker';
 import { CitySearchSheet } from '@/components/nearby/CitySearchSheet';
-import { AppText, Banner, Chip, FieldError, FormTextField, SectionTitle } from '@/components/ui';
+import { Chip, FieldError, FormTextField, SectionTitle } from '@/components/ui';
 import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
 import type { PlaceFormValues } from '@/domain/placeForm/values';
 import type { PinPosition } from '@/hooks/placeForm/usePinPosition';
@@ -13,46 +12,15 @@ import { useCategory } from '@/hooks/places/useCategory';
 import { useLocation } from '@/hooks/useLocation';
 import { spacing } from '@/theme';
 
-function LocationProblem() {
-  const { permission, hasFailed } = useLocation();
-  if (hasFailed) {
-    return (
-      <Banner variant="warning" message="Couldn’t find where you are. Place the pin by hand." />
-    );
-  }
-  if (permission !== 'denied' && permission !== 'blocked') return null;
-  return (
-    <Banner
-      variant="warning"
-      icon="crosshairs-off"
-      title="Location is off"
-      message={`${LOCATION_SETTINGS_HINT} Or place the pin by hand.`}
-      action={OPEN_SETTINGS_ACTION}
-    />
-  );
-}
-
-function PinStatus({ hasPin, isPinAtDevice }: { hasPin: boolean; isPinAtDevice: boolean }) {
-  const { isLocating } = useLocation();
-
-  function getText(): string {
-    if (isPinAtDevice) return 'At your current position. Tap to move the pin.';
-    if (hasPin) return 'Tap the map or drag the pin to move it.';
-    return isLocating ? 'Finding your position…' : 'Tap the map to place the pin.';
-  }
-
-  return (
-    <AppText variant="caption" color="textSecondary" aria-live="polite">
-      {getText()}
-    </AppText>
-  );
-}
+import { LocationProblemBanner } from './LocationProblemBanner';
+import { PinStatus } from './PinStatus';
 
 export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
   const { control, setValue, setFocus } = useFormContext<PlaceFormValues>();
   const { field, fieldState } = useController({ control, name: 'position' });
   const [categoryId, isPinAtDevice] = useWatch({ control, name: ['categoryId', 'isPinAtDevice'] });
   const category = useCategory(categoryId ?? FALLBACK_CATEGORY_ID);
+  const { position: viewerPosition } = useLocation();
   const [isCitySearchOpen, setIsCitySearchOpen] = useState(false);
 
   return (
@@ -62,12 +30,17 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
         {fieldState.error?.message ? (
           <FieldError message={fieldState.error.message} />
         ) : (
-          <PinStatus hasPin={field.value !== null} isPinAtDevice={isPinAtDevice} />
+          <PinStatus
+            pinPosition={field.value}
+            isPinAtDevice={isPinAtDevice}
+            cityName={pin.cityCenter?.name}
+          />
         )}
         <PinPicker
           position={field.value}
           onChange={pin.movePin}
           cityCenter={pin.cityCenter}
+          viewerPosition={viewerPosition}
           icon={category.icon}
           hasError={fieldState.invalid}
         />
@@ -80,7 +53,7 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
           />
           <Chip icon="magnify" label="Choose a city" onPress={() => setIsCitySearchOpen(true)} />
         </View>
-        {pin.hasRequestedLocation && <LocationProblem />}
+        {pin.hasRequestedLocation && <LocationProblemBanner />}
       </View>
       <FormTextField
         control={control}

@@ -66,24 +66,26 @@ export function NearbyResults({
 
   return (
     <>
-      <View style={styles.search}>
-        <View style={styles.searchField}>
-          <SearchField
-            label={cityName ? `Search in ${cityName}` : 'Search around the pin'}
-            value={query}
-            onChangeText={setQuery}
-            isOutlined
-          />
+      {data?.hasCoverage !== false && (
+        <View style={styles.search}>
+          <View style={styles.searchField}>
+            <SearchField
+              label={cityName ? `Search in ${cityName}` : 'Search around the pin'}
+              value={query}
+              onChangeText={setQuery}
+              isOutlined
+            />
+          </View>
+          {cityName !== undefined && (
+            <IconButton
+              icon="city-variant-outline"
+              variant="tonal"
+              label="Change city"
+              onPress={onSearchCity}
+            />
+          )}
         </View>
-        {cityName !== undefined && (
-          <IconButton
-            icon="city-variant-outline"
-            variant="tonal"
-            label="Change city"
-            onPress={onSearchCity}
-          />
-        )}
-      </View>
+      )}
       {(status === 'idle' || status === 'loading') && (
         <SkeletonRows label="Searching nearby" rowCount={6} />
       )}

@@ -16,6 +16,7 @@ import {
 } from '@/components/ui';
 import { categoryNameSchema } from '@/domain/placeForm/schema';
 import { collapseWhitespace, foldText } from '@/domain/text';
+import { useDeferredSessionExpiry } from '@/hooks/useDeferredSessionExpiry';
 import { useActions } from '@/store';
 import { spacing } from '@/theme';
 
@@ -46,7 +47,7 @@ const ICON_OPTIONS: readonly { icon: IconName; label: string }[] = [
   { icon: 'briefcase', label: 'Briefcase' },
 ];
 
-const schema = v.object({ name: categoryNameSchema, icon: v.string() });
+const newCategorySchema = v.object({ name: categoryNameSchema, icon: v.string() });
 
 interface NewCategorySheetProps {
   isOpen: boolean;
@@ -65,9 +66,10 @@ export function NewCategorySheet({
   const { createCategory } = useActions();
   const { control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: { name: '', icon: 'star' },
-    resolver: valibotResolver(schema),
+    resolver: valibotResolver(newCategorySchema),
   });
   const { field: iconField } = useController({ control, name: 'icon' });
+  useDeferredSessionExpiry(isOpen && formState.isDirty);
 
   function closeSheet(): void {
     onClose();
@@ -76,8 +78,10 @@ export function NewCategorySheet({
 
   const submitCategory = handleSubmit(async (values) => {
     const name = collapseWhitespace(values.name);
-    const existing = categories.find((category) => foldText(category.name) === foldText(name));
-    const categoryId = existing?.id ?? (await createCategory({ name, icon: values.icon }));
+    const existingCategory = categories.find(
+      (category) => foldText(category.name) === foldText(name),
+    );
+    const categoryId = existingCategory?.id ?? (await createCategory({ name, icon: values.icon }));
     if (!categoryId) {
       setError('root', { message: 'The category wasn’t saved. Free some space and try again.' });
       return;

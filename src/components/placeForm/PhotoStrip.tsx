@@ -22,7 +22,7 @@ export function PhotoStrip({ photos, isPreparing, removePhoto, setCover }: FormP
   const [isOpen, setIsOpen] = useState(false);
   const failedPhoto = photos.find(hasFailed);
 
-  function closeSheetAfter(action: () => void): void {
+  function runAndCloseSheet(action: () => void): void {
     action();
     setIsOpen(false);
   }
@@ -47,7 +47,9 @@ export function PhotoStrip({ photos, isPreparing, removePhoto, setCover }: FormP
             {isPreparing && <PreparingTile />}
           </ChipRow>
           <AppText variant="caption" color="textSecondary">
-            {`${photos.length} of ${MAX_PHOTO_COUNT}. Tap one to remove it or make it the cover.`}
+            {isPreparing
+              ? 'Preparing photos…'
+              : `${photos.length} of ${MAX_PHOTO_COUNT}. Tap one to remove it or make it the cover.`}
           </AppText>
         </View>
       )}
@@ -74,7 +76,7 @@ export function PhotoStrip({ photos, isPreparing, removePhoto, setCover }: FormP
                 icon="refresh"
                 title="Upload again"
                 trailing={null}
-                onPress={() => closeSheetAfter(() => retryPhoto(selection.photo.key))}
+                onPress={() => runAndCloseSheet(() => retryPhoto(selection.photo.key))}
               />
             )}
             {!hasFailed(selection.photo) && selection.index > 0 && (
@@ -82,7 +84,7 @@ export function PhotoStrip({ photos, isPreparing, removePhoto, setCover }: FormP
                 icon="star-outline"
                 title="Use as cover"
                 trailing={null}
-                onPress={() => closeSheetAfter(() => setCover(selection.photo))}
+                onPress={() => runAndCloseSheet(() => setCover(selection.photo))}
               />
             )}
             <ListRow
@@ -90,7 +92,7 @@ export function PhotoStrip({ photos, isPreparing, removePhoto, setCover }: FormP
               title="Remove photo"
               isDestructive
               trailing={null}
-              onPress={() => closeSheetAfter(() => removePhoto(selection.photo))}
+              onPress={() => runAndCloseSheet(() => removePhoto(selection.photo))}
             />
           </View>
         </Sheet>

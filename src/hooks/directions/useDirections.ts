@@ -22,7 +22,7 @@ export type DirectionsProblem =
   | 'noRoute'
   | 'error';
 
-export type DirectionsResult =
+type DirectionsResult =
   | { status: 'loading' }
   | { status: 'found'; route: Route }
   | { status: 'problem'; problem: DirectionsProblem };

@@ -14,19 +14,19 @@ import { usePreference } from '@/store';
 
 import { type MapCameraControls, useMapCamera } from './useMapCamera';
 
-const NEIGHBOURHOOD_SIDE_METERS = 880;
+const NEIGHBORHOOD_SIDE_METERS = 880;
 const CITY_RADIUS_METERS = 15_000;
 /** A view of whole continents is not an area worth returning to. */
 const MAX_STORED_LNG_DELTA = 90;
 
-interface OpeningArea {
+interface InitialArea {
   /** A higher priority replaces a lower one that the user has not moved away from. */
   priority: number;
   getRegion: () => MapRegion;
 }
 
-export interface MapViewport extends MapCameraControls {
-  showNeighbourhood: (center: Coordinates) => void;
+interface MapViewport extends MapCameraControls {
+  showNeighborhood: (center: Coordinates) => void;
   showNearestPins: () => void;
 }
 
@@ -34,20 +34,20 @@ export interface MapViewport extends MapCameraControls {
 function getCityRegion(pins: readonly Coordinates[], anchor: Coordinates): MapRegion {
   return getEnclosingRegion(
     pins.filter((pin) => isWithinDistance(anchor, pin, CITY_RADIUS_METERS)),
-    { scale: 1.6, minSideMeters: NEIGHBOURHOOD_SIDE_METERS },
+    { scale: 1.6, minSideMeters: NEIGHBORHOOD_SIDE_METERS },
   );
 }
 
-function selectOpeningArea(
+function selectInitialArea(
   viewerPosition: Coordinates | null,
   lastArea: MapRegion | null,
   pins: readonly Coordinates[],
-): OpeningArea {
+): InitialArea {
   const [topPin] = pins;
   if (viewerPosition) {
     return {
       priority: 3,
-      getRegion: () => getRegionAround(viewerPosition, NEIGHBOURHOOD_SIDE_METERS),
+      getRegion: () => getRegionAround(viewerPosition, NEIGHBORHOOD_SIDE_METERS),
     };
   }
   if (lastArea) return { priority: 2, getRegion: () => lastArea };
@@ -64,17 +64,21 @@ export function useMapViewport(
   viewerPosition: Coordinates | null,
 ): MapViewport {
   const [lastArea, setLastArea] = usePreference('lastMapArea');
-  const [areaAtMount] = useState(lastArea);
-  const openingArea = selectOpeningArea(viewerPosition, areaAtMount, pins);
-  const controls = useMapCamera(openingArea.getRegion);
+  const [lastAreaAtMount] = useState(lastArea);
+  const initialArea = selectInitialArea(viewerPosition, lastAreaAtMount, pins);
+  const controls = useMapCamera(initialArea.getRegion);
   const { visibleRegion, showRegion } = controls;
 
   // The position and the pins can arrive after the map has opened.
-  const [opened, setOpened] = useState({ priority: openingArea.priority, region: visibleRegion });
-  if (openingArea.priority > opened.priority) {
-    const region = openingArea.getRegion();
-    setOpened({ priority: openingArea.priority, region });
-    if (opened.priority === 0 || isCenteredOn(visibleRegion, opened.region)) showRegion(region);
+  const [appliedArea, setAppliedArea] = useState({
+    priority: initialArea.priority,
+    region: visibleRegion,
+  });
+  if (initialArea.priority > appliedArea.priority) {
+    const region = initialArea.getRegion();
+    setAppliedArea({ priority: initialArea.priority, region });
+    if (appliedArea.priority === 0 || isCenteredOn(visibleRegion, appliedArea.region))
+      showRegion(region);
   }
 
   function setVisibleRegion(region: MapRegion): void {
@@ -94,7 +98,7 @@ export function useMapViewport(
   return {
     ...controls,
     setVisibleRegion,
-    showNeighbourhood: (center) => showRegion(getRegionAround(center, NEIGHBOURHOOD_SIDE_METERS)),
+    showNeighborhood: (center) => showRegion(getRegionAround(center, NEIGHBORHOOD_SIDE_METERS)),
     showNearestPins,
   };
 }

@@ -12,7 +12,7 @@ import { usePreference } from '@/store';
 import { type PlaceFormMethods, updateFormValues } from './usePlaceForm';
 
 export interface PinPosition {
-  /** The chosen city, or without a position the last one, until a pin is placed. */
+  /** The chosen city, until the pin moves. Without a device position it starts as the last one. */
   cityCenter: CityOption | null;
   /** True once the user has asked for their location, so that a failure needs explaining. */
   hasRequestedLocation: boolean;
@@ -99,7 +99,7 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
     const providerValues = getProviderValues(providerPlace);
     const { phone, website } = getContact();
     updateFormValues(form, {
-      // An earlier result's contact details go with it; those that the user typed stay.
+      // Clears an earlier result's phone and website, and keeps those that the user typed.
       phone: phone === appliedContactRef.current?.phone ? '' : phone,
       website: website === appliedContactRef.current?.website ? '' : website,
       ...providerValues,

@@ -3,8 +3,9 @@ import { useLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
+import { hasUserChanges } from '@/domain/placeForm/changes';
 import { createPlaceFormSchema } from '@/domain/placeForm/schema';
-import { getPlaceFields, hasUserChanges, type PlaceFormValues } from '@/domain/placeForm/values';
+import { getPlaceFields, type PlaceFormValues } from '@/domain/placeForm/values';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { PlaceFields } from '@/sync/operations';
 

@@ -1,6 +1,7 @@
+import { getChangedFields } from '@/domain/placeForm/changes';
 import { listFormPhotos, type PhotoEdits } from '@/domain/placeForm/photos';
 import { getShareChanges } from '@/domain/placeForm/sharing';
-import { getChangedFields, type PlaceFormValues } from '@/domain/placeForm/values';
+import type { PlaceFormValues } from '@/domain/placeForm/values';
 import type { Venue } from '@/domain/venues';
 import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
 import { useActions, useFriendsById } from '@/store';
@@ -54,7 +55,11 @@ export function useSavePlace({ initialValues, getFields }: PlaceFormState): Save
     return true;
   }
 
-  async function saveChanges(placeId: string, venue: Venue, values: PlaceFormValues) {
+  async function saveChanges(
+    placeId: string,
+    venue: Venue,
+    values: PlaceFormValues,
+  ): Promise<boolean> {
     const changes = getChangedFields(getFields(initialValues), getFields(values));
     const { shouldMakePrivate, addedIds, removedIds } = getShareChanges(values.shareSelection);
     // Access is revoked before the edits and granted after them, so nobody sees the wrong version.

@@ -41,12 +41,12 @@ export function useSubmitPlaceForm({
   const [isSaving, setIsSaving] = useState(false);
 
   async function handleValid(values: PlaceFormValues): Promise<void> {
-    if (needsPinConfirmation(values) && !(await confirm(CONFIRM_PIN_OPTIONS))) {
+    if (needsPinConfirmation(values)) {
       setIsSaving(false);
-      onPinNeeded();
-    } else if (!(await onSave(values))) {
-      setIsSaving(false);
+      if (!(await confirm(CONFIRM_PIN_OPTIONS))) return onPinNeeded();
+      setIsSaving(true);
     }
+    if (!(await onSave(values))) setIsSaving(false);
   }
 
   // react-hook-form focuses the first invalid text field, which scrolls it into view.

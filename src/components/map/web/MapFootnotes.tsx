@@ -6,16 +6,25 @@ import { radii, spacing, useTheme } from '@/theme';
 
 interface MapFootnotesProps {
   caption: string | null;
+  captionOffset: number;
   bottomInset: number;
 }
 
 /** The attribution that the data's licences require, below an optional `caption`. */
-export function MapFootnotes({ caption, bottomInset }: MapFootnotesProps): ReactElement {
+export function MapFootnotes({
+  caption,
+  captionOffset,
+  bottomInset,
+}: MapFootnotesProps): ReactElement {
   const pillStyle = [styles.pill, { backgroundColor: useTheme().colors.surface }];
   return (
     <View style={[styles.column, { bottom: bottomInset }]}>
       {caption !== null && (
-        <AppText variant="smallLabel" color="textHeading" style={[pillStyle, styles.caption]}>
+        <AppText
+          variant="smallLabel"
+          color="textHeading"
+          style={[pillStyle, styles.caption, { marginBottom: captionOffset }]}
+        >
           {caption}
         </AppText>
       )}

@@ -37,6 +37,7 @@ export function MapLibreCanvas({
   camera,
   interaction,
   bottomInset = 0,
+  captionOffset = 0,
   viewerPosition,
   route,
   onPress,
@@ -154,7 +155,7 @@ export function MapLibreCanvas({
         {viewerPosition && <ViewerMarker position={viewerPosition} />}
         {viewport && <ClusteredMarkers viewport={viewport} {...markerProps} />}
       </MapLibreMap>
-      <MapFootnotes caption={caption} bottomInset={bottomInset} />
+      <MapFootnotes caption={caption} captionOffset={captionOffset} bottomInset={bottomInset} />
     </View>
   );
 }

@@ -20,13 +20,17 @@ interface BaseMapOptions {
   fonts: { regular: string; bold: string };
 }
 
-function matchClass(...classNames: string[]): ExpressionSpecification {
+function buildClassFilter(...classNames: string[]): ExpressionSpecification {
   return ['in', ['get', 'class'], ['literal', classNames]];
 }
 
 /** The line width in pixels for each road class, plus `extraWidth`. */
 function buildRoadWidth(extraWidth: number): ExpressionSpecification {
-  const matchWidth = (major: number, street: number, service: number): ExpressionSpecification => [
+  const buildClassWidth = (
+    major: number,
+    street: number,
+    service: number,
+  ): ExpressionSpecification => [
     'match',
     ['get', 'class'],
     ['motorway', 'primary', 'secondary'],
@@ -40,11 +44,11 @@ function buildRoadWidth(extraWidth: number): ExpressionSpecification {
     ['exponential', 1.6],
     ['zoom'],
     10,
-    matchWidth(1, 0.3, 0),
+    buildClassWidth(1, 0.3, 0),
     15,
-    matchWidth(8, 5, 2),
+    buildClassWidth(8, 5, 2),
     19,
-    matchWidth(56, 40, 18),
+    buildClassWidth(56, 40, 18),
   ];
 }
 
@@ -82,7 +86,7 @@ function buildLineLayers({ colors }: BaseMapOptions): LayerSpecification[] {
   const street = {
     ...line,
     'source-layer': 'road',
-    filter: ['!', matchClass('path', 'rail')] satisfies ExpressionSpecification,
+    filter: ['!', buildClassFilter('path', 'rail')] satisfies ExpressionSpecification,
     layout: { 'line-cap': 'round', 'line-join': 'round' } as const,
   };
   return [
@@ -102,7 +106,7 @@ function buildLineLayers({ colors }: BaseMapOptions): LayerSpecification[] {
       ...line,
       id: 'path',
       'source-layer': 'road',
-      filter: matchClass('path'),
+      filter: buildClassFilter('path'),
       paint: {
         'line-color': colors.road,
         'line-opacity': 0.7,
@@ -113,7 +117,7 @@ function buildLineLayers({ colors }: BaseMapOptions): LayerSpecification[] {
       ...line,
       id: 'rail',
       'source-layer': 'road',
-      filter: matchClass('rail'),
+      filter: buildClassFilter('rail'),
       paint: { 'line-color': colors.rail, 'line-width': 1, 'line-opacity': 0.6 },
     },
     {
@@ -142,7 +146,7 @@ function buildLabelLayers({ colors, fonts }: BaseMapOptions): LayerSpecification
       id: 'road-label',
       'source-layer': 'road',
       minzoom: 13.5,
-      filter: ['!', matchClass('path', 'rail', 'service')],
+      filter: ['!', buildClassFilter('path', 'rail', 'service')],
       layout: {
         'symbol-placement': 'line',
         'text-field': ['get', 'name'],
@@ -161,6 +165,14 @@ function buildLabelLayers({ colors, fonts }: BaseMapOptions): LayerSpecification
         'text-field': ['get', 'name'],
         'text-font': [fonts.bold],
         'text-size': ['match', ['get', 'class'], 'city', 13, 11],
+        // A map centred on a city has a crosshair or a pin at the label's position.
+        'text-offset': [
+          'step',
+          ['zoom'],
+          ['literal', [0, 0]],
+          GRID_MIN_ZOOM,
+          ['literal', [0, 2.2]],
+        ],
         'text-padding': 14,
       },
       paint: buildPaint(colors.cityLabel),
