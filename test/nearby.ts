@@ -2,12 +2,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Place } from '@/api/types';
+import { METERS_PER_LATITUDE_DEGREE } from '@/domain/distance';
 
 import { buildFriend, buildFriendship, buildLikeIn, buildPlace } from './factories';
 import { HELSINKI } from './fakes/location';
 import { renderApp } from './renderApp';
-
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 export const marco = buildFriend({ displayName: 'Marco Rossi' });
 export const leila = buildFriend({ displayName: 'Leila Haddad' });

@@ -10,10 +10,14 @@ export interface LikeInSummary {
 
 const MAX_NAME_COUNT = 2;
 
-/** Friends are named before the viewer, who already knows about their own like-in. */
+/** The order of names and avatars. `viewer` is first unless `friends` fill the list of names. */
+export function orderAuthors<Author>(friends: readonly Author[], viewer: Author | null): Author[] {
+  if (viewer === null) return [...friends];
+  return friends.length < MAX_NAME_COUNT ? [viewer, ...friends] : [...friends, viewer];
+}
+
 function selectNames({ friendNames, isLikedByViewer, likeInCount }: LikeInSummary) {
-  const names = friendNames.slice(0, MAX_NAME_COUNT);
-  if (isLikedByViewer && names.length < MAX_NAME_COUNT) names.unshift('You');
+  const names = orderAuthors(friendNames, isLikedByViewer ? 'You' : null).slice(0, MAX_NAME_COUNT);
   return { names, remainingCount: Math.max(0, likeInCount - names.length) };
 }
 

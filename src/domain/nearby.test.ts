@@ -1,6 +1,7 @@
 import { buildCategory, buildLikeIn, buildPlace, VIEWER_ID } from '@test/factories';
 
 import { listCitiesWithPicks } from './cities';
+import { METERS_PER_LATITUDE_DEGREE } from './distance';
 import { buildNearbySections, locateVenues } from './nearby';
 import { parseQuery } from './search';
 import { buildVenueIndex } from './venueIndex';
@@ -16,7 +17,7 @@ function buildPlaceAt(name, distanceMeters, { ownerId = 'a', note = null, ...ove
     categoryId: 'restaurant',
     tags: [],
     city: 'Helsinki',
-    lat: 60 + distanceMeters / 111_195,
+    lat: 60 + distanceMeters / METERS_PER_LATITUDE_DEGREE,
     lng: 25,
     likeInCount: 1,
     likeIns: [buildLikeIn({ userId: ownerId, note })],

@@ -3,6 +3,7 @@ import type { Category, Place } from '@/api/types';
 import { isSameCity } from './cities';
 import { getDistanceMeters, getLatitudeDistanceMeters, type Coordinates } from './distance';
 import { formatDistance } from './formatting';
+import { applyNoBreakSpaces } from './noBreakSpaces';
 import { buildSearchText, type QueryTerms } from './search';
 import { getDisplayedPlace, type Venue } from './venues';
 
@@ -63,7 +64,7 @@ const CATEGORY_KEYWORDS: Partial<Record<string, string>> = {
 
 /** The radius choices are metric on every device. */
 export function formatRadius(radiusMeters: number): string {
-  return formatDistance(radiusMeters, 'metric');
+  return applyNoBreakSpaces(formatDistance(radiusMeters, 'metric'));
 }
 
 /** The `venues` that some radius can list, with their distances, in their input order. */

@@ -29,7 +29,10 @@ function canJoin(candidate: Candidate, place: Place): boolean {
   return !hasProviderConflict && candidate.places.every(({ ownerId }) => ownerId !== place.ownerId);
 }
 
-function findByName(candidatesByNameKey: Map<string, Candidate[]>, place: Place) {
+function findCandidateByName(
+  candidatesByNameKey: Map<string, Candidate[]>,
+  place: Place,
+): Candidate | undefined {
   let oldestMatch: Candidate | undefined;
   for (const key of getNameKeys(place)) {
     const match = candidatesByNameKey
@@ -57,7 +60,7 @@ export function clusterPlaces(places: readonly Place[]): PlaceCluster[] {
     const providerCandidates = providerRef ? candidatesByProviderRef.get(providerRef) : undefined;
     let candidate =
       providerCandidates?.find((other) => canJoin(other, place)) ??
-      findByName(candidatesByNameKey, place);
+      findCandidateByName(candidatesByNameKey, place);
 
     if (candidate) {
       candidate.places.push(place);
@@ -89,14 +92,14 @@ export function hasSameClusterFields(first: Place, second: Place): boolean {
 
 /**
  * Places affect each other's cluster only through a chain of links: a common `providerRef`, or a
- * matching name nearby. The returned test is true for every place with a link to one of `places`.
+ * matching name nearby. The predicate is true for every place linked to one of `places`.
  */
-export function createLinkTest(places: readonly Place[]): (place: Place) => boolean {
+export function createLinkPredicate(places: readonly Place[]): (place: Place) => boolean {
   const providerRefs = new Set(places.map(({ providerRef }) => providerRef));
   const nameKeys = new Set(places.flatMap(getNameKeys));
-  const margin = VENUE_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE;
-  const minLat = places.reduce((min, { lat }) => Math.min(min, lat), Infinity) - margin;
-  const maxLat = places.reduce((max, { lat }) => Math.max(max, lat), -Infinity) + margin;
+  const marginDegrees = VENUE_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE;
+  const minLat = places.reduce((min, { lat }) => Math.min(min, lat), Infinity) - marginDegrees;
+  const maxLat = places.reduce((max, { lat }) => Math.max(max, lat), -Infinity) + marginDegrees;
 
   return (place) =>
     (place.providerRef !== null && providerRefs.has(place.providerRef)) ||

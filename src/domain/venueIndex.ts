@@ -1,7 +1,7 @@
 import type { Place } from '@/api/types';
 
 import { haveSameItems } from './collections';
-import { clusterPlaces, createLinkTest, hasSameClusterFields } from './placeClusters';
+import { clusterPlaces, createLinkPredicate, hasSameClusterFields } from './placeClusters';
 import { createVenue, groupPlacesByVenue, rankVenues, type Venue } from './venues';
 
 /** The viewer's venues, ranked, with a lookup by the id of any of their places. */
@@ -44,7 +44,7 @@ function findLinkedVenues(venues: readonly Venue[], places: readonly Place[]): S
   let newPlaces = places;
   for (let scanCount = 0; newPlaces.length > 0; scanCount += 1) {
     if (scanCount === MAX_SCAN_COUNT) return new Set(venues);
-    const isLinked = createLinkTest(newPlaces);
+    const isLinked = createLinkPredicate(newPlaces);
     const matches = venues.filter(
       (venue) => venue.places.some(isLinked) && !linkedVenues.has(venue),
     );

@@ -1,5 +1,6 @@
 import { buildLikeIn, buildPlace, VIEWER_ID } from '@test/factories';
 
+import { METERS_PER_LATITUDE_DEGREE } from './distance';
 import {
   filterVenuesByScope,
   getCoverPhotoId,
@@ -8,8 +9,6 @@ import {
   groupPlacesByVenue,
   rankVenues,
 } from './venues';
-
-const METER_IN_DEGREES = 1 / 111_195;
 
 function buildPlaceOwnedBy(ownerId, overrides = {}) {
   return buildPlace({
@@ -78,8 +77,8 @@ describe('venue membership', () => {
   });
 
   test('measures 75 m from the first place only', () => {
-    const near = buildPlaceOwnedBy('b', { lat: 60 + 74 * METER_IN_DEGREES });
-    const far = buildPlaceOwnedBy('c', { lat: 60 + 76 * METER_IN_DEGREES });
+    const near = buildPlaceOwnedBy('b', { lat: 60 + 74 / METERS_PER_LATITUDE_DEGREE });
+    const far = buildPlaceOwnedBy('c', { lat: 60 + 76 / METERS_PER_LATITUDE_DEGREE });
     expect(getPartition(buildPlaceOwnedBy('a'), near, far)).toEqual([['a', 'b'], ['c']]);
   });
 

@@ -4,7 +4,7 @@ import { clusterPlaces, type PlaceCluster } from './placeClusters';
 import { buildSearchText } from './search';
 import { compareStrings, foldText } from './text';
 
-/** One real-world location, as the viewer sees it: every readable save of it, merged. */
+/** One real-world location, as the viewer sees it: every readable place at it, merged. */
 export interface Venue {
   /** The id of the oldest place. */
   id: string;

@@ -139,7 +139,7 @@ describe('recommendations', () => {
   });
 });
 
-describe('a venue with several saves', () => {
+describe('a venue with several places', () => {
   const ownPlace = buildPlace({ likeIns: [buildLikeIn({ note: 'Tiramisu' })] });
   const friendPlace = buildFriendPlace({
     name: 'Nova Trattoria',
@@ -147,13 +147,25 @@ describe('a venue with several saves', () => {
     photoIds: [buildId()],
   });
 
-  test('shows the notes and photos of the other saves', async () => {
+  test('shows the notes and photos of the other places', async () => {
     await renderDetail([ownPlace, friendPlace]);
     expect(queryButton(/^Marco, .*: Sit at the counter/)).toBeOnTheScreen();
     expect(queryButton('Photo 1 of 1, Marco’s photo')).toBeOnTheScreen();
   });
 
-  test('opens another save', async () => {
+  test("uses another place's phone number when the displayed place has none", async () => {
+    const { user } = await renderDetail([ownPlace, { ...friendPlace, phone: '+358401234567' }]);
+    await user.press(await findButton('Call'));
+    expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+358401234567');
+  });
+
+  test("credits another place's website to its owner", async () => {
+    await renderDetail([ownPlace, { ...friendPlace, website: 'https://example.com/menu' }]);
+    const name = 'example.com/menu, Added by Marco';
+    expect(screen.getByRole('link', { name })).toBeOnTheScreen();
+  });
+
+  test('opens another place', async () => {
     const { user } = await renderDetail([ownPlace, friendPlace]);
     await user.press(await findButton('Marco Rossi, Saved as Nova Trattoria'));
     expect(await screen.findByRole('heading', { name: 'Nova Trattoria' })).toBeOnTheScreen();
@@ -188,10 +200,11 @@ describe('actions and details', () => {
     expect(queryButton('Call')).not.toBeOnTheScreen();
   });
 
-  test('opens the website', async () => {
-    const { user } = await renderDetail([buildPlace({ website: 'https://example.com/menu' })]);
+  test('opens the full URL of an abbreviated website', async () => {
+    const website = 'https://www.example.com/menu/?ref=card';
+    const { user } = await renderDetail([buildPlace({ website })]);
     await user.press(screen.getByRole('link', { name: 'example.com/menu' }));
-    expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com/menu');
+    expect(Linking.openURL).toHaveBeenLastCalledWith(website);
   });
 
   test.each([

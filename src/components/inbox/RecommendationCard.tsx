@@ -3,13 +3,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Recommendation } from '@/api/types';
+import { SpeechBubble } from '@/components/likeIns/SpeechBubble';
 import { PlaceThumbnail } from '@/components/places/PlaceCover';
-import { AppText, Avatar, Badge, Card, CategoryTile, Icon, IconButton } from '@/components/ui';
+import { AppText, Avatar, Card, CategoryTile, Icon, IconButton } from '@/components/ui';
 import { FALLBACK_CATEGORY_ID } from '@/domain/categories';
 import { formatRelativeDate } from '@/domain/formatting';
 import { useCategory } from '@/hooks/places/useCategory';
 import { useActions, usePlace } from '@/store';
-import { layout, radii, spacing, useTheme } from '@/theme';
+import { layout, spacing, useIsCompactLayout } from '@/theme';
 
 const THUMBNAIL_SIZE = 56;
 const UNSHARED_ARTWORK = { id: 'other', icon: 'lock-outline' };
@@ -23,7 +24,7 @@ export const RecommendationCard = memo(function RecommendationCard({
   recommendation: { id, placeId, sender, message, read: isRead, createdAt },
   currentTimeMs,
 }: RecommendationCardProps) {
-  const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const navigation = useNavigation();
   const { markRecommendationsRead } = useActions();
   const place = usePlace(placeId);
@@ -63,16 +64,20 @@ export const RecommendationCard = memo(function RecommendationCard({
             {senderName}
           </AppText>
           <AppText variant="caption" color="textSecondary">
+            {!isRead && (
+              <AppText variant="label" color="likeIn">
+                New ·{' '}
+              </AppText>
+            )}
             {relativeDate}
           </AppText>
         </View>
-        {!isRead && <Badge label="New" tone="likeIn" style={styles.badge} />}
       </View>
 
       {message ? (
-        <View style={[styles.bubble, { backgroundColor: colors.primaryContainer }]}>
+        <SpeechBubble>
           <AppText>{message}</AppText>
-        </View>
+        </SpeechBubble>
       ) : null}
 
       <View style={styles.row}>
@@ -89,7 +94,7 @@ export const RecommendationCard = memo(function RecommendationCard({
           <AppText
             variant="cardTitle"
             color={place ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={2}
+            numberOfLines={isCompact ? 3 : 2}
           >
             {title}
           </AppText>
@@ -97,7 +102,7 @@ export const RecommendationCard = memo(function RecommendationCard({
             {subtitle}
           </AppText>
         </View>
-        {placeId !== null && <Icon name="chevron-right" style={styles.chevron} />}
+        {placeId !== null && !isCompact && <Icon name="chevron-right" style={styles.chevron} />}
       </View>
     </Card>
   );
@@ -112,13 +117,6 @@ const styles = StyleSheet.create({
     paddingRight: layout.minTouchTarget + spacing.sm,
   },
   text: { flex: 1 },
-  badge: { alignSelf: 'center' },
   readButton: { position: 'absolute', top: spacing.md, right: spacing.md },
-  bubble: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.input,
-    borderTopLeftRadius: spacing.xs,
-  },
   chevron: { marginRight: 10 },
 });

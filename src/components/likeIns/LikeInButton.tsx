@@ -57,7 +57,7 @@ export function LikeInButton({
   const { isLikedByViewer, likeInCount } = venue;
   const isLarge = size === 'large';
   const { foreground, background, border } = COLORS[size][isLikedByViewer ? 'liked' : 'unliked'];
-  const stateLabel = isLikedByViewer ? 'You like it' : 'Like it';
+  const stateLabel = isLikedByViewer ? 'You like it' : 'Like it in';
   const largeLabel = likeInCount > 0 ? `${stateLabel} · ${likeInCount}` : stateLabel;
 
   function offerNote(): void {

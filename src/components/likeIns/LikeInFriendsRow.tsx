@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, AvatarStack } from '@/components/ui';
-import { formatLikeInNames, formatLikeInSentence } from '@/domain/likeInSummary';
+import { AppText, AvatarStack, type AvatarUser } from '@/components/ui';
+import { formatLikeInNames, formatLikeInSentence, orderAuthors } from '@/domain/likeInSummary';
 import type { Venue } from '@/domain/venues';
 import { useLikeInAuthors } from '@/hooks/likeIns/useLikeInAuthors';
 import { useMe } from '@/store';
@@ -26,7 +26,7 @@ export function LikeInFriendsRow({
 }: LikeInFriendsRowProps): ReactNode {
   const me = useMe();
   const { friends, summary } = useLikeInAuthors(venue, preferredFriendIds);
-  const users = venue.isLikedByViewer ? [...friends, me] : friends;
+  const users = orderAuthors<AvatarUser>(friends, venue.isLikedByViewer ? me : null);
   const isLarge = size === 'large';
 
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { createExcerpt, type QueryTerms } from '@/domain/search';
-import { radii, spacing, useTheme } from '@/theme';
 
 import { HighlightedText } from './HighlightedText';
+import { SpeechBubble } from './SpeechBubble';
 
 /** Shortened by length, not by line count, so that the author and the match always show. */
 const MAX_EXCERPT_LENGTH = 120;
@@ -18,25 +18,18 @@ interface NoteQuoteProps {
 }
 
 export function NoteQuote({ text, authorName, terms = [] }: NoteQuoteProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <View style={[styles.bubble, { backgroundColor: colors.primaryContainer }]}>
+    <SpeechBubble>
       <AppText style={styles.text}>
         “<HighlightedText text={createExcerpt(text, terms, MAX_EXCERPT_LENGTH)} terms={terms} />”{' '}
         <AppText variant="label" color="primary">
           {authorName}
         </AppText>
       </AppText>
-    </View>
+    </SpeechBubble>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.input,
-    borderTopLeftRadius: spacing.xs,
-  },
   text: { fontSize: 14, lineHeight: 20 },
 });

@@ -5,6 +5,7 @@ import {
   AppText,
   Banner,
   Button,
+  ButtonRow,
   DISCARD_CHANGES_OPTIONS,
   Icon,
   Sheet,
@@ -60,20 +61,18 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
       title="What should friends know?"
       hasUnsavedInput={hasUnsavedInput}
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={isEditing ? 'Remove note' : 'Not now'}
             onPress={isEditing ? () => submitNote('') : skipNote}
-            style={styles.action}
           />
           <Button
             label="Save note"
             isDisabled={!venue || noteError !== undefined}
             onPress={() => submitNote(note)}
-            style={styles.action}
           />
-        </View>
+        </ButtonRow>
       }
     >
       {venue && (
@@ -113,6 +112,4 @@ export function NoteSheet({ placeId, isOpen, onClose }: NoteSheetProps): ReactNo
 const styles = StyleSheet.create({
   subject: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   subjectName: { flex: 1 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
 });

@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Place } from '@/api/types';
 import { PlaceThumbnail } from '@/components/places/PlaceCover';
 import { AppText, Badge, Card, PendingSyncBadge } from '@/components/ui';
 import { formatLikeInSentence } from '@/domain/likeInSummary';
+import { applyNoBreakSpaces } from '@/domain/noBreakSpaces';
 import { findMatchingTags, type QueryTerms } from '@/domain/search';
 import { getFirstName } from '@/domain/userNames';
 import { getCoverPhotoId, type Venue } from '@/domain/venues';
@@ -21,16 +16,13 @@ import { useCategory } from '@/hooks/places/useCategory';
 import { useDistanceFormatter } from '@/hooks/useDistanceFormatter';
 import { useVenueRecommendation } from '@/hooks/venues/useVenueRecommendation';
 import { useIsPending } from '@/store';
-import { fonts, radii, spacing, useTheme } from '@/theme';
+import { spacing, useIsCompactLayout } from '@/theme';
 
 import { HighlightedText } from './HighlightedText';
 import { LIKE_IN_BUTTON_WIDTH, LikeInButton } from './LikeInButton';
 import { LikeInFriendsRow } from './LikeInFriendsRow';
 import { NoteQuote } from './NoteQuote';
-
-const NO_BREAK_SPACE = '\u00a0';
-/** On a narrower screen a full-size thumbnail would wrap the name and the distance. */
-const FULL_THUMBNAIL_MIN_WIDTH = 360;
+import { RankBadge } from './RankBadge';
 
 interface PickCardProps {
   venue: Venue;
@@ -46,19 +38,6 @@ interface PickCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function RankBadge({ rank }: { rank: number }) {
-  const { colors } = useTheme();
-  return (
-    <View
-      style={[styles.rank, { backgroundColor: colors.textHeading, borderColor: colors.surface }]}
-    >
-      <AppText color="surface" maxFontSizeMultiplier={1.2} style={styles.rankText}>
-        {rank}
-      </AppText>
-    </View>
-  );
-}
-
 /** A venue with the friends who like it and one of their notes. Opens Place Detail. */
 export const PickCard = memo(function PickCard({
   venue,
@@ -70,7 +49,8 @@ export const PickCard = memo(function PickCard({
   style,
 }: PickCardProps): ReactNode {
   const navigation = useNavigation();
-  const thumbnailSize = useWindowDimensions().width < FULL_THUMBNAIL_MIN_WIDTH ? 48 : 64;
+  // The compact layout moves the friends and the button to a last row, which widens the name.
+  const isCompact = useIsCompactLayout();
   const formatDistance = useDistanceFormatter();
   const category = useCategory(place.categoryId);
   const isPending = useIsPending(venue.places.map(({ id }) => id));
@@ -80,7 +60,8 @@ export const PickCard = memo(function PickCard({
   const note = useFeaturedNote(venue, terms, quotedFriendIds);
   const { summary } = useLikeInAuthors(venue, preferredFriendIds);
 
-  const location = distanceMeters === undefined ? place.city : formatDistance(distanceMeters);
+  const location =
+    distanceMeters === undefined ? place.city : applyNoBreakSpaces(formatDistance(distanceMeters));
   const matchingTags = findMatchingTags(venue, terms);
   const recommendationLabel =
     recommendation && `Recommended by ${getFirstName(recommendation.sender)}`;
@@ -94,12 +75,19 @@ export const PickCard = memo(function PickCard({
     isPending && 'Pending sync',
     note && `${note.authorName}: ${note.text}`,
   ];
+  const friendsRow = <LikeInFriendsRow venue={venue} preferredFriendIds={preferredFriendIds} />;
 
   return (
     <Card
       label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-      accessory={<LikeInButton venue={venue} place={place} style={styles.likeInButton} />}
+      accessory={
+        <LikeInButton
+          venue={venue}
+          place={place}
+          style={isCompact ? styles.bottomButton : styles.topButton}
+        />
+      }
       style={style}
       contentStyle={styles.content}
     >
@@ -108,23 +96,23 @@ export const PickCard = memo(function PickCard({
           <PlaceThumbnail
             categoryId={place.categoryId}
             photoId={getCoverPhotoId(venue, place)}
-            size={thumbnailSize}
+            size={isCompact ? 48 : 64}
           />
           {rank !== undefined && <RankBadge rank={rank} />}
         </View>
         <View style={styles.details}>
-          <View style={styles.heading}>
-            <AppText variant="cardTitle" numberOfLines={2}>
+          <View style={!isCompact && styles.besideButton}>
+            <AppText variant="cardTitle" numberOfLines={isCompact ? 3 : 2}>
               <HighlightedText text={place.name} terms={terms} />
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {[category.name, location?.replace(/ /g, NO_BREAK_SPACE)].filter(Boolean).join(' · ')}
+              {[category.name, location].filter(Boolean).join(' · ')}
               {matchingTags.length > 0 && (
                 <HighlightedText text={` · ${matchingTags.join(', ')}`} terms={terms} />
               )}
             </AppText>
           </View>
-          <LikeInFriendsRow venue={venue} preferredFriendIds={preferredFriendIds} />
+          {!isCompact && friendsRow}
         </View>
       </View>
       {note && <NoteQuote {...note} terms={terms} />}
@@ -134,6 +122,7 @@ export const PickCard = memo(function PickCard({
           {isPending && <PendingSyncBadge />}
         </View>
       )}
+      {isCompact && <View style={[styles.lastRow, styles.besideButton]}>{friendsRow}</View>}
     </Card>
   );
 });
@@ -142,20 +131,9 @@ const styles = StyleSheet.create({
   content: { gap: 10, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   details: { flex: 1, gap: 2 },
-  heading: { marginRight: LIKE_IN_BUTTON_WIDTH },
-  likeInButton: { position: 'absolute', top: spacing.sm, right: spacing.md },
+  lastRow: { minHeight: 30, marginTop: 'auto', justifyContent: 'center' },
+  besideButton: { marginRight: LIKE_IN_BUTTON_WIDTH },
+  topButton: { position: 'absolute', top: spacing.sm, right: spacing.md },
+  bottomButton: { position: 'absolute', bottom: 5, right: spacing.md },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  rank: {
-    position: 'absolute',
-    top: -7,
-    left: -7,
-    minWidth: 26,
-    minHeight: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderWidth: 2,
-    borderRadius: radii.round,
-  },
-  rankText: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 });

@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Friend } from '@/api/types';
 import { FriendChecklist, SEARCHABLE_FRIEND_COUNT } from '@/components/friends/FriendChecklist';
-import { Button, Sheet } from '@/components/ui';
+import { Button, ButtonRow, Sheet } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import { countPicksByFriend, type NearbyVenue } from '@/domain/nearby';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useFriends } from '@/store';
-import { spacing } from '@/theme';
 
 interface FriendFilterListProps {
   filters: NearbyFilterState;
@@ -35,7 +33,7 @@ export function FriendFilterSheet({
       title="Whose taste?"
       isFullHeight={friendCount >= SEARCHABLE_FRIEND_COUNT}
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             variant="secondary"
             label="All friends"
@@ -44,10 +42,9 @@ export function FriendFilterSheet({
               setFriendIds([]);
               onClose();
             }}
-            style={styles.action}
           />
-          <Button label="Done" onPress={onClose} style={styles.action} />
-        </View>
+          <Button label="Done" onPress={onClose} />
+        </ButtonRow>
       }
     >
       <FriendFilterList {...listProps} />
@@ -74,8 +71,3 @@ function FriendFilterList({ filters, locatedVenues }: FriendFilterListProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
-});

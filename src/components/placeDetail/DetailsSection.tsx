@@ -9,11 +9,11 @@ import { MapSnippet } from '@/components/map/MapSnippet';
 import { Card, Icon, ListRow, showToast, TagPill } from '@/components/ui';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
 import { formatWebsite } from '@/domain/typedInput';
+import type { Venue } from '@/domain/venues';
+import { useContactDetails } from '@/hooks/placeDetail/useContactDetails';
 import { spacing } from '@/theme';
 
 import { Section } from './Section';
-
-const MAX_WEBSITE_LENGTH = 60;
 
 async function copyAddress(address: string): Promise<void> {
   const isCopied = await setStringAsync(address);
@@ -24,15 +24,15 @@ async function copyAddress(address: string): Promise<void> {
   );
 }
 
-function abbreviateWebsite(url: string): string {
-  const text = formatWebsite(url);
-  return text.length > MAX_WEBSITE_LENGTH ? `${text.slice(0, MAX_WEBSITE_LENGTH)}…` : text;
+function removeQuery(url: string): string {
+  return url.replace(/[?#].*/, '');
 }
 
-export function DetailsSection({ place }: { place: Place }): ReactNode {
+export function DetailsSection({ venue, place }: { venue: Venue; place: Place }): ReactNode {
   const navigation = useNavigation();
-  const { id: placeId, phone, website, tags } = place;
-  const address = place.address && [place.address, place.city].filter(Boolean).join(', ');
+  const { address, phone, website } = useContactDetails(venue, place);
+  const { id: placeId, tags } = place;
+  const fullAddress = [address?.value, place.city].filter(Boolean).join(', ');
 
   return (
     <Section title="Details">
@@ -43,37 +43,41 @@ export function DetailsSection({ place }: { place: Place }): ReactNode {
           onPress: () => navigation.navigate('Directions', { placeId }),
         }}
       />
-      {address || phone || website ? (
+      {(address ?? phone ?? website) && (
         <Card contentStyle={styles.card}>
-          {address ? (
+          {address && (
             <ListRow
               icon="map-marker-outline"
-              title={address}
-              aria-label={`Copy address: ${address}`}
+              title={fullAddress}
+              subtitle={address.credit}
+              aria-label={`Copy address: ${fullAddress}`}
               trailing={<Icon name="content-copy" size={18} />}
-              onPress={() => copyAddress(address)}
+              onPress={() => copyAddress(fullAddress)}
             />
-          ) : null}
-          {phone ? (
+          )}
+          {phone && (
             <ListRow
               icon="phone-outline"
-              title={formatPhoneNumber(phone)}
-              aria-label={`Dial ${formatPhoneNumber(phone)}`}
+              title={formatPhoneNumber(phone.value)}
+              subtitle={phone.credit}
+              aria-label={`Dial ${formatPhoneNumber(phone.value)}`}
               trailing={null}
-              onPress={() => openDialer(phone)}
+              onPress={() => openDialer(phone.value)}
             />
-          ) : null}
-          {website ? (
+          )}
+          {website && (
             <ListRow
               role="link"
               icon="web"
-              title={abbreviateWebsite(website)}
+              title={formatWebsite(removeQuery(website.value))}
+              titleLineCount={1}
+              subtitle={website.credit}
               trailing={<Icon name="open-in-new" size={18} />}
-              onPress={() => openWebsite(website)}
+              onPress={() => openWebsite(website.value)}
             />
-          ) : null}
+          )}
         </Card>
-      ) : null}
+      )}
       {tags.length > 0 && (
         <View style={styles.tags}>
           {tags.map((tag) => (

@@ -6,11 +6,12 @@ import { formatFirstNames } from '@/domain/userNames';
 import { getPlacesMissingViewerLikeIn, type Venue } from '@/domain/venues';
 import { useLikeInActions } from '@/hooks/likeIns/useLikeInActions';
 import { useFriendsById } from '@/store';
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useIsCompactLayout, useTheme } from '@/theme';
 
 /** Offers to repeat the viewer's like-in on the friends' places of the venue that lack it. */
 export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const friendsById = useFriendsById();
   const { addMissingLikeIns } = useLikeInActions();
   const owners = getPlacesMissingViewerLikeIn(venue).flatMap(
@@ -20,7 +21,6 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
 
   const names = formatFirstNames(owners);
   const subject = venue.viewerLikeIn?.note ? 'your like-in and note' : 'your like-in';
-  const target = owners.length === 1 ? 'their save' : 'their saves';
 
   async function acceptOffer(): Promise<void> {
     if (!(await addMissingLikeIns(venue))) return;
@@ -28,11 +28,13 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
   }
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.likeInContainer }]}>
-      <View style={styles.text}>
+    <View
+      style={[styles.card, !isCompact && styles.row, { backgroundColor: colors.likeInContainer }]}
+    >
+      <View style={!isCompact && styles.text}>
         <AppText variant="bodyStrong">{`Tell ${names} you like it`}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {`Add ${subject} to ${target} of this place, where friends can see it.`}
+          {`They saved this place too. Add ${subject} there, so friends can see it.`}
         </AppText>
       </View>
       <Button
@@ -49,12 +51,11 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     borderRadius: radii.tile,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

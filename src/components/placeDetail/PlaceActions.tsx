@@ -6,6 +6,7 @@ import type { Place } from '@/api/types';
 import { openDialer } from '@/components/links/externalLinks';
 import { RoundActionButton, showToast } from '@/components/ui';
 import type { Venue } from '@/domain/venues';
+import { useContactDetails } from '@/hooks/placeDetail/useContactDetails';
 import { useSaveCopy } from '@/hooks/sharing/useSaveCopy';
 
 interface PlaceActionsProps {
@@ -17,7 +18,8 @@ interface PlaceActionsProps {
 export function PlaceActions({ venue, place, onShare }: PlaceActionsProps): ReactNode {
   const navigation = useNavigation();
   const saveCopy = useSaveCopy(venue, place);
-  const { id: placeId, phone } = place;
+  const { phone } = useContactDetails(venue, place);
+  const placeId = place.id;
   const { ownPlace } = venue;
 
   async function saveCopyAndNotify(): Promise<void> {
@@ -31,9 +33,9 @@ export function PlaceActions({ venue, place, onShare }: PlaceActionsProps): Reac
 
   return (
     <View style={styles.row}>
-      {phone ? (
-        <RoundActionButton icon="phone" label="Call" onPress={() => openDialer(phone)} />
-      ) : null}
+      {phone && (
+        <RoundActionButton icon="phone" label="Call" onPress={() => openDialer(phone.value)} />
+      )}
       <RoundActionButton
         icon="directions"
         label="Directions"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Place } from '@/api/types';
 import { LikeInButton } from '@/components/likeIns/LikeInButton';
@@ -10,14 +10,14 @@ import type { Venue } from '@/domain/venues';
 import { useOpenNoteSheet } from '@/hooks/likeIns/useOpenNoteSheet';
 import { useVenuePhotos } from '@/hooks/placeDetail/useVenuePhotos';
 import { useCategory } from '@/hooks/places/useCategory';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactLayout } from '@/theme';
 
 import { DetailLayout, type HeroFrame } from './DetailLayout';
 import { DetailsSection } from './DetailsSection';
 import { FailedUploads } from './FailedUploads';
 import { MissingLikeInOffer } from './MissingLikeInOffer';
 import { NotesSection } from './NotesSection';
-import { OtherSavesSection } from './OtherSavesSection';
+import { OtherPlacesSection } from './OtherPlacesSection';
 import { PhotoCarousel } from './PhotoCarousel';
 import { PhotoViewer } from './PhotoViewer';
 import { PlaceActions } from './PlaceActions';
@@ -26,12 +26,9 @@ import { PrivateNotesSection } from './PrivateNotesSection';
 import { RecommendationNotes } from './RecommendationNotes';
 import { SharedWithSection } from './SharedWithSection';
 
-/** On a narrower screen the icon would wrap the footer onto two rows. */
-const NOTE_ICON_MIN_WIDTH = 360;
-
 /** The fields of `place`, with the people, notes and photos of its whole `venue`. */
 export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): ReactNode {
-  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const category = useCategory(place.categoryId);
   const photos = useVenuePhotos(venue, place);
   const openNoteSheet = useOpenNoteSheet();
@@ -56,7 +53,7 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
       {viewerLikeIn && (
         <Button
           variant="secondary"
-          icon={width >= NOTE_ICON_MIN_WIDTH ? 'pencil-outline' : undefined}
+          icon={isCompact ? undefined : 'pencil-outline'}
           label={viewerLikeIn.note ? 'Edit note' : 'Add note'}
           onPress={editNote}
           style={styles.noteButton}
@@ -80,10 +77,12 @@ export function PlaceDetail({ venue, place }: { venue: Venue; place: Place }): R
         {ownPlace && <FailedUploads place={ownPlace} />}
         <MissingLikeInOffer venue={venue} />
         <NotesSection venue={venue} onEditNote={editNote} />
-        <DetailsSection place={place} />
+        <DetailsSection venue={venue} place={place} />
         {ownPlace?.notes ? <PrivateNotesSection notes={ownPlace.notes} /> : null}
         {ownPlace?.id === place.id && <SharedWithSection place={place} onShare={openShareSheet} />}
-        {otherPlaces.length > 0 && <OtherSavesSection places={otherPlaces} />}
+        {otherPlaces.length > 0 && (
+          <OtherPlacesSection places={otherPlaces} displayedName={place.name} />
+        )}
       </DetailLayout>
       {viewerIndex !== null && (
         <PhotoViewer

@@ -63,16 +63,15 @@ export function SharePreview({ venue, place }: { venue: Venue; place: Place }): 
       )}
       {photoIds.length > 0 && (
         <View style={styles.photos}>
-          {photoIds.length > 1 &&
-            photoIds.map((photoId) => (
-              <PlaceThumbnail
-                key={photoId}
-                categoryId={fields.categoryId}
-                photoId={photoId}
-                size={36}
-              />
-            ))}
-          <AppText variant="caption" color="textSecondary" style={styles.photoCount}>
+          {photoIds.map((photoId) => (
+            <PlaceThumbnail
+              key={photoId}
+              categoryId={fields.categoryId}
+              photoId={photoId}
+              size={36}
+            />
+          ))}
+          <AppText variant="caption" color="textSecondary">
             {`With your ${formatCount(photoIds.length, 'photo')}`}
           </AppText>
         </View>
@@ -98,8 +97,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.tile },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  photos: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  photoCount: { marginHorizontal: spacing.xs },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   explanation: {
     flexDirection: 'row',
     alignItems: 'center',

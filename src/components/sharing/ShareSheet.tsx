@@ -25,8 +25,8 @@ interface ShareSheetProps {
 }
 
 function describeExistingAccess(venue: Venue, { id }: Friend): string | undefined {
-  if (venue.ownPlace?.sharedWith.includes(id)) return 'Already has it';
-  if (venue.places.some(({ ownerId }) => ownerId === id)) return 'Already saved it';
+  if (venue.ownPlace?.sharedWith.includes(id)) return 'Can already see it';
+  if (venue.places.some(({ ownerId }) => ownerId === id)) return 'Has saved it too';
   return venue.friendLikeIns.some(({ userId }) => userId === id) ? 'Already likes it' : undefined;
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Friend, Place } from '@/api/types';
-import { AppText, Button, Sheet, useConfirm } from '@/components/ui';
+import { AppText, Button, IconButton, Sheet, useConfirm } from '@/components/ui';
 import { getFirstName } from '@/domain/userNames';
 import { useActions } from '@/store';
+import { useIsCompactLayout } from '@/theme';
 
 import { FriendRows } from './FriendRows';
 
@@ -24,6 +25,7 @@ export function SharedWithSheet({
 }: SharedWithSheetProps): ReactNode {
   const { unsharePlace, makePlacePrivate } = useActions();
   const confirm = useConfirm();
+  const isCompact = useIsCompactLayout();
 
   async function stopSharing(friend: Friend): Promise<void> {
     const isConfirmed = await confirm({
@@ -34,8 +36,7 @@ export function SharedWithSheet({
     });
     if (!isConfirmed) return;
     const isSaved = await unsharePlace(place.id, [friend.id]);
-    // A failure is reported in a toast, which the open sheet would cover.
-    if (!isSaved || friends.length === 1) onClose();
+    if (isSaved && friends.length === 1) onClose();
   }
 
   async function makePrivate(): Promise<void> {
@@ -46,19 +47,21 @@ export function SharedWithSheet({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await makePlacePrivate(place.id);
-    onClose();
+    if (await makePlacePrivate(place.id)) onClose();
   }
 
   function renderStopButton(friend: Friend): ReactNode {
-    return (
+    const label = `Stop sharing with ${friend.displayName}`;
+    const onPress = () => stopSharing(friend);
+    return isCompact ? (
+      <IconButton icon="account-remove-outline" color="error" label={label} onPress={onPress} />
+    ) : (
       <Button
         variant="destructiveText"
         size="small"
         label="Stop sharing"
-        aria-label={`Stop sharing with ${friend.displayName}`}
-        onPress={() => stopSharing(friend)}
-        style={styles.stopButton}
+        aria-label={label}
+        onPress={onPress}
       />
     );
   }
@@ -89,7 +92,3 @@ export function SharedWithSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  stopButton: { maxWidth: '40%' },
-});

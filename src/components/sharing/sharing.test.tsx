@@ -76,8 +76,8 @@ describe('the Share sheet', () => {
       buildPlace({ sharedWith: [leila.id] }),
       buildPlace({ ownerId: marco.id }),
     ]);
-    expect(await findCheckbox('Leila Haddad, Already has it')).toBeOnTheScreen();
-    expect(await findCheckbox('Marco Rossi, Already saved it')).toBeOnTheScreen();
+    expect(await findCheckbox('Leila Haddad, Can already see it')).toBeOnTheScreen();
+    expect(await findCheckbox('Marco Rossi, Has saved it too')).toBeOnTheScreen();
   });
 
   test('links to Friends when the viewer has none', async () => {

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import type { Place } from '@/api/types';
 import { getDistanceMeters } from '@/domain/distance';
 import { formatCount } from '@/domain/formatting';
+import { applyNoBreakSpaces } from '@/domain/noBreakSpaces';
 import { getFirstName } from '@/domain/userNames';
 import { useCategory } from '@/hooks/places/useCategory';
 import { useDistanceFormatter } from '@/hooks/useDistanceFormatter';
@@ -32,7 +33,8 @@ export function usePlaceSubtitle(place: Place): string {
   function describeDistance(): string | null {
     if (!position) return null;
     const distanceMeters = getDistanceMeters(position, place);
-    return distanceMeters < ON_SITE_RADIUS_METERS ? 'You’re here' : formatDistance(distanceMeters);
+    if (distanceMeters < ON_SITE_RADIUS_METERS) return 'You’re here';
+    return applyNoBreakSpaces(formatDistance(distanceMeters));
   }
 
   return [category.name, place.city, describeDistance(), describeSharing()]

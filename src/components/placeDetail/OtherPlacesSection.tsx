@@ -12,8 +12,14 @@ import { Section } from './Section';
 
 const PAGE_SIZE = 6;
 
+interface OtherPlacesSectionProps {
+  places: readonly Place[];
+  /** The name on the screen. A row shows its place's name only when it differs. */
+  displayedName: string;
+}
+
 /** Links to the venue's other `places`. */
-export function OtherSavesSection({ places }: { places: readonly Place[] }): ReactNode {
+export function OtherPlacesSection({ places, displayedName }: OtherPlacesSectionProps): ReactNode {
   const navigation = useNavigation();
   const me = useMe();
   const friendsById = useFriendsById();
@@ -25,7 +31,7 @@ export function OtherSavesSection({ places }: { places: readonly Place[] }): Rea
       <ListRow
         key={placeId}
         title={isOwn ? 'You' : (owner?.displayName ?? 'A friend')}
-        subtitle={`Saved as ${name}`}
+        subtitle={name === displayedName ? undefined : `Saved as ${name}`}
         leading={owner && <Avatar user={owner} size={38} />}
         onPress={() => navigation.dispatch(StackActions.push('PlaceDetail', { placeId }))}
       />
