@@ -1,31 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import {
-  type Account,
-  createAccount,
-  createPlace,
-  likePlace,
-  makeFriends,
-  sharePlace,
-} from '@test/server/accounts';
+import { createAccount, createPlace, likePlace, makeFriends } from '@test/server/accounts';
 
+import { createAccountWithFriends } from './support/createAccountWithFriends';
 import { expect, test } from './support/fixtures';
-
-async function createFriend(viewer: Account, name: string) {
-  const friend = await createAccount(name);
-  await makeFriends(viewer, friend);
-  return friend;
-}
-
-async function createSharedPlace(
-  owner: Account,
-  readers: Account[],
-  fields: Parameters<typeof createPlace>[1],
-) {
-  const place = await createPlace(owner, fields);
-  for (const reader of readers) await sharePlace(owner, place, reader);
-  return place;
-}
+import { getTopOffset } from './support/locators';
+import { createSharedPlace } from './support/sampleData';
 
 const getPicks = (page: Page) => page.getByRole('button', { name: /, number \d/ });
 
@@ -38,18 +18,16 @@ function listPickNames(page: Page) {
   );
 }
 
-test("three friends' saves of one café make one row", async ({ openApp }) => {
-  const viewer = await createAccount('Aino');
-  const saves = [
-    { friendName: 'Marco', name: 'Café Söderlund', likeInNote: 'Cardamom buns' },
-    { friendName: 'Leila', name: 'soderlund cafe', likeInNote: 'Window seat' },
-    { friendName: 'Tom', name: 'The Söderlund', likeInNote: 'Quiet mornings' },
+test("three friends' places at one café are listed as one venue", async ({ openApp }) => {
+  const [viewer, sara, ...owners] = await createAccountWithFriends('Sara', 'Marco', 'Leila', 'Tom');
+  const fieldsList = [
+    { name: 'Café Söderlund', likeInNote: 'Cardamom buns' },
+    { name: 'soderlund cafe', likeInNote: 'Window seat' },
+    { name: 'The Söderlund', likeInNote: 'Quiet mornings' },
   ];
-  for (const { friendName, ...fields } of saves) {
-    const friend = await createFriend(viewer, friendName);
-    await createSharedPlace(friend, [viewer], { ...fields, categoryId: 'cafe' });
+  for (const [index, fields] of fieldsList.entries()) {
+    await createSharedPlace(owners[index], [viewer], { ...fields, categoryId: 'cafe' });
   }
-  const sara = await createFriend(viewer, 'Sara');
   await createPlace(sara, { name: 'Café Söderlund', categoryId: 'cafe', likeInNote: 'Secret' });
   await createSharedPlace(sara, [viewer], { name: 'Söderlund Bar', categoryId: 'bar' });
 
@@ -60,9 +38,11 @@ test("three friends' saves of one café make one row", async ({ openApp }) => {
     page.getByRole('checkbox', { name: 'Like Café Söderlund, 3 like-ins' }),
   ).toBeVisible();
   const searchField = page.getByRole('searchbox', { name: 'Search nearby' });
-  for (const { friendName, likeInNote } of saves) {
+  for (const [index, { likeInNote }] of fieldsList.entries()) {
     await searchField.fill(likeInNote);
-    await expect(getPicks(page)).toContainText([`“${likeInNote}” ${friendName}`]);
+    await expect(getPicks(page)).toContainText([
+      `“${likeInNote}” ${owners[index].user.displayName}`,
+    ]);
   }
   await searchField.fill('Secret');
   await expect(page.getByText('No picks match')).toBeVisible();
@@ -70,9 +50,7 @@ test("three friends' saves of one café make one row", async ({ openApp }) => {
 
 test.describe('live order', () => {
   async function createTwoPicks() {
-    const viewer = await createAccount('Aino');
-    const marco = await createFriend(viewer, 'Marco');
-    const leila = await createFriend(viewer, 'Leila');
+    const [viewer, marco, leila] = await createAccountWithFriends('Marco', 'Leila');
     await makeFriends(marco, leila);
     const olderPlace = await createSharedPlace(marco, [viewer, leila], { name: 'Older' });
     await createSharedPlace(marco, [viewer], { name: 'Newer' });
@@ -94,7 +72,7 @@ test.describe('live order', () => {
     await expect(viewerPage.getByText('“Try the soup” Leila')).toBeVisible();
   });
 
-  test('rows keep their order under a finger', async ({ openApp }) => {
+  test('rows keep their order during a touch', async ({ openApp }) => {
     const { viewer, leila, olderPlace } = await createTwoPicks();
     const page = await openApp({ account: viewer, path: '/nearby' });
     await expect.poll(() => listPickNames(page)).toEqual(['Newer', 'Older']);
@@ -114,8 +92,7 @@ test.describe('live order', () => {
 });
 
 test('Closest puts the nearest pick first', async ({ openApp }) => {
-  const viewer = await createAccount('Aino');
-  const marco = await createFriend(viewer, 'Marco');
+  const [viewer, marco] = await createAccountWithFriends('Marco');
   await createSharedPlace(marco, [viewer], { name: 'Near' });
   await createSharedPlace(marco, [viewer], { name: 'Far', lat: 60.175 });
   const page = await openApp({ account: viewer, path: '/nearby' });
@@ -126,9 +103,23 @@ test('Closest puts the nearest pick first', async ({ openApp }) => {
   await expect.poll(() => listPickNames(page)).toEqual(['Near', 'Far']);
 });
 
+test('a wide window lays the picks out in a grid', async ({ openApp }) => {
+  const [viewer, marco] = await createAccountWithFriends('Marco');
+  for (const name of ['First', 'Second']) await createSharedPlace(marco, [viewer], { name });
+  const page = await openApp({ account: viewer, path: '/nearby' });
+  await expect(getPicks(page)).toHaveCount(2);
+
+  await page.setViewportSize({ width: 900, height: 800 });
+
+  await expect(async () => {
+    const picks = await getPicks(page).all();
+    const [firstOffset, secondOffset] = await Promise.all(picks.map(getTopOffset));
+    expect(secondOffset).toBe(firstOffset);
+  }).toPass();
+});
+
 test('a pick opens its place', async ({ openApp }) => {
-  const viewer = await createAccount('Aino');
-  const marco = await createFriend(viewer, 'Marco');
+  const [viewer, marco] = await createAccountWithFriends('Marco');
   const place = await createSharedPlace(marco, [viewer], { name: 'Trattoria Nova' });
   const page = await openApp({ account: viewer, path: '/nearby' });
 

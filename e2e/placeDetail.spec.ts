@@ -1,34 +1,29 @@
-import {
-  createAccount,
-  createPlace,
-  likePlace,
-  makeFriends,
-  sharePlace,
-} from '@test/server/accounts';
+import { createAccount, likePlace, makeFriends } from '@test/server/accounts';
 
+import { createAccountWithFriends } from './support/createAccountWithFriends';
 import { expect, test } from './support/fixtures';
-import { getTopOffset } from './support/locators';
+import { getButton, getTopOffset } from './support/locators';
+import { createSharedPlace } from './support/sampleData';
 import { uploadPhotos } from './support/uploadPhotos';
 
-async function createSharedPlace() {
-  const [aino, marco] = await Promise.all([createAccount('Aino'), createAccount('Marco')]);
-  await makeFriends(aino, marco);
-  const place = await createPlace(marco, { name: 'Trattoria Nova', likeInNote: 'Sit at the bar' });
-  await sharePlace(marco, place, aino);
+async function createFriendPlace() {
+  const [aino, marco] = await createAccountWithFriends('Marco');
+  const fields = { name: 'Trattoria Nova', likeInNote: 'Sit at the bar' };
+  const place = await createSharedPlace(marco, [aino], fields);
   return { aino, marco, place, path: `/places/${place.id}` };
 }
 
-test('an open place turns into "No longer shared" when its owner stops sharing', async ({
+test('an open place is replaced by "No longer shared" when its owner stops sharing', async ({
   openApp,
 }) => {
-  const { aino, marco, path } = await createSharedPlace();
+  const { aino, marco, path } = await createFriendPlace();
   const friendPage = await openApp({ account: aino, path });
   await expect(friendPage.getByRole('heading', { name: 'Trattoria Nova' })).toBeVisible();
   const ownerPage = await openApp({ account: marco, path });
 
   await ownerPage.getByRole('button', { name: 'Aino, Review or stop sharing' }).click();
   await ownerPage.getByRole('button', { name: 'Stop sharing with Aino' }).click();
-  await ownerPage.getByRole('button', { name: 'Stop sharing', exact: true }).click();
+  await getButton(ownerPage, 'Stop sharing').click();
 
   await expect(friendPage.getByRole('heading', { name: 'No longer shared' })).toBeVisible();
   await expect(friendPage.getByText('Sit at the bar')).toHaveCount(0);
@@ -36,7 +31,7 @@ test('an open place turns into "No longer shared" when its owner stops sharing',
 });
 
 test("a friend's like-in and note appear on an open place", async ({ openApp }) => {
-  const { aino, marco, place, path } = await createSharedPlace();
+  const { aino, marco, place, path } = await createFriendPlace();
   const page = await openApp({ account: marco, path });
   await expect(page.getByRole('button', { name: 'You like it, see who' })).toBeVisible();
 
@@ -47,16 +42,16 @@ test("a friend's like-in and note appear on an open place", async ({ openApp }) 
 });
 
 test("a friend's place, shared offline, arrives as the sender's copy", async ({ openApp }) => {
-  const { aino, marco, place, path } = await createSharedPlace();
+  const { aino, marco, place, path } = await createFriendPlace();
   await uploadPhotos(marco, place, ['pasta']);
   const leila = await createAccount('Leila');
   await makeFriends(aino, leila);
   const page = await openApp({ account: aino, path });
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await getButton(page, 'Share').click();
   await page.getByRole('checkbox', { name: 'Leila' }).click();
   await page.context().setOffline(true);
 
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   await expect(page.getByText('Pending sync').last()).toBeVisible();
   await page.context().setOffline(false);
 
@@ -68,7 +63,7 @@ test("a friend's place, shared offline, arrives as the sender's copy", async ({ 
 });
 
 test('the viewer opens on the pressed photo and steps through the rest', async ({ openApp }) => {
-  const { aino, marco, place, path } = await createSharedPlace();
+  const { aino, marco, place, path } = await createFriendPlace();
   await uploadPhotos(marco, place, ['pasta', 'wine', 'pizza', 'salad']);
   const page = await openApp({ account: aino, path });
   const viewer = page.getByRole('dialog', { name: 'Photos of Trattoria Nova' });
@@ -81,11 +76,11 @@ test('the viewer opens on the pressed photo and steps through the rest', async (
   await expect(viewer.getByText('1 of 4')).toBeVisible();
 });
 
-test('the top bar takes the taps on the controls that it covers', async ({ openApp }) => {
-  const { aino, path } = await createSharedPlace();
+test('the top bar blocks taps on the controls that it covers', async ({ openApp }) => {
+  const { aino, path } = await createFriendPlace();
   const page = await openApp({ account: aino, path });
   await page.setViewportSize({ width: 390, height: 400 });
-  const shareButton = page.getByRole('button', { name: 'Share', exact: true });
+  const shareButton = getButton(page, 'Share');
 
   await shareButton.evaluate((button) => button.scrollIntoView({ block: 'start' }));
   await expect.poll(() => getTopOffset(shareButton)).toBeLessThan(2);
@@ -98,7 +93,7 @@ test('the top bar takes the taps on the controls that it covers', async ({ openA
 });
 
 test('a double tap zooms a photo in the viewer', async ({ openApp }) => {
-  const { aino, marco, place, path } = await createSharedPlace();
+  const { aino, marco, place, path } = await createFriendPlace();
   await uploadPhotos(marco, place, ['pasta']);
   const page = await openApp({ account: aino, path });
   await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
@@ -109,4 +104,21 @@ test('a double tap zooms a photo in the viewer', async ({ openApp }) => {
   await photo.dblclick();
 
   await expect.poll(getImageWidth).toBeGreaterThan(900);
+});
+
+test('the wide layout scrolls from over the hero and from over the margin', async ({ openApp }) => {
+  const { aino, marco, place, path } = await createFriendPlace();
+  await uploadPhotos(marco, place, ['pasta', 'wine']);
+  const page = await openApp({ account: aino, path });
+  await page.setViewportSize({ width: 1280, height: 480 });
+  const heading = page.getByRole('heading', { name: 'Trattoria Nova' });
+  await getButton(page, 'Next photo').click();
+
+  await page.mouse.wheel(0, 4000);
+  await expect(heading).not.toBeInViewport();
+  await expect(getButton(page, 'Photo 2 of 2')).toBeInViewport({ ratio: 0.9 });
+
+  await page.mouse.move(20, 400);
+  await page.mouse.wheel(0, -4000);
+  await expect(heading).toBeInViewport();
 });

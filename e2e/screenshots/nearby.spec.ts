@@ -1,135 +1,129 @@
-import type { Page } from '@playwright/test';
-
 import {
-  type Account,
   createAccount,
   createPlace,
   getApiUrl,
   likePlace,
-  makeFriends,
   recommendPlace,
-  sharePlace,
 } from '@test/server/accounts';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureScreenWithText } from '../support/captureScreen';
+import { createAccountWithFriends } from '../support/createAccountWithFriends';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, scrollBy } from '../support/locators';
+import {
+  createFriendGroup,
+  createLongTextPlace,
+  createSharedPlace,
+  LONG_NOTE,
+} from '../support/sampleData';
 
-const LONG_NOTE =
-  'Go on a weekday before six, because the queue is hopeless afterwards. Skip the starters, share ' +
-  'two mains and leave room for the baked apple. In summer they open a tiny terrace in the yard ' +
-  'that nobody seems to know about, so ask at the counter.';
+const LISBON_PLACE_FIELDS = {
+  name: 'Miradouro da Graça',
+  categoryId: 'sight',
+  lat: 38.7163,
+  lng: -9.1315,
+  likeInNote: 'Come for the sunset.',
+};
 
-async function createFriendGroup() {
-  const viewer = await createAccount('Aino Virtanen');
-  const marco = await createAccount('Marco Rossi');
-  const leila = await createAccount('Leila Haddad');
-  const sara = await createAccount('Sara Lindqvist');
-  for (const friend of [marco, leila, sara]) await makeFriends(viewer, friend);
-  for (const friend of [leila, sara]) await makeFriends(marco, friend);
-
-  async function addPick(owner: Account, fields: Parameters<typeof createPlace>[1]) {
-    const place = await createPlace(owner, fields);
-    await sharePlace(owner, place, viewer);
-    return place;
-  }
-
-  const nova = await addPick(marco, {
-    name: 'Trattoria Nova',
-    lat: 60.1645,
-    likeInNote: 'Get the cacio e pepe and sit at the counter.',
-  });
-  const crane = await addPick(marco, {
+/** Returns an account with four picks in Helsinki, one in Lisbon and a place of its own. */
+async function createAccountWithPicks() {
+  const { aino, marco, leila, tom, trattoria } = await createFriendGroup();
+  await likePlace(aino, trattoria);
+  const crane = await createSharedPlace(marco, [aino, tom], {
     name: 'Little Crane',
     categoryId: 'cafe',
     lat: 60.1755,
     tags: ['terrace'],
   });
-  for (const place of [nova, crane]) await sharePlace(marco, place, sara);
-  await sharePlace(marco, nova, leila);
-  for (const account of [leila, sara, viewer]) await likePlace(account, nova);
-  await likePlace(sara, crane, 'Cardamom buns come out warm at ten.');
-  await addPick(sara, {
+  await likePlace(tom, crane, 'Cardamom buns come out warm at ten.');
+  await createSharedPlace(tom, [aino], {
     name: 'Ravintola Pohjoisrannan Vanha Makasiini ja Viinikellari',
     lat: 60.176,
     likeInNote: LONG_NOTE,
   });
-  const lampRoom = await addPick(leila, { name: 'The Lamp Room', categoryId: 'bar', lat: 60.177 });
-  await recommendPlace(leila, lampRoom, viewer, 'For Friday?');
-  await addPick(leila, {
-    name: 'Miradouro da Graça',
-    categoryId: 'sight',
-    lat: 38.7163,
-    lng: -9.1315,
-    likeInNote: 'Come for the sunset.',
-  });
-  await createPlace(viewer, { name: 'Arkadia Books', categoryId: 'shop', lat: 60.1752 });
-  return viewer;
+  const bar = await createPlace(leila, { name: 'The Lamp Room', categoryId: 'bar', lat: 60.177 });
+  await recommendPlace(leila, bar, aino, 'For Friday?');
+  await createSharedPlace(leila, [aino], LISBON_PLACE_FIELDS);
+  await createPlace(aino, { name: 'Arkadia Books', categoryId: 'shop', lat: 60.1752 });
+  return aino;
 }
 
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, `nearby-${name}`);
-}
-
-test('picks, filters and notes', async ({ openApp }) => {
-  const page = await openApp({ account: await createFriendGroup(), path: '/nearby' });
+test('Nearby with picks, filters and notes', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccountWithPicks(), path: '/nearby' });
   const searchField = page.getByRole('searchbox', { name: 'Search nearby' });
-  await captureWithText(page, 'Trattoria Nova', 'picks');
+  await captureScreenWithText(page, 'nearby-picks', 'Trattoria Nova');
 
-  await page.mouse.move(195, 500);
-  await page.mouse.wheel(0, 720);
-  await captureWithText(page, 'More nearby', 'sections');
+  await scrollBy(page, 720);
+  await captureScreenWithText(page, 'nearby-sections', 'More nearby');
 
   await searchField.fill('terrace');
-  await captureWithText(page, '2 places', 'query');
+  await captureScreenWithText(page, 'nearby-query', '2 places');
   await searchField.fill('zzzz');
-  await captureWithText(page, 'Nothing more nearby', 'no-matches');
+  await captureScreenWithText(page, 'nearby-no-matches', 'Nothing more nearby');
   await getButton(page, 'Clear filters').click();
 
   await page.getByRole('radio', { name: '500 m' }).click();
-  await captureWithText(page, 'No picks within 500 m', 'widen');
+  await captureScreenWithText(page, 'nearby-widen', 'No picks within 500 m');
   await getButton(page, 'Widen to 1 km').click();
 
   await getButton(page, /^Whose taste/).click();
-  await page.getByRole('checkbox', { name: /^Sara/ }).click();
-  await captureWithText(page, 'Whose taste?', 'taste');
+  await page.getByRole('checkbox', { name: /^Tom/ }).click();
+  await captureScreenWithText(page, 'nearby-taste', 'Whose taste?');
   await getButton(page, 'All friends').click();
 
   await page.context().setOffline(true);
   await page.getByRole('checkbox', { name: /^Like Little Crane/ }).click();
   await getButton(page, 'Add note').click();
   await page.getByRole('textbox', { name: 'Your note' }).fill('Ask for the off-menu tiramisu.');
-  await captureWithText(page, 'What should friends know?', 'note');
+  await captureScreenWithText(page, 'nearby-note', 'What should friends know?');
   await getButton(page, 'Save note').click();
-  await captureWithText(page, 'Needs a connection', 'offline');
+  await captureScreenWithText(page, 'nearby-offline', 'Needs a connection');
 });
 
-test('cities', async ({ openApp }) => {
+test('Nearby without location access', async ({ openApp }) => {
   const page = await openApp({
-    account: await createFriendGroup(),
+    account: await createAccountWithPicks(),
     path: '/nearby',
     position: null,
   });
-  await captureWithText(page, 'Where friends have picks', 'no-location');
+  await captureScreenWithText(page, 'nearby-no-location', 'Where friends have picks');
 
   await getButton(page, /^Change area/).click();
-  await captureWithText(page, 'Use your current location', 'cities');
-  await page.getByRole('searchbox', { name: 'Search cities' }).fill('lis');
-  await captureWithText(page, 'United Kingdom', 'city-search');
+  await captureScreenWithText(page, 'nearby-cities', 'Use your current location');
+  const searchField = page.getByRole('searchbox', { name: 'Search cities' });
+  await searchField.fill('zzzzzz');
+  await captureScreenWithText(page, 'nearby-city-no-matches', 'No city found');
+  await searchField.fill('lis');
+  await captureScreenWithText(page, 'nearby-city-search', 'United Kingdom');
 
   await page.getByRole('dialog').getByRole('button', { name: 'Lisbon, 1 pick' }).click();
-  await captureWithText(page, 'No place data here', 'other-city');
+  await captureScreenWithText(page, 'nearby-other-city', 'No place data here');
 });
 
-test('without friends', async ({ openApp }) => {
+test('Nearby with long text', async ({ openApp }) => {
+  const { aino, friend, place } = await createLongTextPlace();
+  await recommendPlace(friend, place, aino);
+  const page = await openApp({ account: aino, path: '/nearby' });
+  await captureScreenWithText(page, 'nearby-long-text', place.name);
+});
+
+test('Nearby with a friend who has no picks in range', async ({ openApp }) => {
+  const [aino, leila] = await createAccountWithFriends('Leila Haddad');
+  const page = await openApp({ account: aino, path: '/nearby' });
+  await captureScreenWithText(page, 'nearby-no-picks', 'No picks yet');
+
+  await createSharedPlace(leila, [aino], LISBON_PLACE_FIELDS);
+  await captureScreenWithText(page, 'nearby-picks-elsewhere', 'No picks around here');
+});
+
+test('Nearby without friends, and with a failing provider', async ({ openApp }) => {
   const page = await openApp({ account: await createAccount('Aino'), path: '/nearby' });
   await expect(getButton(page, /, \d+ m/).first()).toBeVisible();
-  await captureWithText(page, 'Better with friends', 'no-friends');
+  await captureScreenWithText(page, 'nearby-no-friends', 'Better with friends');
 
   await page.route('**/geo/search?*', (route) => route.fulfill({ status: 500 }));
   await page.getByRole('radio', { name: '2 km' }).click();
-  await captureWithText(page, 'Couldn’t search nearby', 'error');
+  await captureScreenWithText(page, 'nearby-error', 'Couldn’t search nearby');
 
   await page.route('**/geo/search?*', () => {});
   await page.getByRole('radio', { name: '5 km' }).click();
@@ -137,12 +131,14 @@ test('without friends', async ({ openApp }) => {
   await captureScreen(page, 'nearby-loading');
 });
 
-test('during and after a failed first load', async ({ openApp }) => {
-  const page = await openApp({ account: await createAccount('Aino'), path: '/blank' });
+test('Nearby during and after a failed first load', async ({ openApp }) => {
   const versionsUrl = `${getApiUrl()}/places/versions`;
-  await page.route(versionsUrl, (route) => route.abort());
-  await page.goto('/nearby');
-  await captureWithText(page, 'Couldn’t load the picks', 'load-error');
+  const page = await openApp({
+    account: await createAccount('Aino'),
+    path: '/nearby',
+    beforeLoad: (newPage) => newPage.route(versionsUrl, (route) => route.abort()),
+  });
+  await captureScreenWithText(page, 'nearby-load-error', 'Couldn’t load the picks');
 
   await page.route(versionsUrl, () => {});
   await getButton(page, 'Try again').last().click();
@@ -150,11 +146,14 @@ test('during and after a failed first load', async ({ openApp }) => {
   await captureScreen(page, 'nearby-first-load');
 });
 
-test('before the position is known', async ({ openApp }) => {
-  const page = await openApp({ account: await createAccount('Aino'), path: '/blank' });
-  await page.addInitScript(() => {
-    navigator.geolocation.getCurrentPosition = () => {};
+test('Nearby before the position is known', async ({ openApp }) => {
+  const page = await openApp({
+    account: await createAccount('Aino'),
+    path: '/nearby',
+    beforeLoad: (newPage) =>
+      newPage.addInitScript(() => {
+        navigator.geolocation.getCurrentPosition = () => {};
+      }),
   });
-  await page.goto('/nearby');
-  await captureWithText(page, 'Finding you…', 'locating');
+  await captureScreenWithText(page, 'nearby-locating', 'Finding you…');
 });
