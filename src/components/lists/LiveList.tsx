@@ -1,14 +1,14 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { Activity, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 
 import { useStableOrder } from '@/hooks/useStableOrder';
 import { useRefreshControl } from '@/store';
 import { useTheme } from '@/theme';
 
-import { PauseWhileCovered } from './PauseWhileCovered';
 import { ReorderingCell, RowIdentitiesContext } from './ReorderingCell';
+import { useCommittedValue } from './useCommittedValue';
 
 /** When enabled, FlashList scrolls to follow a visible row that changes rank. */
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -25,7 +25,7 @@ export interface LiveListProps<Item> extends Omit<FlashListProps<Item>, 'data' |
   onRefresh?: () => void;
 }
 
-/** A list of synced data with pull to refresh. Rows stay still while touched, then slide. */
+/** A list of synced data with pull to refresh. Rows keep their order during a touch, then animate. */
 export function LiveList<Item>({
   data,
   getKey,
@@ -37,22 +37,28 @@ export function LiveList<Item>({
   const { refreshing, onRefresh: startSync } = useRefreshControl();
   const listRef = useRef<FlashListRef<Item>>(null);
   const { orderedItems, interactionProps } = useStableOrder(data, getKey, resetKey);
-  const rowIdentities = useMemo(
-    () => ({ keys: orderedItems.map(getKey), resetKey }),
+  const latestRows = useMemo(
+    () => ({ items: orderedItems, keys: orderedItems.map(getKey), resetKey }),
     [orderedItems, getKey, resetKey],
   );
+  // The web hides a covered screen with `display: none`. FlashList would measure every row as 0 high
+  // and render them all, so `Activity` stops its effects.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  // FlashList stores `data` during a render. It indexes past the end of shorter data if React
+  // discards that render, or if its effects are stopped.
+  const rows = useCommittedValue(latestRows, isCovered);
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
-  }, [resetKey]);
+  }, [rows.resetKey]);
 
   return (
-    <PauseWhileCovered>
-      <RowIdentitiesContext value={rowIdentities}>
+    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <RowIdentitiesContext value={rows}>
         <FlashList
           ref={listRef}
-          data={orderedItems}
+          data={rows.items}
           keyExtractor={getKey}
           CellRendererComponent={ReorderingCell}
           maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
@@ -74,6 +80,6 @@ export function LiveList<Item>({
           {...listProps}
         />
       </RowIdentitiesContext>
-    </PauseWhileCovered>
+    </Activity>
   );
 }
