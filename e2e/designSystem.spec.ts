@@ -55,6 +55,17 @@ test('Escape asks before a sheet discards typed text', async ({ openApp }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a dialog focuses its safe action, which returns the focus', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccountWithPlace(), path: '/places' });
+  const noteField = (await openNoteSheet(page)).getByRole('textbox');
+  await expect(noteField).toBeFocused();
+  await page.keyboard.type('Tiramisu');
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Keep editing')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(noteField).toBeFocused();
+});
+
 test('a sheet becomes a centred dialog in a wide window', async ({ openApp }) => {
   const page = await openApp({ account: await createAccountWithPlace(), path: '/places' });
   const sheet = await openNoteSheet(page);

@@ -7,7 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 
@@ -48,7 +48,8 @@ export function ConfirmProvider({ resetKey, children }: ConfirmProviderProps): R
   const confirm = useCallback<Confirm>((nextOptions) => {
     // A dialog that is replaced counts as cancelled.
     resolveRef.current?.(false);
-    Keyboard.dismiss();
+    // On the web the dialog takes the focus, and returns it only to a field that still had it.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
     setOptions(nextOptions);
     return new Promise((resolve) => {
       resolveRef.current = resolve;
