@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FriendPlaceList } from '@/components/friends/FriendPlaceList';
 import { FriendProfileHeader } from '@/components/friends/FriendProfileHeader';
 import { MissingFriendState } from '@/components/friends/MissingFriendState';
-import { IconButton, Screen, StackHeader, useConfirm } from '@/components/ui';
+import { Screen, StackHeader, useConfirm } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import { getFirstName } from '@/domain/userNames';
 import { useChangeFriendship } from '@/hooks/friends/useChangeFriendship';
@@ -47,27 +47,14 @@ export function FriendProfileScreen({
   }
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={name}
-          right={
-            <IconButton
-              variant="header"
-              icon="account-remove-outline"
-              label="Remove friend"
-              onPress={removeFriend}
-            />
-          }
-        />
-      }
-    >
+    <Screen header={<StackHeader title={name} />}>
       <FriendPlaceList
         friend={friend}
         header={
           <FriendProfileHeader
             friend={friend}
             onSharePlaces={() => navigation.navigate('SharePlaces', { friendId: friend.id })}
+            onRemove={removeFriend}
           />
         }
       />

@@ -33,7 +33,7 @@ async function searchUsers({ services, user }, text, response) {
 describe('the list', () => {
   test('says how many places a friend shares', async () => {
     await renderFriends([friendship], [buildPlace({ ownerId: marco.id })]);
-    expect(await findButton('Marco Rossi, @marco, Shares 1 place')).toBeOnTheScreen();
+    expect(await findButton('Marco Rossi, @marco, 1 place shared with you')).toBeOnTheScreen();
   });
 
   test('offers an invite when there are no friends', async () => {

@@ -56,7 +56,7 @@ export function AuthScreen({
       >
         {title}
       </AppText>
-      <AppText color="onArtwork" isCentered style={styles.subtitle}>
+      <AppText color="onArtwork" isCentered maxFontSizeMultiplier={1.4} style={styles.subtitle}>
         {subtitle}
       </AppText>
     </WaveBackground>

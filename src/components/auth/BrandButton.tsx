@@ -49,7 +49,12 @@ export function BrandButton({ providerName, isLoading, onPress }: BrandButtonPro
       style={[styles.button, surfaceStyle]}
     >
       {isLoading ? <ActivityIndicator aria-hidden color={color} /> : logo}
-      <AppText variant="bodyStrong" isCentered style={[styles.label, { color }]}>
+      <AppText
+        variant="bodyStrong"
+        isCentered
+        maxFontSizeMultiplier={1.6}
+        style={[styles.label, { color }]}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -26,7 +26,7 @@ export function InviteCodeField(): ReactNode {
             ? 'A code has 8 letters and digits. You can also enter it later, in Friends.'
             : undefined
         }
-        placeholder="Code or link from a friend"
+        placeholder="Code or link"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

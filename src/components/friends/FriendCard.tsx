@@ -24,7 +24,8 @@ export const FriendCard = memo(function FriendCard({
   isSharingOffered,
 }: FriendCardProps) {
   const navigation = useNavigation();
-  const detail = receivedCount > 0 ? `Shares ${formatCount(receivedCount, 'place')}` : undefined;
+  const detail =
+    receivedCount > 0 ? `${formatCount(receivedCount, 'place')} shared with you` : undefined;
   const openProfile = () => navigation.navigate('FriendProfile', { userId: friend.id });
 
   if (isOnboarding(friend)) {

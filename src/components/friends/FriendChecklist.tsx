@@ -17,8 +17,6 @@ interface FriendChecklistProps {
   getStatus?: (friend: Friend) => string | undefined;
   /** Friends with a higher priority come first. */
   getPriority?: (friend: Friend) => number;
-  /** Defaults to true from `SEARCHABLE_FRIEND_COUNT` friends. */
-  isSearchable?: boolean;
 }
 
 /** The viewer's friends as checkboxes, for a sheet. Those selected at mount come first. */
@@ -27,7 +25,6 @@ export function FriendChecklist({
   onChange,
   getStatus,
   getPriority = () => 0,
-  isSearchable,
 }: FriendChecklistProps): ReactNode {
   const friends = useFriends();
   const [query, setQuery] = useState('');
@@ -50,7 +47,7 @@ export function FriendChecklist({
 
   return (
     <>
-      {(isSearchable ?? friends.length >= SEARCHABLE_FRIEND_COUNT) && (
+      {friends.length >= SEARCHABLE_FRIEND_COUNT && (
         <SearchField label="Search friends" value={query} onChangeText={setQuery} isOutlined />
       )}
       <View>

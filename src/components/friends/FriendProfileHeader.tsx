@@ -6,7 +6,7 @@ import { openDialer } from '@/components/links/externalLinks';
 import { AppText, Avatar, Button, Card } from '@/components/ui';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
 import { useSharingCounts } from '@/hooks/friends/useSharingCounts';
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 function CountTile({ count, label }: { count: number; label: string }) {
   const { colors } = useTheme();
@@ -25,20 +25,24 @@ function CountTile({ count, label }: { count: number; label: string }) {
 interface FriendProfileHeaderProps {
   friend: Friend;
   onSharePlaces: () => void;
+  onRemove: () => void;
 }
 
 export function FriendProfileHeader({
   friend,
   onSharePlaces,
+  onRemove,
 }: FriendProfileHeaderProps): ReactNode {
   const { receivedCounts, sharedCounts } = useSharingCounts();
+  const isLargeText = useIsLargeText();
   const { phone } = friend;
+  const actionStyle = [styles.action, isLargeText && styles.fullLine];
 
   return (
     <Card contentStyle={styles.content}>
       <View style={styles.identity}>
         <Avatar user={friend} size={72} />
-        <View style={styles.names}>
+        <View style={[styles.names, isLargeText && styles.fullLine]}>
           <AppText variant="sectionTitle" color="textHeading" style={styles.name}>
             {friend.displayName}
           </AppText>
@@ -62,7 +66,7 @@ export function FriendProfileHeader({
           icon="share-variant"
           label="Share places"
           onPress={onSharePlaces}
-          style={[styles.action, styles.shareAction]}
+          style={[actionStyle, styles.shareAction]}
         />
         {phone !== null && (
           <Button
@@ -71,22 +75,31 @@ export function FriendProfileHeader({
             icon="phone"
             label="Call"
             onPress={() => void openDialer(phone)}
-            style={styles.action}
+            style={actionStyle}
           />
         )}
       </View>
+      <Button
+        variant="destructiveText"
+        size="small"
+        label="Remove friend"
+        onPress={onRemove}
+        style={styles.remove}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1, gap: 2 },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  names: { flexGrow: 1, flexBasis: 0, gap: 2 },
+  fullLine: { flexBasis: '100%' },
   name: { textAlign: 'left' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flex: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radii.tile },
   // An equal basis aligns the buttons with the tiles above them.
   action: { flexGrow: 1, flexBasis: 100, paddingHorizontal: spacing.sm },
   shareAction: { minWidth: 144 },
+  remove: { alignSelf: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -21,6 +21,7 @@ function PlaceOption({ place, isShared, isChecked, onChange }: PlaceOptionProps)
   const category = useCategory(place.categoryId);
   const rowProps = {
     title: place.name,
+    titleLineCount: 2,
     subtitle: category.name,
     leading: (
       <PlaceThumbnail categoryId={place.categoryId} photoId={place.photoIds[0] ?? null} size={48} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PublicUser } from '@/api/types';
-import { Button, Card } from '@/components/ui';
+import { Button, ButtonRow, Card } from '@/components/ui';
 import type { Relationship } from '@/domain/relationships';
 import { useChangeFriendship } from '@/hooks/friends/useChangeFriendship';
 import { spacing } from '@/theme';
@@ -47,21 +47,21 @@ function RequestActions({ user, request }: RequestCardProps) {
   }
   return (
     <View style={styles.answers}>
-      <Button
-        variant="secondary"
-        size="small"
-        label="Decline"
-        aria-label={`Decline ${user.displayName}`}
-        onPress={() => changeRequest('decline')}
-        style={styles.answer}
-      />
-      <Button
-        size="small"
-        label="Accept"
-        aria-label={`Accept ${user.displayName}`}
-        onPress={() => changeRequest('accept')}
-        style={styles.answer}
-      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          size="small"
+          label="Decline"
+          aria-label={`Decline ${user.displayName}`}
+          onPress={() => changeRequest('decline')}
+        />
+        <Button
+          size="small"
+          label="Accept"
+          aria-label={`Accept ${user.displayName}`}
+          onPress={() => changeRequest('accept')}
+        />
+      </ButtonRow>
     </View>
   );
 }
@@ -85,6 +85,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  answers: { flexGrow: 1, flexShrink: 1, flexBasis: 240, flexDirection: 'row', gap: spacing.sm },
-  answer: { flex: 1 },
+  answers: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
 });

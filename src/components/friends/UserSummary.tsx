@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PublicUser } from '@/api/types';
 import { AppText, Avatar } from '@/components/ui';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 interface UserSummaryProps {
   user: PublicUser;
@@ -13,8 +13,10 @@ interface UserSummaryProps {
 
 /** An avatar beside a name and a username. It fills the free width of a row. */
 export function UserSummary({ user, detail }: UserSummaryProps): ReactNode {
+  // A larger basis wraps the row's button onto a line of its own.
+  const flexBasis = useIsLargeText() ? 280 : 160;
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, { flexBasis }]}>
       <Avatar user={user} size={52} />
       <View style={styles.text}>
         <AppText variant="cardTitle">{user.displayName}</AppText>
@@ -35,7 +37,6 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -29,7 +29,7 @@ export function InviteCodeCard({ invite }: { invite?: Schemas['InviteResponse'] 
           >
             {invite.code}
           </AppText>
-          <AppText selectable variant="caption" color="textSecondary" isCentered>
+          <AppText selectable variant="caption" color="textSecondary" isCentered style={styles.url}>
             {invite.url}
           </AppText>
         </>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   code: { fontSize: 30, lineHeight: 38, letterSpacing: 2 },
+  url: { maxWidth: '100%' },
 });

@@ -92,7 +92,7 @@ export function InviteOutcome({ preview, onClose }: InviteOutcomeProps): ReactNo
   return (
     <>
       <View style={styles.summary}>
-        <Avatar user={inviter} size={80} />
+        <Avatar user={inviter} size={80} style={styles.avatar} />
         <AppText variant="caption" color="textSecondary" isCentered>
           {inviter.displayName} · @{inviter.username}
         </AppText>
@@ -111,5 +111,6 @@ export function InviteOutcome({ preview, onClose }: InviteOutcomeProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  summary: { gap: spacing.sm, paddingBottom: spacing.sm },
+  avatar: { alignSelf: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, CategoryTile, ListRow } from '@/components/ui';
+import { Button, ButtonRow, Card, CategoryTile, ListRow } from '@/components/ui';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { usePreference } from '@/store';
 import { spacing } from '@/theme';
@@ -19,13 +19,12 @@ export function NotificationPrompt(): ReactNode {
         subtitle="Get a notification when a friend sends you a place or a request."
         leading={<CategoryTile category={{ id: 'hotel', icon: 'bell-ring' }} size={52} />}
       />
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           variant="secondary"
           size="small"
           label="Not now"
           onPress={() => setHasAsked(true)}
-          style={styles.action}
         />
         <Button
           variant="tonal"
@@ -33,15 +32,12 @@ export function NotificationPrompt(): ReactNode {
           label="Turn on"
           aria-label="Turn on notifications"
           onPress={requestPermission}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
 });

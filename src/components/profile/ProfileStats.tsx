@@ -5,14 +5,15 @@ import { AppText, Icon, type IconName } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import { useProfileCounts } from '@/hooks/profile/useProfileCounts';
 import { useLoadStatus } from '@/store';
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 function StatPill({ icon, label }: { icon: IconName; label: string }) {
   const { colors } = useTheme();
+  const flexBasis = useIsLargeText() ? '100%' : '45%';
   const isLikeIn = icon === 'heart';
   const backgroundColor = isLikeIn ? colors.likeInContainer : colors.primaryContainer;
   return (
-    <View style={[styles.pill, { backgroundColor }]}>
+    <View style={[styles.pill, { backgroundColor, flexBasis }]}>
       <Icon name={icon} size={18} color={isLikeIn ? 'likeIn' : 'primary'} />
       <AppText variant="label" color={isLikeIn ? 'likeIn' : 'textHeading'} style={styles.label}>
         {label}
@@ -40,13 +41,13 @@ const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   pill: {
     flexGrow: 1,
-    flexBasis: '45%',
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
   label: { flexShrink: 1 },
