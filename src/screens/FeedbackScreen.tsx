@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { hasErrorCode } from '@/api/errors';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { ScreenshotField } from '@/components/profile/ScreenshotField';
 import { AppText, FormScreen, FormTextField, showToast, StackHeader } from '@/components/ui';
@@ -10,24 +11,38 @@ import { feedbackFormSchema, MAX_FEEDBACK_LENGTH } from '@/domain/accountForms';
 import { useSendFeedback } from '@/hooks/profile/useSendFeedback';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { RootScreenProps } from '@/navigation/types';
+import { usePreference } from '@/store';
 
 export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): ReactNode {
+  const [unsentFeedback, setUnsentFeedback] = usePreference('unsentFeedback');
   const [screenshotUri, setScreenshotUri] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(feedbackFormSchema),
-    defaultValues: { text: '' },
+    defaultValues: { text: unsentFeedback },
   });
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty || screenshotUri !== null);
   const { mutate, isPending, error } = useSendFeedback();
 
-  function handleSent(): void {
+  function closeScreen(unsentText: string): void {
+    setUnsentFeedback(unsentText);
     allowLeaving();
     navigation.goBack();
-    showToast({ variant: 'success', message: 'Thanks! Your feedback was sent.' });
   }
 
   const submitForm = handleSubmit(({ text }) =>
-    mutate({ text, screenshotUri }, { onSuccess: handleSent }),
+    mutate(
+      { text, screenshotUri },
+      {
+        onSuccess() {
+          closeScreen('');
+          showToast({ variant: 'success', message: 'Thanks! Your feedback was sent.' });
+        },
+        onError(cause) {
+          // Sign-in follows, and the form has the text again afterwards.
+          if (hasErrorCode(cause, 'unauthenticated')) closeScreen(text);
+        },
+      },
+    ),
   );
 
   return (
