@@ -12,7 +12,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   SignUp: undefined;
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { email: string };
