@@ -109,6 +109,34 @@ describe('a session that expires under an edited form', () => {
   });
 });
 
+test.each([
+  ['Edit note', 'Your note'],
+  ['Share', 'Message'],
+])('the sheet behind "%s" keeps its text when the session expires', async (buttonName, label) => {
+  const { services } = await renderApp({ path: `/places/${place.id}`, signedIn });
+  await pressButton(buttonName);
+  await fillField(label, 'Go early');
+
+  await expireSession(services);
+
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('Go early');
+});
+
+test('feedback that an expired session cannot send is offered after the next sign-in', async () => {
+  const { services, unmount } = await renderApp({ path: '/profile/feedback', signedIn });
+  await fillField('Your message', 'The map is blank');
+  await expireSession(services);
+  services.network.stub('POST /feedback', () => buildRefusal(401, 'unauthenticated'));
+  await pressButton('Send');
+  await signIn(services, 'aino@example.com');
+  await screen.findByRole('heading', { name: 'Places' });
+  await unmount();
+
+  await startApp(services, '/profile/feedback');
+
+  expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('The map is blank');
+});
+
 describe('the next account', () => {
   test('starts on Places without the previous search', async () => {
     const { services } = await renderApp({ signedIn });

@@ -20,6 +20,8 @@ interface UserPreferences {
   /** The name from Apple or Google, which onboarding offers. */
   suggestedDisplayName: string | null;
   shouldReviewFriends: boolean;
+  /** Feedback that an expired session could not send. The form offers it after the next sign-in. */
+  unsentFeedback: string;
 }
 
 export type Preferences = DevicePreferences & UserPreferences;
@@ -37,6 +39,7 @@ export const DEFAULT_USER_PREFERENCES: UserPreferences = {
   onboardingStep: null,
   suggestedDisplayName: null,
   shouldReviewFriends: false,
+  unsentFeedback: '',
 };
 
 /** Opens the preferences of `userId`, or those of the device for null. */
