@@ -19,6 +19,13 @@ def test_username_prefix_matches_other_users(search_users, create_user, query):
     assert search_users(query) == ["mar", "marco"]
 
 
+@pytest.mark.parametrize("display_name", ["Olli Mäki", "Anna-Liisa O’Neill"])
+def test_name_matches_the_username_generated_from_it(search_users, create_user, display_name):
+    profile = create_user(None).patch("/me", json={"displayName": display_name}).json()
+
+    assert search_users(display_name) == [profile["username"]]
+
+
 @pytest.mark.parametrize("query", ["%", "_", "m_r", "(", "'", "@", " "])
 def test_special_characters_match_literally(search_users, create_user, query):
     create_user(username="marco")

@@ -12,7 +12,11 @@ from pinfolk.images.service import delete_images_after_commit, store_image
 from pinfolk.models.users import User
 from pinfolk.services import Services
 from pinfolk.users.schemas import NotificationSettingsUpdate, ProfileUpdate, normalize_username
-from pinfolk.users.usernames import assign_generated_username, claim_username
+from pinfolk.users.usernames import (
+    assign_generated_username,
+    claim_username,
+    convert_to_username_prefix,
+)
 
 MAX_SEARCH_RESULTS = 20
 
@@ -82,12 +86,12 @@ def require_avatar(session: Session, user_id: UUID, key: str) -> None:
 def search_users(session: Session, viewer_id: UUID, query: str) -> Sequence[User]:
     """Match a username prefix, or a whole confirmed email address."""
     term = normalize_username(query)
-    if not term:
-        return []
     if "@" in term:
         matches_term = and_(User.email == term, User.is_email_confirmed)
+    elif prefix := convert_to_username_prefix(term):
+        matches_term = User.username.startswith(prefix, autoescape=True)
     else:
-        matches_term = User.username.startswith(term, autoescape=True)
+        return []
     statement = select(User).where(
         matches_term, User.id != viewer_id, User.display_name.is_not(None)
     )

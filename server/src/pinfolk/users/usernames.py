@@ -18,6 +18,11 @@ def generate_provisional_username() -> str:
     return FALLBACK_STEM + _generate_digits(10)
 
 
+def convert_to_username_prefix(typed_name: str) -> str:
+    """Remove accents and word separators, so that "Olli Mäki" matches the generated "ollimaki"."""
+    return re.sub(r"[ '-]", "", normalize_text(typed_name))
+
+
 def assign_generated_username(session: Session, user: User, display_name: str) -> None:
     """Keeps the provisional username if every candidate is taken."""
     for candidate in _generate_candidates(display_name):
