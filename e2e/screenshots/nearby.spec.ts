@@ -25,9 +25,9 @@ const LISBON_PLACE_FIELDS = {
   likeInNote: 'Come for the sunset.',
 };
 
-/** Returns an account with four picks in Helsinki, one in Lisbon and a place of its own. */
+/** Returns an account with four picks 500 m to 1 km away, one in Lisbon and a place of its own. */
 async function createAccountWithPicks() {
-  const { aino, marco, leila, tom, trattoria } = await createFriendGroup();
+  const { aino, marco, leila, tom, trattoria } = await createFriendGroup({ lat: 60.1645 });
   await likePlace(aino, trattoria);
   const crane = await createSharedPlace(marco, [aino, tom], {
     name: 'Little Crane',

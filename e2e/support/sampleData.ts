@@ -11,8 +11,7 @@ import { createAccountWithFriends } from './createAccountWithFriends';
 
 export const TRATTORIA_FIELDS = {
   name: 'Trattoria Nova',
-  lat: 60.1645,
-  address: 'Korkeavuorenkatu 21',
+  address: 'Pohjoisesplanadi 21',
   phone: '+358401234567',
   website: 'https://trattorianova.example/menu',
   tags: ['pasta', 'date night'],
@@ -35,13 +34,16 @@ export async function createSharedPlace(
 }
 
 /** Aino and three friends. Marco's `trattoria` is liked by Leila, Tom and a stranger to Aino. */
-export async function createFriendGroup() {
+export async function createFriendGroup(trattoriaOverrides: { lat?: number } = {}) {
   const [[aino, marco, leila, tom], stranger] = await Promise.all([
     createAccountWithFriends('Marco Rossi', 'Leila Haddad', 'Tom Berg'),
     createAccount('Sara Niemi'),
   ]);
   for (const friend of [leila, tom, stranger]) await makeFriends(marco, friend);
-  const trattoria = await createSharedPlace(marco, [aino, leila, tom, stranger], TRATTORIA_FIELDS);
+  const trattoria = await createSharedPlace(marco, [aino, leila, tom, stranger], {
+    ...TRATTORIA_FIELDS,
+    ...trattoriaOverrides,
+  });
   await likePlace(leila, trattoria, 'Small room, so book for Fridays. Good for a first date.');
   for (const account of [tom, stranger]) await likePlace(account, trattoria);
   return { aino, marco, leila, tom, trattoria };

@@ -53,6 +53,12 @@ test('a city from the search moves the provider search there', async () => {
   expect(searchPlaces).toHaveBeenLastCalledWith(expect.objectContaining({ lat: LISBON.lat }));
 });
 
+test('without picks nearby, one tap shows the only city that has some', async () => {
+  const { user } = await renderNearby({ places: [{ ...nova, ...getPositionAt(12_000) }] });
+  await user.press(await findButton('Show Helsinki'));
+  await waitForPicks(['Nova']);
+});
+
 describe('a chosen city without location access', () => {
   const taberna = buildPlace({
     name: 'Taberna',

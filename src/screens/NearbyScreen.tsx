@@ -43,7 +43,8 @@ export function NearbyScreen(): ReactNode {
         <NearbyList
           origin={origin}
           filters={filters}
-          onChooseCity={openCitySheet}
+          onSelectCity={chooseCity}
+          onSearchCities={openCitySheet}
           onScroll={onScroll}
         />
       ) : (

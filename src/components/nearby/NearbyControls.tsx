@@ -25,11 +25,6 @@ function formatFriendFilter([firstFriend, ...otherFriends]: readonly Friend[]): 
   return otherFriends.length > 0 ? `${name} + ${otherFriends.length}` : name;
 }
 
-/** Replaces `ChipRow` in the wide layout, because a mouse cannot scroll horizontally. */
-function WrappingChipRow({ children }: { children: ReactNode }) {
-  return <View style={styles.wrappingChipRow}>{children}</View>;
-}
-
 export function NearbyControls({
   filters,
   categories,
@@ -37,13 +32,43 @@ export function NearbyControls({
 }: NearbyControlsProps): ReactNode {
   const friends = useFriends();
   const isWide = useIsWideLayout();
-  const ChipContainer = isWide ? WrappingChipRow : ChipRow;
   const [isFriendSheetOpen, setIsFriendSheetOpen] = useState(false);
   const isClosestFirst = filters.order === 'closest';
   const orderLabel = isClosestFirst ? 'Closest' : 'Most liked';
   const friendFilterLabel = formatFriendFilter(
     friends.filter(({ id }) => filters.friendIds.includes(id)),
   );
+
+  const orderAndFriendChips = (
+    <>
+      <Chip
+        icon="swap-vertical"
+        label={orderLabel}
+        aria-label={`Order: ${orderLabel}`}
+        onPress={() => filters.setOrder(isClosestFirst ? 'mostLiked' : 'closest')}
+      />
+      {friends.length > 0 && (
+        <Chip
+          role="button"
+          icon="account-multiple-outline"
+          label={friendFilterLabel}
+          aria-label={`Whose taste: ${friendFilterLabel}`}
+          isSelected={filters.friendIds.length > 0}
+          onPress={() => setIsFriendSheetOpen(true)}
+        />
+      )}
+    </>
+  );
+  const categoryChips = categories.map(({ id, name, icon }) => (
+    <Chip
+      key={id}
+      icon={parseIconName(icon)}
+      trailingIcon={id === filters.categoryId ? 'close' : undefined}
+      label={name}
+      isSelected={id === filters.categoryId}
+      onPress={() => filters.setCategoryId(id === filters.categoryId ? null : id)}
+    />
+  ));
 
   return (
     <View style={[styles.controls, isWide && styles.wideControls]}>
@@ -54,34 +79,18 @@ export function NearbyControls({
         onChange={filters.setRadiusMeters}
         style={isWide && styles.wideRadius}
       />
-      <ChipContainer>
-        <Chip
-          icon="swap-vertical"
-          label={orderLabel}
-          aria-label={`Order: ${orderLabel}`}
-          onPress={() => filters.setOrder(isClosestFirst ? 'mostLiked' : 'closest')}
-        />
-        {friends.length > 0 && (
-          <Chip
-            role="button"
-            icon="account-multiple-outline"
-            label={friendFilterLabel}
-            aria-label={`Whose taste: ${friendFilterLabel}`}
-            isSelected={filters.friendIds.length > 0}
-            onPress={() => setIsFriendSheetOpen(true)}
-          />
-        )}
-        {categories.map(({ id, name, icon }) => (
-          <Chip
-            key={id}
-            icon={parseIconName(icon)}
-            trailingIcon={id === filters.categoryId ? 'close' : undefined}
-            label={name}
-            isSelected={id === filters.categoryId}
-            onPress={() => filters.setCategoryId(id === filters.categoryId ? null : id)}
-          />
-        ))}
-      </ChipContainer>
+      {/* A mouse cannot scroll horizontally, so the wide layout wraps the chips. */}
+      {isWide ? (
+        <>
+          <View style={styles.chipGroup}>{orderAndFriendChips}</View>
+          <View style={styles.chipGroup}>{categoryChips}</View>
+        </>
+      ) : (
+        <ChipRow>
+          {orderAndFriendChips}
+          {categoryChips}
+        </ChipRow>
+      )}
       <FriendFilterSheet
         isOpen={isFriendSheetOpen}
         onClose={() => setIsFriendSheetOpen(false)}
@@ -96,10 +105,11 @@ const styles = StyleSheet.create({
   controls: { gap: spacing.xs },
   wideControls: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.lg,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
     marginVertical: spacing.sm,
   },
-  wideRadius: { width: 280 },
-  wrappingChipRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  wideRadius: { width: 340 },
+  chipGroup: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

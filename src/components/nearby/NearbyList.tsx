@@ -5,7 +5,8 @@ import { PickCard } from '@/components/likeIns/PickCard';
 import { gridStyles, useGridColumnCount } from '@/components/lists/cardGrid';
 import { SectionedList, type ListContentProps } from '@/components/lists/SectionedList';
 import { AppText, Banner, SectionTitle } from '@/components/ui';
-import type { NearbyOrigin } from '@/domain/nearby';
+import type { CityOption } from '@/domain/cityOptions';
+import { formatRadius, type NearbyOrigin } from '@/domain/nearby';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useNearbyResults } from '@/hooks/nearby/useNearbyResults';
 import { useLocation } from '@/hooks/useLocation';
@@ -21,7 +22,8 @@ import { ProviderResultCell } from './ProviderResultCell';
 interface NearbyListProps extends Pick<ListContentProps, 'onScroll'> {
   origin: NearbyOrigin;
   filters: NearbyFilterState;
-  onChooseCity: () => void;
+  onSelectCity: (city: CityOption) => void;
+  onSearchCities: () => void;
 }
 
 function setRowSpan(cell: { span?: number }, row: NearbyRow, _index: number, columnCount: number) {
@@ -32,7 +34,8 @@ function setRowSpan(cell: { span?: number }, row: NearbyRow, _index: number, col
 export function NearbyList({
   origin,
   filters,
-  onChooseCity,
+  onSelectCity,
+  onSearchCities,
   onScroll,
 }: NearbyListProps): ReactNode {
   const isOnline = useIsOnline();
@@ -89,7 +92,8 @@ export function NearbyList({
             <NoPicksNotice
               filters={filters}
               widerRadius={sections.widerRadius}
-              onChooseCity={onChooseCity}
+              onSelectCity={onSelectCity}
+              onSearchCities={onSearchCities}
             />
           </View>
         );
@@ -124,9 +128,10 @@ export function NearbyList({
               style={styles.notice}
             />
           )}
-          {origin.city !== null && hasPicks && (
+          {origin.city !== null && (
             <AppText variant="caption" color="textSecondary" style={styles.notice}>
-              All of {origin.city}, with distances from the centre.
+              Saved places in all of {origin.city}, and more within {formatRadius(radiusMeters)}.
+              Distances are from the centre.
             </AppText>
           )}
         </View>

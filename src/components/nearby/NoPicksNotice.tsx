@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useGridColumnCount } from '@/components/lists/cardGrid';
 import { SkeletonRows } from '@/components/ui';
+import { listCityOptions, type CityOption } from '@/domain/cityOptions';
 import { formatCount } from '@/domain/formatting';
 import { formatRadius, type WiderRadius } from '@/domain/nearby';
 import { useCitiesWithPicks } from '@/hooks/nearby/useCitiesWithPicks';
@@ -14,20 +15,22 @@ import { NoticeCard } from './NoticeCard';
 interface NoPicksNoticeProps {
   filters: NearbyFilterState;
   widerRadius: WiderRadius | null;
-  onChooseCity: () => void;
+  onSelectCity: (city: CityOption) => void;
+  onSearchCities: () => void;
 }
 
 /** The empty state of Friends' picks: its cause, and the action most likely to resolve it. */
 export function NoPicksNotice({
   filters,
   widerRadius,
-  onChooseCity,
+  onSelectCity,
+  onSearchCities,
 }: NoPicksNoticeProps): ReactNode {
   const navigation = useNavigation();
   const loadStatus = useLoadStatus();
   const { refreshing, onRefresh } = useRefreshControl();
   const friends = useFriends();
-  const cities = useCitiesWithPicks();
+  const cities = listCityOptions('', useCitiesWithPicks(), []);
   const columnCount = useGridColumnCount();
   const openFriends = () => navigation.navigate('Tabs', { screen: 'Friends' });
 
@@ -68,16 +71,6 @@ export function NoPicksNotice({
       />
     );
   }
-  if (cities.length > 0 && !filters.isFiltered) {
-    return (
-      <NoticeCard
-        icon="map-marker-star"
-        title="No picks around here"
-        message={`Your friends have picks in ${cities.length === 1 ? cities[0]?.title : `${cities.length} cities`}.`}
-        action={{ label: 'Choose a city', onPress: onChooseCity }}
-      />
-    );
-  }
   if (filters.isFiltered) {
     return (
       <NoticeCard
@@ -85,6 +78,21 @@ export function NoPicksNotice({
         title="No picks match"
         message="None of your friends’ picks around here fits this search."
         action={{ label: 'Clear filters', onPress: filters.clearFilters }}
+      />
+    );
+  }
+  if (cities.length > 0) {
+    const onlyCity = cities.length === 1 ? cities[0] : undefined;
+    return (
+      <NoticeCard
+        icon="map-marker-star"
+        title="No picks around here"
+        message={`Your friends have picks in ${onlyCity?.title ?? `${cities.length} cities`}.`}
+        action={
+          onlyCity
+            ? { label: `Show ${onlyCity.title}`, onPress: () => onSelectCity(onlyCity) }
+            : { label: 'Choose a city', onPress: onSearchCities }
+        }
       />
     );
   }

@@ -35,6 +35,9 @@ export function NotesSection({ venue, onEditNote }: NotesSectionProps): ReactNod
   });
 
   const hasFriendNote = notes.some(({ friend }) => friend);
+  const emptyMessage = venue.isLikedByViewer
+    ? 'No notes yet. Add one: what to order, when to go, where to sit.'
+    : 'No notes yet. Been here? Like it and tell friends what to know.';
 
   return (
     <Section
@@ -58,12 +61,14 @@ export function NotesSection({ venue, onEditNote }: NotesSectionProps): ReactNod
         )}
       />
       {notes.length === 0 && (
-        <Touchable onPress={onEditNote} style={[styles.empty, { borderColor: colors.border }]}>
+        <Touchable
+          aria-label={emptyMessage}
+          onPress={onEditNote}
+          style={[styles.empty, { borderColor: colors.border }]}
+        >
           <Icon name="comment-plus-outline" color="primary" />
           <AppText variant="caption" color="textSecondary" style={styles.emptyText}>
-            {venue.isLikedByViewer
-              ? 'No notes yet. Add one: what to order, when to go, where to sit.'
-              : 'No notes yet. Been here? Like it and tell friends what to know.'}
+            {emptyMessage}
           </AppText>
         </Touchable>
       )}

@@ -68,7 +68,7 @@ export function PhotoCarousel({
         <View style={styles.caption}>{visiblePhoto && <PhotoCaption photo={visiblePhoto} />}</View>
         {photos.length > 1 && (
           <View style={[styles.counter, { backgroundColor: colors.scrim }]}>
-            <AppText variant="smallLabel" color="onArtwork">
+            <AppText variant="smallLabel" color="onArtwork" maxFontSizeMultiplier={1.4}>
               {`${index + 1} / ${photos.length}`}
             </AppText>
           </View>

@@ -31,6 +31,7 @@ export function PlaceHeading({ venue, place }: { venue: Venue; place: Place }): 
         aria-level={1}
         variant="title"
         selectable
+        maxFontSizeMultiplier={1.5}
         style={isWide && styles.wideTitle}
       >
         {place.name}

@@ -39,8 +39,8 @@ export function SharePreview({ venue, place }: { venue: Venue; place: Place }): 
   const location = [fields.address, fields.city].filter(Boolean).join(', ');
   const details = [
     fields.phone && formatPhoneNumber(fields.phone),
-    fields.website && formatWebsite(fields.website),
     fields.tags.join(', '),
+    fields.website && formatWebsite(fields.website),
   ].filter(Boolean);
 
   return (
@@ -51,13 +51,13 @@ export function SharePreview({ venue, place }: { venue: Venue; place: Place }): 
           <AppText variant="cardTitle" numberOfLines={2}>
             {fields.name}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {[category.name, location].filter(Boolean).join(' · ')}
           </AppText>
         </View>
       </View>
       {details.length > 0 && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={4}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
           {details.join(' · ')}
         </AppText>
       )}

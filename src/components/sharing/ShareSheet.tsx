@@ -5,13 +5,13 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Friend, Place } from '@/api/types';
 import { FriendChecklist, SEARCHABLE_FRIEND_COUNT } from '@/components/friends/FriendChecklist';
-import { Banner, Button, EmptyState, Sheet, TextField } from '@/components/ui';
+import { Banner, Button, EmptyState, IconButton, Sheet, TextField } from '@/components/ui';
 import { MAX_NOTE_LENGTH } from '@/domain/typedInput';
 import type { Venue } from '@/domain/venues';
 import { useShareForm } from '@/hooks/sharing/useShareForm';
 import { useDeferredSessionExpiry } from '@/hooks/useDeferredSessionExpiry';
 import { useFriends } from '@/store';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactLayout } from '@/theme';
 
 import { SharePreview } from './SharePreview';
 
@@ -26,7 +26,7 @@ interface ShareSheetProps {
 
 function describeExistingAccess(venue: Venue, { id }: Friend): string | undefined {
   if (venue.ownPlace?.sharedWith.includes(id)) return 'Can already see it';
-  if (venue.places.some(({ ownerId }) => ownerId === id)) return 'Has saved it too';
+  if (venue.places.some(({ ownerId }) => ownerId === id)) return 'Has saved it';
   return venue.friendLikeIns.some(({ userId }) => userId === id) ? 'Already likes it' : undefined;
 }
 
@@ -54,6 +54,7 @@ function NoFriendsSheet({ isOpen, onClose }: Pick<ShareSheetProps, 'isOpen' | 'o
 /** Recommends the venue to the selected friends. Remount it for each use. */
 export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): ReactNode {
   const friendCount = useFriends().length;
+  const isCompact = useIsCompactLayout();
   const form = useShareForm(venue, place);
   // Above a keyboard there is room for the preview or for the friend list, not both.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -62,6 +63,8 @@ export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): 
   if (friendCount === 0) return <NoFriendsSheet isOpen={isOpen} onClose={onClose} />;
 
   const recipientCount = form.recipientIds.length;
+  const sendLabel = recipientCount > 1 ? `Send (${recipientCount})` : 'Send';
+  const isSendDisabled = recipientCount === 0 || form.messageError !== undefined;
 
   async function submitForm(): Promise<void> {
     if (await form.sendRecommendations()) onClose();
@@ -93,13 +96,24 @@ export function ShareSheet({ venue, place, isOpen, onClose }: ShareSheetProps): 
               containerStyle={styles.messageField}
               style={styles.messageInput}
             />
-            <Button
-              label={recipientCount > 1 ? `Send (${recipientCount})` : 'Send'}
-              isDisabled={recipientCount === 0 || form.messageError !== undefined}
-              isLoading={form.status === 'sending'}
-              onPress={submitForm}
-              style={styles.sendButton}
-            />
+            {isCompact ? (
+              <IconButton
+                variant="filled"
+                icon="send"
+                label={sendLabel}
+                isDisabled={isSendDisabled || form.status === 'sending'}
+                onPress={submitForm}
+                style={styles.sendIconButton}
+              />
+            ) : (
+              <Button
+                label={sendLabel}
+                isDisabled={isSendDisabled}
+                isLoading={form.status === 'sending'}
+                onPress={submitForm}
+                style={styles.sendButton}
+              />
+            )}
           </View>
         </>
       }
@@ -119,4 +133,5 @@ const styles = StyleSheet.create({
   messageField: { flex: 1 },
   messageInput: { minHeight: 48, maxHeight: 112 },
   sendButton: { minWidth: 88 },
+  sendIconButton: { width: 52, height: 52 },
 });
