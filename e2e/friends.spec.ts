@@ -16,7 +16,7 @@ test('an invite link survives sign-in and a reload, and asks first', async ({ op
   await page.reload();
   await expect(getButton(page, 'Create account')).toBeVisible();
   await getButton(page, 'Sign in').click();
-  await expect(page).toHaveURL('/sign-in');
+  await expect(page.getByText('Sign in to join your friend.')).toBeVisible();
   await signIn(page, marco);
 
   await getButton(page, 'Accept invite').click();

@@ -188,6 +188,16 @@ describe('sign-up', () => {
     expect(listRequestBodies(services, 'POST /auth/accounts')).toMatchObject([{ inviteCode }]);
   });
 
+  test('passes the typed address to Sign-in', async () => {
+    await renderApp({ path: '/sign-up' });
+
+    await fillField('Email', 'aino@example.com');
+    await pressButton('Sign in');
+
+    await screen.findByRole('button', { name: 'Forgot password?' });
+    await waitForFieldValue('Email', 'aino@example.com');
+  });
+
   test('rejects a short password', async () => {
     await renderApp({ path: '/sign-up' });
 

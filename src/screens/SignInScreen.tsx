@@ -18,13 +18,13 @@ import { useServices } from '@/services/ServicesProvider';
 import { usePreference, useSession } from '@/store';
 import { spacing } from '@/theme';
 
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactNode {
   const { SignInFooter } = useServices();
   const session = useSession();
   const [inviteCode] = usePreference('pendingInviteCode');
   const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: valibotResolver(signInFormSchema),
-    defaultValues: { email: '', password: '' },
+    values: { email: route.params?.email ?? '', password: '' },
   });
   const signIn = useSessionRequest((api, credentials: { email: string; password: string }) =>
     unwrapResponse(api.POST('/auth/session', { body: { provider: 'password', ...credentials } })),
@@ -34,8 +34,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   });
 
   const isExpired = session.status === 'signedOut' && session.isExpired;
-  // Most users who open an invite link have no account yet.
-  const isInvitee = inviteCode !== null && !isExpired;
+  // Most users who open an invite link have no account yet. Sign-up sets `params` for the rest.
+  const isInvitee = inviteCode !== null && !isExpired && !route.params;
   useEffect(() => {
     if (isInvitee) navigation.navigate('SignUp');
   }, [isInvitee, navigation]);

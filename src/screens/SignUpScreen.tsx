@@ -17,7 +17,7 @@ import { usePreference } from '@/store';
 
 export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactNode {
   const [inviteCode] = usePreference('pendingInviteCode');
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: valibotResolver(signUpFormSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -27,7 +27,7 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactNo
   const submitForm = handleSubmit((credentials) => {
     if (!signUp.isPending) signUp.mutate(credentials);
   });
-  const openSignIn = () => navigation.popTo('SignIn');
+  const openSignIn = () => navigation.popTo('SignIn', { email: getValues('email') });
   const resetAction = {
     label: 'Reset password',
     onPress: () => navigation.navigate('ForgotPassword', { email: signUp.variables?.email }),
