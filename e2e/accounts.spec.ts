@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import { createAccount, createEmail, createPlace, getApiUrl } from '@test/server/accounts';
 
 import {
@@ -12,16 +10,9 @@ import {
   signIn,
   signUp,
 } from './support/auth';
+import { choosePhoto } from './support/choosePhoto';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
-import { drawPhoto } from './support/photos';
-
-async function choosePhoto(page: Page, buttonName: string) {
-  const photo = await drawPhoto(page);
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  await (await fileChooser).setFiles(photo);
-}
 
 test('a new user signs up, is onboarded and reaches an empty Places', async ({ openApp }) => {
   const page = await openApp();

@@ -7,19 +7,22 @@ import {
 } from '@test/server/accounts';
 
 import { readLatestCode, requestResetCode, signIn } from '../support/auth';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureScreenWithText } from '../support/captureScreen';
+import { choosePhoto } from '../support/choosePhoto';
 import { expect, test } from '../support/fixtures';
-import { getButton, getField } from '../support/locators';
-import { drawPhoto } from '../support/photos';
+import { injectIdentityProviders } from '../support/injectIdentityProviders';
+import { closeSheet, getButton, getField, openTab } from '../support/locators';
 
 test('sign-in', async ({ openApp }) => {
-  const page = await openApp();
-  await expect(getButton(page, 'Sign in')).toBeVisible();
-  await captureScreen(page, 'sign-in');
+  const page = await openApp({ beforeLoad: injectIdentityProviders });
+  await captureScreenWithText(page, 'sign-in', 'Continue with Google');
+
+  await getButton(page, 'Continue with Apple').click();
+  await captureScreenWithText(page, 'sign-in-provider-failed', 'Apple couldn’t sign you in');
+  await page.reload();
 
   await signIn(page, { email: 'nobody@example.com', password: 'not the password' });
-  await expect(page.getByText('Wrong email or password')).toBeVisible();
-  await captureScreen(page, 'sign-in-refused');
+  await captureScreenWithText(page, 'sign-in-refused', 'Wrong email or password');
 
   await page.route(`${getApiUrl()}/**`, (route) => route.abort());
   await getButton(page, 'Sign in').click();
@@ -28,9 +31,11 @@ test('sign-in', async ({ openApp }) => {
 });
 
 test('a waiting invite', async ({ openApp }) => {
-  const page = await openApp({ path: '/invite/K7M2QX9P' });
-  await expect(page.getByText('An invite is waiting')).toBeVisible();
-  await captureScreen(page, 'sign-in-invite');
+  const page = await openApp({ path: '/invite/K7M2QX9P', beforeLoad: injectIdentityProviders });
+  await captureScreenWithText(page, 'sign-up-invite', 'Create your account to join your friend.');
+
+  await getButton(page, 'Sign in').click();
+  await captureScreenWithText(page, 'sign-in-invite', 'Sign in to join your friend.');
 });
 
 test('an expired session', async ({ openApp }) => {
@@ -38,13 +43,14 @@ test('an expired session', async ({ openApp }) => {
   const page = await openApp({ account });
   await expect(page.getByText('No places yet')).toBeVisible();
   await account.api.DELETE('/auth/session');
-  await expect(page.getByText('Your session has ended')).toBeVisible();
-  await captureScreen(page, 'sign-in-expired');
+  await captureScreenWithText(page, 'sign-in-expired', 'Your session has ended');
 });
 
 test('sign-up and onboarding', async ({ openApp }) => {
   const account = await createAccount('Aino Laine');
-  const page = await openApp({ path: '/sign-up' });
+  const page = await openApp({ path: '/sign-up', beforeLoad: injectIdentityProviders });
+  await captureScreenWithText(page, 'sign-up', 'Continue with Google');
+
   await getButton(page, 'Create account').click();
   await captureScreen(page, 'sign-up-invalid');
 
@@ -91,8 +97,7 @@ test('profile', async ({ openApp }) => {
   await createPlace(account, { name: 'Trattoria Nova' });
   await createPlace(account, { name: 'Bäckerei Süß', lat: 52.52, lng: 13.4 });
   const page = await openApp({ account, path: '/profile' });
-  await expect(page.getByText('2 cities')).toBeVisible();
-  await captureScreen(page, 'profile');
+  await captureScreenWithText(page, 'profile', '2 cities');
 
   await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-account');
@@ -111,14 +116,12 @@ test('editing the profile', async ({ openApp }) => {
     createAccount('Tom'),
   ]);
   const page = await openApp({ account, path: '/profile' });
-  await expect(page.getByText('0 places')).toBeVisible();
-  await captureScreen(page, 'profile-long-name');
+  await captureScreenWithText(page, 'profile-long-name', '0 places');
 
   await getButton(page, 'Edit profile').click();
   await getField(page, 'Username').fill(other.user.username);
   await getButton(page, 'Save').click();
-  await expect(page.getByText('That username is taken.')).toBeVisible();
-  await captureScreen(page, 'edit-profile');
+  await captureScreenWithText(page, 'edit-profile', 'That username is taken.');
 });
 
 test('email confirmation', async ({ openApp }) => {
@@ -126,16 +129,14 @@ test('email confirmation', async ({ openApp }) => {
   const page = await openApp({ account, path: '/profile/email' });
   const code = await readLatestCode(account.email);
   await getField(page, '6-digit code').fill(code === '482913' ? '482914' : '482913');
-  await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
-  await captureScreen(page, 'confirm-email');
+  await captureScreenWithText(page, 'confirm-email', 'That code is wrong or has expired.');
 
   await getButton(page, 'Correct it').click();
   await captureScreen(page, 'confirm-email-correction');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await getField(page, '6-digit code').fill(code);
-  await expect(page.getByText('Email confirmed')).toBeVisible();
-  await captureScreen(page, 'confirm-email-done');
+  await captureScreenWithText(page, 'confirm-email-done', 'Email confirmed');
 });
 
 test('feedback', async ({ openApp }) => {
@@ -144,15 +145,21 @@ test('feedback', async ({ openApp }) => {
   await captureScreen(page, 'feedback');
 
   await getField(page, 'Your message').fill('The pin jumps when I zoom out on the map.');
-  const screenshot = await drawPhoto(page, { width: 390, height: 844 });
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Add a screenshot').click();
-  await (await fileChooser).setFiles(screenshot);
+  await choosePhoto(page, 'Add a screenshot');
   await expect(page.getByText('Screenshot attached')).toBeVisible();
   await page.route(`${getApiUrl()}/feedback`, (route) => route.abort());
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'feedback-unreachable');
+
+  await getButton(page, 'Back').click();
+  await captureScreenWithText(page, 'feedback-discard', 'Discard changes?');
+  await getButton(page, 'Keep editing').click();
+
+  await page.route(`${getApiUrl()}/feedback`, () => {});
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Send')).toBeDisabled();
+  await captureScreen(page, 'feedback-sending');
 });
 
 test('profile actions while offline', async ({ openApp }) => {
@@ -163,7 +170,7 @@ test('profile actions while offline', async ({ openApp }) => {
   await expect(likeInButton).toBeVisible();
   await page.route(`${getApiUrl()}/**`, (route) => route.abort());
   await likeInButton.click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await getButton(page, 'Sign out').click();
   await expect(getButton(page, 'Sign out anyway')).toBeVisible();
   await captureScreen(page, 'profile-sign-out-unsynced');
@@ -173,10 +180,6 @@ test('profile actions while offline', async ({ openApp }) => {
   await getButton(page, 'Add a photo').click();
   await captureScreen(page, 'edit-profile-photo-source');
 
-  const photo = await drawPhoto(page);
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from gallery').click();
-  await (await fileChooser).setFiles(photo);
-  await expect(page.getByText('Your photo wasn’t changed')).toBeVisible();
-  await captureScreen(page, 'edit-profile-photo-failed');
+  await choosePhoto(page, 'Choose from gallery');
+  await captureScreenWithText(page, 'edit-profile-photo-failed', 'Your photo wasn’t changed');
 });

@@ -1,6 +1,8 @@
 import { unwrapResponse } from '@/api/client';
+import { buildFriend, buildFriendship } from '@test/factories';
 import {
   createAccount,
+  createEmail,
   createPlace,
   getApiUrl,
   likePlace,
@@ -9,7 +11,9 @@ import {
   sharePlace,
 } from '@test/server/accounts';
 
-import { captureScreen } from '../support/captureScreen';
+import { submitSignUpForm } from '../support/auth';
+import { captureScreen, captureScreenWithText } from '../support/captureScreen';
+import { createAccountWithFriends } from '../support/createAccountWithFriends';
 import { expect, test } from '../support/fixtures';
 import {
   createInviteCode,
@@ -17,10 +21,20 @@ import {
   getUserSearchField,
   redeemInviteCode,
 } from '../support/friends';
-import { getButton, getField } from '../support/locators';
+import { closeSheet, getButton, getField, scrollBy } from '../support/locators';
 
 const LONG_NAME = 'Maximiliane von Hohenberg-Schwarzenstein';
 const LISBON = { lat: 38.71, lng: -9.14, city: 'Lisbon', countryCode: 'PT' };
+
+const FIRST_NAMES =
+  'Aada Bruno Chiara Daniel Elif Femi Greta Hugo Inês Jonas Kaito Lena Mikko'.split(' ');
+const LAST_NAMES = 'Aalto Berg Costa Dubois Ekholm Fischer Koski Lind Moreau Novak Okafor'.split(
+  ' ',
+);
+
+function getFriendshipsUrl() {
+  return `${getApiUrl()}/friendships`;
+}
 
 async function createFriendGroup() {
   const [aino, marco, maximiliane, leila, sara] = await Promise.all(
@@ -54,39 +68,33 @@ test('Friends, search and a new invite', async ({ openApp }) => {
   await captureScreen(page, 'friends-list');
 
   await getUserSearchField(page).fill('sara');
-  await expect(page.getByText('On Pinfolk')).toBeVisible();
-  await captureScreen(page, 'friends-search');
+  await captureScreenWithText(page, 'friends-search', 'On Pinfolk');
 
   await getUserSearchField(page).fill('nobody@example.com');
-  await expect(page.getByText('No one found')).toBeVisible();
-  await captureScreen(page, 'friends-search-empty');
+  await captureScreenWithText(page, 'friends-search-empty', 'No one found');
 
   await getButton(page, 'Invite a friend').click();
   await expect(getButton(page, 'Copy invite')).toBeEnabled();
   await captureScreen(page, 'invite-new');
-  await getButton(page, 'Close').click();
+  await closeSheet(page);
 
   await page.context().setOffline(true);
   await getUserSearchField(page).fill('marc');
-  await expect(page.getByText('Needs a connection')).toBeVisible();
-  await captureScreen(page, 'friends-search-offline');
+  await captureScreenWithText(page, 'friends-search-offline', 'Needs a connection');
 
   await getButton(page, 'Clear search').click();
   await getButton(page, 'Accept Leila Haddad').click();
-  await expect(page.getByText('Couldn’t accept Leila’s request')).toBeVisible();
-  await captureScreen(page, 'friends-offline');
+  await captureScreenWithText(page, 'friends-offline', 'Couldn’t accept Leila’s request');
 
   await getButton(page, 'Invite a friend').click();
-  await expect(page.getByText('Couldn’t create an invite')).toBeVisible();
-  await captureScreen(page, 'invite-new-error');
+  await captureScreenWithText(page, 'invite-new-error', 'Couldn’t create an invite');
 });
 
 test('Friend profile and Share places', async ({ openApp }) => {
   const { aino, maximiliane, sara } = await createFriendGroup();
   const page = await openApp({ account: aino, path: '/friends' });
   await getFriendCard(page, 'Marco Rossi').click();
-  await expect(page.getByText('Also likes')).toBeVisible();
-  await captureScreen(page, 'friend-profile');
+  await captureScreenWithText(page, 'friend-profile', 'Also likes');
 
   await getButton(page, 'Remove friend').click();
   await captureScreen(page, 'friend-remove');
@@ -99,12 +107,10 @@ test('Friend profile and Share places', async ({ openApp }) => {
   await expect(page.getByText('2 places shared with Marco')).toBeVisible();
 
   await page.goto(`/friends/${maximiliane.user.id}`);
-  await expect(page.getByText('Nothing shared yet')).toBeVisible();
-  await captureScreen(page, 'friend-profile-empty');
+  await captureScreenWithText(page, 'friend-profile-empty', 'Nothing shared yet');
 
   await page.goto(`/friends/${sara.user.id}`);
-  await expect(page.getByText('No longer a friend')).toBeVisible();
-  await captureScreen(page, 'friend-removed');
+  await captureScreenWithText(page, 'friend-removed', 'No longer a friend');
 });
 
 test('Received invites', async ({ openApp }) => {
@@ -116,52 +122,93 @@ test('Received invites', async ({ openApp }) => {
   );
   await redeemInviteCode(leila, usedCode);
   const page = await openApp({ account: aino, path: '/friends' });
-  await expect(page.getByText('No friends yet')).toBeVisible();
-  await captureScreen(page, 'friends-empty');
+  await captureScreenWithText(page, 'friends-empty', 'No friends yet');
 
-  async function captureCode(code: string, expectedText: string, name: string) {
+  async function captureInvite(code: string, expectedText: string, name: string) {
     await getButton(page, 'Enter a code').click();
     await getField(page, 'Invite code').fill(code);
     await getButton(page, 'Continue').click();
-    await expect(page.getByText(expectedText)).toBeVisible();
-    await captureScreen(page, name);
-    await getButton(page, 'Close').click();
+    await captureScreenWithText(page, name, expectedText);
+    await closeSheet(page);
   }
 
   // An invite takes 14 days to expire, so this one response is stubbed.
   await page.route(`${getApiUrl()}/invites/EXP23456`, (route) =>
     route.fulfill({ json: { code: 'EXP23456', status: 'expired', inviter: marco.user } }),
   );
-  await captureCode('EXP23456', 'This invite has expired', 'invite-expired');
-  await captureCode('ZZZZ2222', 'We don’t know this invite code', 'invite-unknown');
-  await captureCode(usedCode, 'This invite has already been used', 'invite-used');
-  await captureCode(ownCode, 'This is your own invite', 'invite-own');
-  await captureCode(validCode, 'Marco invited you', 'invite-valid');
+  await captureInvite('EXP23456', 'This invite has expired', 'invite-expired');
+  await captureInvite('ZZZZ2222', 'We don’t know this invite code', 'invite-unknown');
+  await captureInvite(usedCode, 'This invite has already been used', 'invite-used');
+  await captureInvite(ownCode, 'This is your own invite', 'invite-own');
+  await captureInvite(validCode, 'Marco invited you', 'invite-valid');
   await redeemInviteCode(aino, validCode);
   await getButton(page, 'Share places').click();
-  await expect(page.getByText('Save a place you love')).toBeVisible();
-  await captureScreen(page, 'share-places-empty');
+  await captureScreenWithText(page, 'share-places-empty', 'Save a place you love');
   await getButton(page, 'Back').click();
-  await captureCode(validCode, 'You and Marco are friends', 'invite-accepted');
+  await captureInvite(validCode, 'You and Marco are friends', 'invite-accepted');
 });
 
-test('First load and notification settings', async ({ openApp }) => {
+test('An invited friend who has no name yet', async ({ openApp }) => {
+  const [aino] = await createAccountWithFriends('Marco Rossi');
+  const page = await openApp({ account: aino, path: '/friends' });
+  const inviteePage = await openApp({ path: `/invite/${await createInviteCode(aino)}` });
+  await submitSignUpForm(inviteePage, createEmail());
+  await captureScreenWithText(page, 'friends-new-friend', 'Setting up their profile');
+});
+
+test('Notification settings', async ({ openApp }) => {
   const account = await createAccount('Aino Virtanen');
   const page = await openApp({ account, path: '/profile/notifications' });
   await page.getByRole('switch', { name: 'Like-ins on my places' }).click();
   await captureScreen(page, 'notification-settings');
+});
 
-  const uncachedPage = await openApp({ account, path: '/blank' });
-  const friendshipsUrl = `${getApiUrl()}/friendships`;
-  await uncachedPage.route(friendshipsUrl, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', detail: 'Stubbed failure' } }),
-  );
-  await uncachedPage.goto('/friends');
-  await expect(uncachedPage.getByText('We couldn’t load your friends')).toBeVisible();
-  await captureScreen(uncachedPage, 'friends-error');
+test('First load', async ({ openApp }) => {
+  const failure = { status: 500, json: { code: 'internal_error', detail: 'Stubbed failure' } };
+  const page = await openApp({
+    account: await createAccount('Aino Virtanen'),
+    path: '/friends',
+    beforeLoad: (newPage) => newPage.route(getFriendshipsUrl(), (route) => route.fulfill(failure)),
+  });
+  await captureScreenWithText(page, 'friends-error', 'We couldn’t load your friends');
 
-  await uncachedPage.route(friendshipsUrl, () => {});
-  await getButton(uncachedPage, 'Try again').click();
-  await expect(uncachedPage.getByRole('progressbar', { name: 'Loading friends' })).toBeVisible();
-  await captureScreen(uncachedPage, 'friends-loading');
+  await page.route(getFriendshipsUrl(), () => {});
+  await getButton(page, 'Try again').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading friends' })).toBeVisible();
+  await captureScreen(page, 'friends-loading');
+});
+
+test('Hundreds of friends', async ({ openApp }) => {
+  const account = await createAccount('Aino Virtanen');
+  // Real accounts would each take a password hash.
+  const json = Array.from({ length: 300 }, (_, index) => {
+    const firstName = FIRST_NAMES[index % FIRST_NAMES.length];
+    const lastName = LAST_NAMES[index % LAST_NAMES.length];
+    const username = `${firstName.toLowerCase()}${index}`;
+    const user = buildFriend({ displayName: `${firstName} ${lastName}`, username });
+    return buildFriendship({ user, addresseeId: account.user.id });
+  });
+  const page = await openApp({
+    account,
+    path: '/friends',
+    beforeLoad: (newPage) => newPage.route(getFriendshipsUrl(), (route) => route.fulfill({ json })),
+  });
+  await expect(page.getByText('300 people')).toBeVisible();
+  await scrollBy(page, 4000);
+  await captureScreen(page, 'friends-many');
+});
+
+test('Searching places to share while offline', async ({ openApp }) => {
+  const [aino, marco] = await createAccountWithFriends('Marco Rossi');
+  await createPlace(aino, { name: 'Ravintola Kolme Kruunua ja Kruununhaan vanha kellaribaari' });
+  for (const name of LAST_NAMES)
+    await createPlace(aino, { name: `Café ${name}`, categoryId: 'cafe' });
+  const page = await openApp({ account: aino, path: `/friends/${marco.user.id}/share` });
+  const searchField = page.getByRole('searchbox', { name: 'Search your places' });
+  await searchField.fill('sushi');
+  await captureScreenWithText(page, 'share-places-no-matches', 'No matches');
+
+  await searchField.fill('ko');
+  await page.context().setOffline(true);
+  await captureScreenWithText(page, 'share-places-offline', 'You’re offline');
 });
