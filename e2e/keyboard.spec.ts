@@ -1,10 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createPlace, sharePlace } from '@test/server/accounts';
+import { createAccount, createPlace, sharePlace } from '@test/server/accounts';
 
 import { createAccountWithFriends } from './support/createAccountWithFriends';
 import { expect, test } from './support/fixtures';
-import { getButton, getField } from './support/locators';
+import { getButton, getField, openTab } from './support/locators';
 
 const MAX_TAB_COUNT = 40;
 
@@ -80,4 +80,27 @@ test("a friend's pick is found, liked and given a note by keyboard alone", async
 
   await expect(getButton(page, 'Edit note')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: /^Like Trattoria Nova/ })).toBeFocused();
+});
+
+test('the controls of an inactive tab cannot take the focus', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccount('Aino'), path: '/places' });
+  await expect(page.getByText('No places yet')).toBeVisible();
+  const placesSearchField = page.getByLabel('Search names and tags');
+  await openTab(page, 'Profile');
+
+  await placesSearchField.focus();
+
+  await expect(placesSearchField).not.toBeFocused();
+});
+
+test('Back returns the focus to the card that was opened', async ({ openApp }) => {
+  const account = await createAccount('Aino');
+  await createPlace(account, { name: 'Trattoria Nova' });
+  const page = await openApp({ account, path: '/places' });
+  const card = getButton(page, /^Trattoria Nova, Restaurant/);
+
+  await focusAndPressKey(card, 'Enter');
+  await focusAndPressKey(getButton(page, 'Back'), 'Enter');
+
+  await expect(card).toBeFocused();
 });

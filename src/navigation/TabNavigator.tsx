@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRelationships } from '@/hooks/friends/useRelationships';
 import { PlaceFiltersProvider } from '@/hooks/places/usePlaceFilters';
+import { FocusScope } from '@/navigation/FocusScope';
 import { RAIL_HEADER_HEIGHT, RailBackground } from '@/navigation/RailBackground';
 import { TAB_ICON_SIZE, TabIcon, TabLabel } from '@/navigation/TabItem';
 import type { TabParamList } from '@/navigation/types';
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactElement {
   return (
     <PlaceFiltersProvider>
       <Tab.Navigator
+        screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
         screenOptions={({ route }) => ({
           headerShown: false,
           tabBarPosition: isWideLayout ? 'left' : 'bottom',
