@@ -26,6 +26,7 @@ export function ReorderingCell({
 }: ViewProps & { index: number; ref?: Ref<View> }): ReactNode {
   const listContext = useFlashListContext();
   const { keys, resetKey } = use(RowIdentitiesContext);
+  const isInGrid = (listContext?.getRef()?.props.numColumns ?? 1) > 1;
   const identity = `${resetKey}/${keys[index]}`;
   const cellStyle = StyleSheet.flatten(viewProps.style);
   const left = Number(cellStyle.left);
@@ -59,12 +60,18 @@ export function ReorderingCell({
   }
 
   return (
-    <View {...viewProps} onLayout={forwardLayout}>
+    <View
+      {...viewProps}
+      onLayout={forwardLayout}
+      style={[viewProps.style, !isInGrid && styles.singleColumn]}
+    >
       <Animated.View style={[styles.content, offsetStyle]}>{children}</Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // FlashList keeps the `minHeight` of a grid row after a change to one column.
+  singleColumn: { minHeight: 0 },
   content: { flexGrow: 1 },
 });
