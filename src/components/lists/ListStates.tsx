@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Banner, ErrorState } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useIsOnline, useLoadStatus, useRefreshControl } from '@/store';
+
+import { LoadErrorState } from './LoadErrorState';
 
 /** Shown above cached content while the server is unreachable. */
 export function OfflineBanner(): ReactNode {
@@ -24,12 +26,6 @@ export function FirstLoadState({ subject, skeleton }: FirstLoadStateProps): Reac
   const { refreshing, onRefresh } = useRefreshControl();
 
   if (loadStatus === 'loading' || refreshing) return skeleton;
-  return (
-    <ErrorState
-      illustration={isOnline ? 'error' : 'offline'}
-      title={isOnline ? undefined : 'Needs a connection'}
-      message={`We couldn’t load ${subject}. ${isOnline ? 'Try again in a moment.' : 'Check your connection and try again.'}`}
-      onRetry={onRefresh}
-    />
-  );
+  const advice = isOnline ? 'Try again in a moment.' : 'Check your connection and try again.';
+  return <LoadErrorState message={`We couldn’t load ${subject}. ${advice}`} onRetry={onRefresh} />;
 }

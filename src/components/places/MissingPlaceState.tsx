@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ErrorState } from '@/components/ui';
-import { useIsOnline } from '@/store';
+import { LoadErrorState } from '@/components/lists/LoadErrorState';
+import { EmptyState } from '@/components/ui';
 
 interface MissingPlaceStateProps {
   status: 'error' | 'unavailable';
@@ -12,17 +12,9 @@ interface MissingPlaceStateProps {
 /** Explains why `useRequestedPlace` returned no place. */
 export function MissingPlaceState({ status, onRetry }: MissingPlaceStateProps): ReactNode {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
 
   if (status === 'error') {
-    return (
-      <ErrorState
-        illustration={isOnline ? 'error' : 'offline'}
-        title={isOnline ? undefined : 'Needs a connection'}
-        message="This place isn’t on this device yet."
-        onRetry={onRetry}
-      />
-    );
+    return <LoadErrorState message="This place isn’t on this device yet." onRetry={onRetry} />;
   }
   return (
     <EmptyState
