@@ -74,7 +74,11 @@ export const PlaceCard = memo(function PlaceCard({ venue, place }: PlaceCardProp
 
       <View style={styles.body}>
         <View style={styles.heading}>
-          <AppText variant="cardTitle" numberOfLines={isLargeText ? 4 : 2}>
+          <AppText
+            variant="cardTitle"
+            numberOfLines={isLargeText ? 4 : 2}
+            maxFontSizeMultiplier={1.8}
+          >
             {place.name}
           </AppText>
           <View style={styles.subtitle}>
@@ -138,6 +142,7 @@ const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   footer: {
     minHeight: 26,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

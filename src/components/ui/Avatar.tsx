@@ -9,6 +9,8 @@ import { AuthenticatedImage } from './AuthenticatedImage';
 /** From this diameter an avatar has room for two initials. */
 const TWO_INITIALS_MIN_SIZE = 44;
 const RING_WIDTH = 2;
+/** Kana, Han and Hangul characters, which are too wide for two to fit. */
+const FULL_WIDTH_CHARACTER = /[\u3040-\u9fff\uac00-\ud7af]/;
 
 export interface AvatarUser {
   id: string;
@@ -23,7 +25,8 @@ function getAvatarColor(userId: string): string | undefined {
 }
 
 function getInitials(displayName: string, maxCount: number): string {
-  const words = displayName.trim().split(/\s+/).slice(0, maxCount);
+  const wordCount = FULL_WIDTH_CHARACTER.test(displayName) ? 1 : maxCount;
+  const words = displayName.trim().split(/\s+/).slice(0, wordCount);
   return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? '').join('');
 }
 

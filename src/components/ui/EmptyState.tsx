@@ -40,6 +40,7 @@ export function EmptyState({
         aria-level={2}
         variant={isSmall ? 'sectionTitle' : 'headline'}
         color="textHeading"
+        maxFontSizeMultiplier={1.6}
         isCentered
       >
         {title}

@@ -11,7 +11,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle" size={16} color="error" style={styles.icon} />
+      <Icon name="alert-circle" size={16} color="error" />
       <AppText role="alert" aria-live="polite" variant="label" color="error" style={styles.message}>
         {message}
       </AppText>
@@ -20,7 +20,6 @@ export function FieldError({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { marginTop: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flex: 1 },
 });

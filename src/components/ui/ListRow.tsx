@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +12,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   /** Truncates `title` after this many lines. */
   titleLineCount?: number;
   subtitle?: string;
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   /** Replaces `icon`, for example with an avatar. */
   leading?: ReactNode;
@@ -32,11 +33,12 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const iconBackground = isDestructive ? colors.errorContainer : colors.primaryContainer;
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && !isLargeText && (
         <View style={[styles.iconCircle, { backgroundColor: iconBackground }]}>
           <Icon name={icon} size={20} color={isDestructive ? 'error' : 'primary'} />
         </View>
@@ -46,6 +48,7 @@ export function ListRow({
           variant="bodyStrong"
           color={isDestructive ? 'error' : 'textPrimary'}
           numberOfLines={titleLineCount}
+          style={styles.title}
         >
           {title}
         </AppText>
@@ -88,4 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   text: { flex: 1 },
+  // A title in a right-to-left script stays aligned with its subtitle.
+  title: { textAlign: 'left' },
 });

@@ -33,7 +33,7 @@ export function SheetHeader({
           aria-level={2}
           variant="sectionTitle"
           color="textHeading"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.6}
           style={styles.title}
         >
           {title}

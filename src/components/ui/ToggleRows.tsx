@@ -4,7 +4,10 @@ import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Switch, type SwitchProps } from './Switch';
 
-type ToggleRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'style'> &
+type ToggleRowProps = Pick<
+  ListRowProps,
+  'title' | 'titleLineCount' | 'subtitle' | 'icon' | 'leading' | 'style'
+> &
   Omit<SwitchProps, 'label'>;
 
 export function SwitchRow({

@@ -83,6 +83,7 @@ describe('Avatar', () => {
   test.each([
     ['  marco  de rossi', 'MD'],
     ['🍕 Fan', '🍕F'],
+    ['山田 太郎', '山'],
   ])('abbreviates "%s" to %s', async (displayName, initials) => {
     await render(<Avatar user={{ id: 'user', displayName }} size={64} />);
     expect(screen.getByText(initials, { includeHiddenElements: true })).toBeOnTheScreen();
