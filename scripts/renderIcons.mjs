@@ -1,4 +1,4 @@
-// Renders the PNG files in assets/ from assets/mark.svg: `node scripts/renderIcons.mjs`.
+// Renders the PNG files in assets/ from assets/mark.svg, with the Chromium at CHROMIUM_PATH.
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
