@@ -25,6 +25,12 @@ test('the demo account', async ({ openApp }) => {
   await waitForPhotos(page);
   await capturePicture(page, 'places');
 
+  await openTab(page, 'Map');
+  await waitForMapIdle(page);
+  await getPin(page, 'Trattoria Nova').click();
+  await waitForMapIdle(page);
+  await capturePicture(page, 'map');
+
   await openTab(page, 'Nearby');
   await expect(getButton(page, 'Change area: Around you · Helsinki')).toBeVisible();
   await waitForPhotos(page);
@@ -33,17 +39,9 @@ test('the demo account', async ({ openApp }) => {
   await capturePicture(page, 'nearby-dark');
   await page.emulateMedia({ colorScheme: 'light' });
 
+  // Last, because it marks a recommendation as read, which changes the bell's count.
   await getButton(page, /^Trattoria Nova, number/).click();
   await expect(page.getByRole('heading', { name: 'What friends say' })).toBeVisible();
   await waitForPhotos(page);
   await capturePicture(page, 'detail');
-
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Map');
-  await waitForMapIdle(page);
-  await page.getByRole('region', { name: /^Map / }).press('Equal');
-  await waitForMapIdle(page);
-  await getPin(page, 'Noodle Lantern').click();
-  await waitForMapIdle(page);
-  await capturePicture(page, 'map');
 });
