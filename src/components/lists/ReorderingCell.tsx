@@ -26,11 +26,13 @@ export function ReorderingCell({
 }: ViewProps & { index: number; ref?: Ref<View> }): ReactNode {
   const listContext = useFlashListContext();
   const { keys, resetKey } = use(RowIdentitiesContext);
-  const isInGrid = (listContext?.getRef()?.props.numColumns ?? 1) > 1;
   const identity = `${resetKey}/${keys[index]}`;
   const cellStyle = StyleSheet.flatten(viewProps.style);
   const left = Number(cellStyle.left);
   const top = Number(cellStyle.top);
+  const isInGrid = (listContext?.getRef()?.props.numColumns ?? 1) > 1;
+  // FlashList keeps the `minHeight` of a grid row after a change to one column.
+  const minHeight = isInGrid ? cellStyle.minHeight : undefined;
   const previousRef = useRef({ identity, index, left, top });
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -60,18 +62,12 @@ export function ReorderingCell({
   }
 
   return (
-    <View
-      {...viewProps}
-      onLayout={forwardLayout}
-      style={[viewProps.style, !isInGrid && styles.singleColumn]}
-    >
+    <View {...viewProps} onLayout={forwardLayout} style={{ ...cellStyle, minHeight }}>
       <Animated.View style={[styles.content, offsetStyle]}>{children}</Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // FlashList keeps the `minHeight` of a grid row after a change to one column.
-  singleColumn: { minHeight: 0 },
   content: { flexGrow: 1 },
 });
