@@ -3,7 +3,7 @@ import { createAccount, likePlace, makeFriends } from '@test/server/accounts';
 import { createAccountWithFriends } from './support/createAccountWithFriends';
 import { expect, test } from './support/fixtures';
 import { getButton, getTopOffset } from './support/locators';
-import { createSharedPlace } from './support/sampleData';
+import { createFriendGroup, createSharedPlace } from './support/sampleData';
 import { uploadPhotos } from './support/uploadPhotos';
 
 async function createFriendPlace() {
@@ -107,10 +107,10 @@ test('a double tap zooms a photo in the viewer', async ({ openApp }) => {
 });
 
 test('the wide layout scrolls from over the hero and from over the margin', async ({ openApp }) => {
-  const { aino, marco, place, path } = await createFriendPlace();
-  await uploadPhotos(marco, place, ['pasta', 'wine']);
-  const page = await openApp({ account: aino, path });
-  await page.setViewportSize({ width: 1280, height: 480 });
+  const { aino, marco, trattoria } = await createFriendGroup();
+  await uploadPhotos(marco, trattoria, ['pasta', 'wine']);
+  const page = await openApp({ account: aino, path: `/places/${trattoria.id}` });
+  await page.setViewportSize({ width: 1280, height: 640 });
   const heading = page.getByRole('heading', { name: 'Trattoria Nova' });
   await getButton(page, 'Next photo').click();
 

@@ -29,3 +29,8 @@ test('a distant namesake is listed after the city with picks', () => {
   const namesake = buildResult({ lat: 53, adminName: 'Bremen' });
   expect(listDescriptions('munich', [namesake])).toEqual(['3 picks', 'Bremen, Germany']);
 });
+
+test("a region with the city's own name is omitted", () => {
+  const berlin = buildResult({ name: 'Berlin', adminName: 'Berlin' });
+  expect(listDescriptions('berlin', [berlin])).toEqual(['Germany']);
+});

@@ -48,7 +48,7 @@ export function listCityOptions(
       lat,
       lng,
       title: name,
-      description: [adminName, countryName].filter(Boolean).join(', '),
+      description: [adminName !== name && adminName, countryName].filter(Boolean).join(', '),
       hasPicks: false,
     })),
   ];

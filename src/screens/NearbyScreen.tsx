@@ -28,7 +28,7 @@ export function NearbyScreen(): ReactNode {
             (origin || isLocating) && (
               <SearchField
                 label="Search nearby"
-                placeholder="Ramen, “terrace”…"
+                placeholder="Sushi, coffee, terrace…"
                 value={filters.query}
                 onChangeText={filters.setQuery}
               />

@@ -24,7 +24,7 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
 
   async function acceptOffer(): Promise<void> {
     if (!(await addMissingLikeIns(venue))) return;
-    showToast({ variant: 'likeIn', message: `${names} can now see ${subject}` });
+    showToast({ variant: 'likeIn', message: `Added ${subject}` });
   }
 
   return (
@@ -32,9 +32,9 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
       style={[styles.card, !isCompact && styles.row, { backgroundColor: colors.likeInContainer }]}
     >
       <View style={!isCompact && styles.text}>
-        <AppText variant="bodyStrong">{`Tell ${names} you like it`}</AppText>
+        <AppText variant="bodyStrong">{`${names} saved it too`}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {`They saved this place too. Add ${subject} there, so friends can see it.`}
+          {`Add ${subject} to their ${owners.length === 1 ? 'place' : 'places'}, for the friends who see it there.`}
         </AppText>
       </View>
       <Button
