@@ -132,6 +132,11 @@ test('without location, with errors', async ({ openApp }) => {
   await scrollToTop(page.getByRole('heading', { name: 'Location' }));
   await waitForMapIdle(page);
   await captureScreen(page, 'place-form-location-off');
+  await pressButton(page, 'Find a city');
+  await getField(page, 'Search cities').fill('Helsinki');
+  await pressButton(page, /^Helsinki/);
+  await pressButton(page, 'Pick from nearby results');
+  await captureScreenWithText(page, 'place-form-nearby-city', /^Place data ©/);
 });
 
 test('an edited place with uploads', async ({ openApp }) => {

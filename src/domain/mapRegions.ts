@@ -13,6 +13,8 @@ const MAX_LNG_DELTA = 340;
 const COARSE_DEGREES = 0.01;
 const CENTER_SCALE = 0.08;
 
+/** Positions within this distance count as one city. */
+export const CITY_RADIUS_METERS = 15_000;
 export const WORLD_REGION: MapRegion = { lat: 30, lng: 10, latDelta: 80, lngDelta: 120 };
 
 /** Native maps throw on a region that extends past a pole. */

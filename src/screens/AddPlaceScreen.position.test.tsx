@@ -118,6 +118,18 @@ describe('with location access', () => {
     expect(screen.getByLabelText('City')).toHaveDisplayValue('Lisbon');
   });
 
+  test.each([
+    ['removes a pin placed in another city', NEARBY_POSITION, 0],
+    ['keeps a pin placed in that city', { lat: LISBON.lat + 0.01, lng: LISBON.lng }, 1],
+  ])('choosing a city %s', async (_title, position, expectedPinCount) => {
+    await renderNamedPlace();
+    await dragPin(position);
+
+    await chooseLisbon();
+
+    expect(screen.queryAllByRole('image', { name: 'Pin' })).toHaveLength(expectedPinCount);
+  });
+
   test('nearby results are searched around the pin', async () => {
     const searchPlaces = jest.fn(createFakeGeo().searchPlaces);
     await renderNamedPlace({ geo: createFakeGeo({ searchPlaces }) });

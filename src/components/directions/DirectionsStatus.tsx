@@ -48,7 +48,7 @@ function describeProblem(
       return {
         icon: 'map-marker-off-outline',
         title: 'No routes in this area yet',
-        message: 'Pinfolk doesn’t know the streets between you and this place. Your maps app may.',
+        message: 'Open your maps app to see the way there.',
       };
     case 'noRoute':
       return {

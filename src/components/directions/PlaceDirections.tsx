@@ -7,7 +7,7 @@ import { AppText, CategoryTile, SegmentedControl, type SegmentOption } from '@/c
 import { useDirections } from '@/hooks/directions/useDirections';
 import { useCategory } from '@/hooks/places/useCategory';
 import type { TravelMode } from '@/services/routing';
-import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
+import { layout, radii, spacing, useIsLargeText, useIsWideLayout, useTheme } from '@/theme';
 
 import { DeviceMapsButton } from './DeviceMapsButton';
 import { DirectionsStatus } from './DirectionsStatus';
@@ -20,9 +20,10 @@ const MODE_OPTIONS: SegmentOption<TravelMode>[] = [
 
 function Destination({ place }: { place: Place }): ReactElement {
   const category = useCategory(place.categoryId);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.destination}>
-      <CategoryTile category={category} size={48} />
+      {!isLargeText && <CategoryTile category={category} size={48} />}
       <View style={styles.fill}>
         <AppText role="heading" aria-level={2} variant="cardTitle" numberOfLines={2}>
           {place.name}
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
   },
   sidePanel: { width: 400, paddingTop: spacing.lg },
   scrollView: { flexGrow: 0 },
-  details: { gap: spacing.lg, padding: layout.screenMargin },
+  details: { gap: spacing.lg, padding: layout.screenMargin, paddingBottom: spacing.xs },
   destination: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  footer: { paddingHorizontal: layout.screenMargin },
+  footer: { paddingTop: spacing.md, paddingHorizontal: layout.screenMargin },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Action, AppText, Button, Card, CategoryTile, SkeletonRows } from '@/components/ui';
 import { usePlaceFilters } from '@/hooks/places/usePlaceFilters';
 import { useActions, useIsOnline, useLoadStatus } from '@/store';
-import { layout, spacing } from '@/theme';
+import { layout, spacing, useIsLargeText } from '@/theme';
 
 interface Explanation {
   icon: string;
@@ -18,6 +18,7 @@ interface Explanation {
 export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElement {
   const navigation = useNavigation();
   const loadStatus = useLoadStatus();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const { refresh } = useActions();
   const { scope, query, setQuery } = usePlaceFilters();
@@ -72,7 +73,7 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
     <Card style={styles.card} contentStyle={styles.content}>
       <View style={styles.row}>
         {/* The `hotel` gradient is the brand's blue. */}
-        <CategoryTile category={{ id: 'hotel', icon }} />
+        {!isLargeText && <CategoryTile category={{ id: 'hotel', icon }} />}
         <View style={styles.text}>
           <AppText role="heading" aria-level={2} variant="sectionTitle" color="textHeading">
             {title}

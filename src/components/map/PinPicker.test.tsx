@@ -16,7 +16,13 @@ async function renderPicker(initialProps = {}) {
   const onChange = jest.fn();
   const buildElement = (props) => (
     <ThemeProvider preference="light">
-      <PinPicker position={null} icon="heart" onChange={onChange} {...props} />
+      <PinPicker
+        position={null}
+        icon="heart"
+        onChange={onChange}
+        onChooseCity={jest.fn()}
+        {...props}
+      />
     </ThemeProvider>
   );
   const { rerender } = await render(buildElement(initialProps));
@@ -62,6 +68,13 @@ test('“Put pin here” reports the centre of the panned map', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Put pin here' }));
 
   expect(onChange).toHaveBeenCalledWith(BERLIN);
+});
+
+test('the world view offers a city search in place of “Put pin here”', async () => {
+  await renderPicker();
+
+  expect(screen.getByRole('button', { name: 'Find a city' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Put pin here' })).toBeNull();
 });
 
 test('the map follows a position that the form sets', async () => {

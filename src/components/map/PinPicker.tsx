@@ -14,7 +14,9 @@ import type { MapPin } from './mapTypes';
 import { ZoomButtons } from './ZoomButtons';
 
 const STREET_SIDE_METERS = 300;
-const CITY_SIDE_METERS = 4000;
+const CITY_SIDE_METERS = 1600;
+/** In a wider view, the centre is too imprecise to offer as a position. */
+const MAX_PICKABLE_LNG_DELTA = 5;
 
 interface PinPickerProps {
   /** Null until the pin is placed. The map follows a change that the user did not make on it. */
@@ -23,6 +25,7 @@ interface PinPickerProps {
   onChange: (position: Coordinates) => void;
   /** Moves the map to a city, and leaves the pin where it is. */
   cityCenter?: Coordinates | null;
+  onChooseCity: () => void;
   viewerPosition?: Coordinates | null;
   /** The category icon on the pin. */
   icon: string;
@@ -41,6 +44,7 @@ export function PinPicker({
   position,
   onChange,
   cityCenter = null,
+  onChooseCity,
   viewerPosition,
   icon,
   hasError = false,
@@ -89,6 +93,8 @@ export function PinPicker({
     ];
   }, [icon, shownPosition]);
 
+  const isZoomedOut = visibleRegion.lngDelta > MAX_PICKABLE_LNG_DELTA;
+  const buttonStyle = [styles.button, { boxShadow: shadows.raised }];
   const isPinCentered = position !== null && isCenteredOn(visibleRegion, position);
 
   return (
@@ -107,7 +113,16 @@ export function PinPicker({
         onPinDragEnd={pickPosition}
         onRegionChange={setVisibleRegion}
       />
-      {!isPinCentered && (
+      {isZoomedOut && (
+        <Button
+          size="small"
+          icon="magnify"
+          label="Find a city"
+          onPress={onChooseCity}
+          style={buttonStyle}
+        />
+      )}
+      {!isZoomedOut && !isPinCentered && (
         <>
           <View style={[StyleSheet.absoluteFill, styles.crosshair]}>
             <Icon name="crosshairs" size={32} color="textHeading" />
@@ -117,7 +132,7 @@ export function PinPicker({
             icon="map-marker"
             label="Put pin here"
             onPress={pickCenter}
-            style={[styles.setPinButton, { boxShadow: shadows.raised }]}
+            style={buttonStyle}
           />
         </>
       )}
@@ -129,6 +144,6 @@ export function PinPicker({
 const styles = StyleSheet.create({
   frame: { height: 232, outlineWidth: 0, outlineStyle: 'solid' },
   crosshair: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  setPinButton: { position: 'absolute', top: spacing.md, left: spacing.md, maxWidth: '70%' },
+  button: { position: 'absolute', top: spacing.md, left: spacing.md, maxWidth: '70%' },
   zoomButtons: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

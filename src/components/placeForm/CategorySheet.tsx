@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, CategoryTile, Sheet, Touchable } from '@/components/ui';
 import { useCategories, useViewerId } from '@/store';
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { NewCategorySheet } from './NewCategorySheet';
 
@@ -23,7 +23,7 @@ export function CategorySheet({
   onSelect,
 }: CategorySheetProps): ReactNode {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const viewerId = useViewerId();
   const categories = useCategories().filter(({ ownerId }) => !ownerId || ownerId === viewerId);
   const [isCreating, setIsCreating] = useState(false);
@@ -47,7 +47,7 @@ export function CategorySheet({
                 }}
                 style={[
                   styles.option,
-                  { width: fontScale > 1.3 ? '50%' : '33.33%' },
+                  { width: isLargeText ? '50%' : '33.33%' },
                   isSelected && {
                     backgroundColor: colors.primaryContainer,
                     borderColor: colors.primary,

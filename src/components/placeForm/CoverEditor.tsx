@@ -10,7 +10,7 @@ import { MAX_PHOTO_COUNT } from '@/domain/placeForm/photos';
 import type { PlaceFormValues } from '@/domain/placeForm/values';
 import type { FormPhotos } from '@/hooks/placeForm/useFormPhotos';
 import { useCategory } from '@/hooks/places/useCategory';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useIsLargeText } from '@/theme';
 
 import { CategorySheet } from './CategorySheet';
 import { PhotoStrip } from './PhotoStrip';
@@ -22,13 +22,18 @@ export function CoverEditor(formPhotos: FormPhotos): ReactNode {
   const { field } = useController<PlaceFormValues, 'categoryId'>({ name: 'categoryId' });
   const category = useCategory(field.value ?? FALLBACK_CATEGORY_ID);
   const [visibleSheet, setVisibleSheet] = useState<'category' | 'photoSource' | null>(null);
+  const isLargeText = useIsLargeText();
   const coverPhoto = photos.find(({ upload }) => upload?.status !== 'failed');
   const closeSheet = () => setVisibleSheet(null);
 
   return (
     <View style={styles.editor}>
-      <View style={styles.cover}>
-        <CategoryCover category={category} emblemSize={48} style={styles.artwork}>
+      <View style={[styles.cover, isLargeText && styles.largeTextCover]}>
+        <CategoryCover
+          category={category}
+          emblemSize={48}
+          style={[styles.artwork, isLargeText && styles.largeTextArtwork]}
+        >
           {coverPhoto && <FormPhotoImage photo={coverPhoto} />}
         </CategoryCover>
         <View style={styles.actions}>
@@ -77,6 +82,9 @@ const styles = StyleSheet.create({
   },
   // The padding lifts the emblem clear of the chips.
   artwork: { position: 'absolute', inset: 0, paddingBottom: 36 },
+  // Large text can put the chips on two rows.
+  largeTextCover: { minHeight: 184 },
+  largeTextArtwork: { paddingBottom: 88 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

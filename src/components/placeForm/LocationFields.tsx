@@ -22,6 +22,7 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
   const category = useCategory(categoryId ?? FALLBACK_CATEGORY_ID);
   const { position: viewerPosition } = useLocation();
   const [isCitySearchOpen, setIsCitySearchOpen] = useState(false);
+  const openCitySearch = () => setIsCitySearchOpen(true);
 
   return (
     <>
@@ -40,6 +41,7 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
           position={field.value}
           onChange={pin.movePin}
           cityCenter={pin.cityCenter}
+          onChooseCity={openCitySearch}
           viewerPosition={viewerPosition}
           icon={category.icon}
           hasError={fieldState.invalid}
@@ -51,7 +53,7 @@ export function LocationFields({ pin }: { pin: PinPosition }): ReactNode {
             aria-label="Use my location"
             onPress={pin.movePinToDevice}
           />
-          <Chip icon="magnify" label="Choose a city" onPress={() => setIsCitySearchOpen(true)} />
+          <Chip icon="magnify" label="Choose a city" onPress={openCitySearch} />
         </View>
         {pin.hasRequestedLocation && <LocationProblemBanner />}
       </View>

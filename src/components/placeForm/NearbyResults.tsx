@@ -4,14 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { ProviderPlace } from '@/api/types';
 import { ProviderResultRow } from '@/components/nearby/ProviderResultRow';
-import {
-  AppText,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  SearchField,
-  SkeletonRows,
-} from '@/components/ui';
+import { AppText, Chip, EmptyState, ErrorState, SearchField, SkeletonRows } from '@/components/ui';
 import type { Coordinates } from '@/domain/distance';
 import { useProviderSearch } from '@/hooks/nearby/useProviderSearch';
 import { useLocation } from '@/hooks/useLocation';
@@ -45,6 +38,7 @@ export function NearbyResults({
     radiusMeters: SEARCH_RADIUS_METERS,
     query,
   });
+  const isSearchable = data?.hasCoverage !== false;
   const searchCityAction = { label: 'Choose a city', onPress: onSearchCity };
 
   if (!center && !isLocating) {
@@ -66,24 +60,20 @@ export function NearbyResults({
 
   return (
     <>
-      {data?.hasCoverage !== false && (
-        <View style={styles.search}>
-          <View style={styles.searchField}>
-            <SearchField
-              label={cityName ? `Search in ${cityName}` : 'Search around the pin'}
-              value={query}
-              onChangeText={setQuery}
-              isOutlined
-            />
-          </View>
-          {cityName !== undefined && (
-            <IconButton
-              icon="city-variant-outline"
-              variant="tonal"
-              label="Change city"
-              onPress={onSearchCity}
-            />
-          )}
+      {isSearchable && (
+        <SearchField
+          label={cityName ? `Search in ${cityName}` : 'Search around the pin'}
+          value={query}
+          onChangeText={setQuery}
+          isOutlined
+        />
+      )}
+      {isSearchable && cityName !== undefined && (
+        <View style={styles.cityRow}>
+          <AppText variant="caption" color="textSecondary" style={styles.cityCaption}>
+            {`Distances from the centre of ${cityName}`}
+          </AppText>
+          <Chip label="Change city" onPress={onSearchCity} />
         </View>
       )}
       {(status === 'idle' || status === 'loading') && (
@@ -132,6 +122,6 @@ export function NearbyResults({
 }
 
 const styles = StyleSheet.create({
-  search: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  searchField: { flex: 1 },
+  cityRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  cityCaption: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export function PinStatus({ pinPosition, isPinAtDevice, cityName }: PinStatusPro
   const formatDistance = useDistanceFormatter();
 
   function getStatusText(): string {
-    if (isPinAtDevice) return 'At your current position. Tap to move the pin.';
+    if (isPinAtDevice) return 'At your current position. Tap to move it.';
     if (cityName) return `Tap the map to put the pin in ${cityName}.`;
     if (!pinPosition)
       return isLocating ? 'Finding your position…' : 'Tap the map to place the pin.';

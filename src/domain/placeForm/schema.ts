@@ -10,7 +10,7 @@ import {
 import { countCodePoints } from '@/domain/text';
 import { MAX_NOTE_LENGTH, parseWebsite } from '@/domain/typedInput';
 
-import { mergeTags, type PlaceFormValues } from './values';
+import { getPhoneRegionCode, mergeTags, type PlaceFormValues } from './values';
 
 export const MAX_PRIVATE_NOTES_LENGTH = 1000;
 export const MAX_TAG_COUNT = 10;
@@ -48,8 +48,9 @@ const tagsSchema = v.pipe(
 
 export const categoryNameSchema = createNameSchema(MAX_CATEGORY_NAME_LENGTH);
 
-/** `regionCode` is the device's region, in which a national phone number is read. */
-export function createPlaceFormSchema(regionCode: string | null): v.GenericSchema<PlaceFormValues> {
+export function createPlaceFormSchema(
+  deviceRegionCode: string | null,
+): v.GenericSchema<PlaceFormValues> {
   const fieldsSchema = v.object({
     name: createNameSchema(MAX_NAME_LENGTH),
     likeInNote: createTextSchema(MAX_NOTE_LENGTH),
@@ -59,7 +60,6 @@ export function createPlaceFormSchema(regionCode: string | null): v.GenericSchem
     ),
     address: createTextSchema(MAX_ADDRESS_LENGTH),
     city: createTextSchema(MAX_CITY_LENGTH),
-    phone: createPhoneSchema(regionCode),
     website: v.pipe(
       v.string(),
       v.check(
@@ -69,9 +69,18 @@ export function createPlaceFormSchema(regionCode: string | null): v.GenericSchem
     ),
     notes: createTextSchema(MAX_PRIVATE_NOTES_LENGTH),
   });
+  const phoneSchema = v.lazy((values) => {
+    const regionCode = getPhoneRegionCode(values as PlaceFormValues, deviceRegionCode);
+    return v.object({ phone: createPhoneSchema(regionCode) });
+  });
 
-  // The first schema passes on the values that have no rule.
-  return v.intersect([v.custom<PlaceFormValues>(() => true), fieldsSchema, tagsSchema]);
+  // The first schema keeps the values that have no rule in the output.
+  return v.intersect([
+    v.custom<PlaceFormValues>(() => true),
+    fieldsSchema,
+    phoneSchema,
+    tagsSchema,
+  ]);
 }
 
 /** Checks the `providerPlace` route parameter, which on the web comes from the URL. */

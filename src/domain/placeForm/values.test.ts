@@ -23,6 +23,8 @@ describe('typed input', () => {
     [{ phone: '040 123 4567' }, { phone: '+358401234567' }],
     [{ phone: '+358 (0)40-123 4567' }, { phone: '+358401234567' }],
     [{ phone: '00358401234567' }, { phone: '+358401234567' }],
+    [{ phone: '040 123 4567', countryCode: 'SE' }, { phone: '+358401234567' }],
+    [{ phone: '(212) 555-0123', countryCode: 'US' }, { phone: '+12125550123' }],
     [{ website: 'example.com/menu' }, { website: 'https://example.com/menu' }],
     [{ tags: ['pasta'], tagInput: 'Pasta, pasta ,#pasta' }, { tags: ['pasta'] }],
     [{ position: { lat: -16.8, lng: -182.81 } }, { lng: 177.19 }],

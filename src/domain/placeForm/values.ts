@@ -115,8 +115,19 @@ export function getProviderRef({
   return providerWords.some((word) => foldedName.includes(word)) ? providerRef : null;
 }
 
-/** Normalizes `values`, which must be valid. `regionCode` completes a national phone number. */
-export function getPlaceFields(values: PlaceFormValues, regionCode: string | null): PlaceFields {
+/** The region of a national phone number: the device's if it is valid there, else the pin's. */
+export function getPhoneRegionCode(
+  { phone, countryCode }: PlaceFormValues,
+  deviceRegionCode: string | null,
+): string | null {
+  return parsePhoneNumber(phone, deviceRegionCode) ? deviceRegionCode : countryCode;
+}
+
+/** Normalizes `values`, which must be valid. */
+export function getPlaceFields(
+  values: PlaceFormValues,
+  deviceRegionCode: string | null,
+): PlaceFields {
   if (!values.position) throw new Error('values.position is null: validate the form first');
   return {
     name: collapseWhitespace(values.name),
@@ -127,7 +138,7 @@ export function getPlaceFields(values: PlaceFormValues, regionCode: string | nul
     city: collapseWhitespace(values.city) || null,
     countryCode: values.countryCode,
     providerRef: getProviderRef(values),
-    phone: parsePhoneNumber(values.phone, regionCode),
+    phone: parsePhoneNumber(values.phone, getPhoneRegionCode(values, deviceRegionCode)),
     website: parseWebsite(values.website),
     notes: values.notes.trim() || null,
     tags: mergeTags(values.tags, values.tagInput),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { type Coordinates, getDistanceMeters, isWithinDistance } from '@/domain/distance';
 import {
+  CITY_RADIUS_METERS,
   coarsenRegion,
   getEnclosingRegion,
   getRegionAround,
@@ -15,7 +16,6 @@ import { usePreference } from '@/store';
 import { type MapCameraControls, useMapCamera } from './useMapCamera';
 
 const NEIGHBORHOOD_SIDE_METERS = 880;
-const CITY_RADIUS_METERS = 15_000;
 /** A view of whole continents is not an area worth returning to. */
 const MAX_STORED_LNG_DELTA = 90;
 

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { ProviderPlace } from '@/api/types';
 import type { CityOption } from '@/domain/cityOptions';
-import type { Coordinates } from '@/domain/distance';
+import { type Coordinates, isWithinDistance } from '@/domain/distance';
+import { CITY_RADIUS_METERS } from '@/domain/mapRegions';
 import { type AddressDetails, getAnchoredDetails } from '@/domain/placeForm/address';
 import { getProviderValues } from '@/domain/placeForm/values';
 import { useGeo } from '@/hooks/useGeo';
@@ -85,8 +86,8 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
     setCityCenter(city);
     setLastCity(city);
     const { position, isPinAtDevice } = form.getValues();
-    if (position && !isPinAtDevice) return;
-    // A pin left at the device's position would be out of sight and in the wrong city.
+    if (position && !isPinAtDevice && isWithinDistance(position, city, CITY_RADIUS_METERS)) return;
+    // Any other pin would be off screen, and the place would be saved in the wrong city.
     moveCountRef.current += 1;
     const anchor = { lat, lng, address: null, city: name, countryCode, providerRef: null };
     updateFormValues(form, { position: null, isPinAtDevice: false, anchor });

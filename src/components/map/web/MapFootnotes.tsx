@@ -22,13 +22,18 @@ export function MapFootnotes({
       {caption !== null && (
         <AppText
           variant="smallLabel"
+          maxFontSizeMultiplier={1.2}
           color="textHeading"
           style={[pillStyle, styles.caption, { marginBottom: captionOffset }]}
         >
           {caption}
         </AppText>
       )}
-      <AppText color="textSecondary" style={[pillStyle, styles.attribution]}>
+      <AppText
+        color="textSecondary"
+        allowFontScaling={false}
+        style={[pillStyle, styles.attribution]}
+      >
         © OpenStreetMap contributors · GeoNames
       </AppText>
     </View>
