@@ -5,7 +5,7 @@ import { Platform, RefreshControl } from 'react-native';
 
 import { useStableOrder } from '@/hooks/useStableOrder';
 import { useRefreshControl } from '@/store';
-import { useTheme } from '@/theme';
+import { useIsWideLayout, useTheme } from '@/theme';
 
 import { ReorderingCell, RowIdentitiesContext } from './ReorderingCell';
 import { useCommittedValue } from './useCommittedValue';
@@ -52,6 +52,14 @@ export function LiveList<Item>({
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [rows.resetKey]);
+
+  // The change to the side rail moves the screen's DOM node, which resets the scroll offset without
+  // an event. FlashList would keep rendering the rows at the previous offset.
+  const isWideLayout = useIsWideLayout();
+  useEffect(() => {
+    if (Platform.OS !== 'web' || isCovered) return;
+    listRef.current?.getScrollableNode()?.dispatchEvent(new Event('scroll'));
+  }, [isWideLayout, isCovered]);
 
   return (
     <Activity mode={isCovered ? 'hidden' : 'visible'}>

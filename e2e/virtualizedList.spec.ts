@@ -5,12 +5,16 @@ import { getButton, scrollBy } from './support/locators';
 
 const PLACE_COUNT = 40;
 
-test('a list that was covered by another screen stays virtualized', async ({ openApp }) => {
+async function createAccountWithLongList() {
   const account = await createAccount('Aino');
   for (let index = 0; index < PLACE_COUNT; index += 1) {
     await createPlace(account, { name: `Place ${index}` });
   }
-  const page = await openApp({ account, path: '/places' });
+  return account;
+}
+
+test('a list that was covered by another screen stays virtualized', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccountWithLongList(), path: '/places' });
   const names = page.getByText(/^Place \d+$/);
   await page.getByText(`Place ${PLACE_COUNT - 1}`).click();
   await getButton(page, 'Back').click();
@@ -34,4 +38,15 @@ test('a list that lost rows while it was covered shows the remaining ones', asyn
 
   await expect(page.getByText('Little Crane')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Trattoria Nova/ })).toHaveCount(0);
+});
+
+test('a scrolled list shows rows after the window widens', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccountWithLongList(), path: '/places' });
+  await expect(page.getByText(`${PLACE_COUNT} places`)).toBeVisible();
+  await scrollBy(page, 100_000);
+  await expect(page.getByText('Place 0')).toBeInViewport();
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  await expect(page.getByText(`Place ${PLACE_COUNT - 1}`)).toBeInViewport();
 });
