@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { fonts, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+
+/**
+ * A browser's fallback font, for scripts that Montserrat lacks, takes its weight only from
+ * `fontWeight`. Without `fontSynthesis`, that would also thicken Montserrat.
+ */
+const WEB_WEIGHT_STYLES = {
+  [fonts.medium]: { fontWeight: '500', fontSynthesis: 'none' },
+  [fonts.semiBold]: { fontWeight: '600', fontSynthesis: 'none' },
+  [fonts.bold]: { fontWeight: '700', fontSynthesis: 'none' },
+  [fonts.heading]: { fontWeight: '600', fontSynthesis: 'none' },
+} as const;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,6 +34,7 @@ export function AppText({
       {...textProps}
       style={[
         typography[variant],
+        Platform.OS === 'web' && WEB_WEIGHT_STYLES[typography[variant].fontFamily],
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,
