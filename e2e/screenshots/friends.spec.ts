@@ -153,7 +153,7 @@ test('An invited friend who has no name yet', async ({ openApp }) => {
   const page = await openApp({ account: aino, path: '/friends' });
   const inviteePage = await openApp({ path: `/invite/${await createInviteCode(aino)}` });
   await submitSignUpForm(inviteePage, createEmail());
-  await captureScreenWithText(page, 'friends-new-friend', 'Setting up their profile');
+  await captureScreenWithText(page, 'friends-new-friend', 'Just joined');
 });
 
 test('Notification settings', async ({ openApp }) => {

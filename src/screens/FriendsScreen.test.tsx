@@ -168,7 +168,7 @@ describe('an invited friend without a name', () => {
 
   test('is listed without the provisional username', async () => {
     await renderFriends([{ ...friendship, user }]);
-    expect(await findButton('New friend, Setting up their profile')).toBeOnTheScreen();
+    expect(await findButton('New friend, Just joined')).toBeOnTheScreen();
   });
 
   test('is announced once the name arrives', async () => {

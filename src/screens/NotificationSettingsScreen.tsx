@@ -11,8 +11,8 @@ const TOPICS = [
   {
     topic: 'recommendations',
     icon: 'send',
-    title: 'Recommendations',
-    subtitle: 'A friend sends you a place',
+    title: 'Places sent to me',
+    subtitle: 'A friend recommends a place',
   },
   {
     topic: 'friendRequests',

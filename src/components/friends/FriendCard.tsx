@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PublicUser } from '@/api/types';
-import { Button, Card, Icon, ListRow } from '@/components/ui';
+import { Button, Card, Icon } from '@/components/ui';
 import { formatCount } from '@/domain/formatting';
 import { getFirstName, isOnboarding } from '@/domain/userNames';
 import { spacing } from '@/theme';
@@ -26,27 +26,18 @@ export const FriendCard = memo(function FriendCard({
   const navigation = useNavigation();
   const detail =
     receivedCount > 0 ? `${formatCount(receivedCount, 'place')} shared with you` : undefined;
-  const openProfile = () => navigation.navigate('FriendProfile', { userId: friend.id });
+  const hasName = !isOnboarding(friend);
+  const displayName = hasName ? friend.displayName : 'New friend';
+  const subtitle = hasName ? `@${friend.username}` : 'Just joined';
 
-  if (isOnboarding(friend)) {
-    return (
-      <Card contentStyle={styles.onboardingContent}>
-        <ListRow
-          icon="account-clock-outline"
-          title="New friend"
-          subtitle="Setting up their profile"
-          onPress={openProfile}
-        />
-      </Card>
-    );
-  }
   return (
     <Card
-      label={[friend.displayName, `@${friend.username}`, detail].filter(Boolean).join(', ')}
-      onPress={openProfile}
+      label={[displayName, subtitle, detail].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('FriendProfile', { userId: friend.id })}
       contentStyle={styles.content}
       accessory={
-        isSharingOffered && (
+        isSharingOffered &&
+        hasName && (
           <Button
             variant="tonal"
             size="small"
@@ -58,7 +49,7 @@ export const FriendCard = memo(function FriendCard({
         )
       }
     >
-      <UserSummary user={friend} detail={detail} />
+      <UserSummary user={{ ...friend, displayName }} subtitle={subtitle} detail={detail} />
       <Icon name="chevron-right" />
     </Card>
   );
@@ -66,6 +57,5 @@ export const FriendCard = memo(function FriendCard({
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  onboardingContent: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   shareButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

@@ -7,12 +7,18 @@ import { spacing, useIsLargeText } from '@/theme';
 
 interface UserSummaryProps {
   user: PublicUser;
-  /** A line below the username. */
+  /** Defaults to the username. */
+  subtitle?: string;
+  /** A line below `subtitle`. */
   detail?: string;
 }
 
 /** An avatar beside a name and a username. It fills the free width of a row. */
-export function UserSummary({ user, detail }: UserSummaryProps): ReactNode {
+export function UserSummary({
+  user,
+  subtitle = `@${user.username}`,
+  detail,
+}: UserSummaryProps): ReactNode {
   // A larger basis wraps the row's button onto a line of its own.
   const flexBasis = useIsLargeText() ? 280 : 160;
   return (
@@ -21,7 +27,7 @@ export function UserSummary({ user, detail }: UserSummaryProps): ReactNode {
       <View style={styles.text}>
         <AppText variant="cardTitle">{user.displayName}</AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          @{user.username}
+          {subtitle}
         </AppText>
         {detail !== undefined && (
           <AppText variant="caption" color="textHeading">

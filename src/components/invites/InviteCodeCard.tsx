@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderRadius: radii.card,
