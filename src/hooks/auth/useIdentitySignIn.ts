@@ -5,7 +5,7 @@ import { useSessionRequest } from '@/hooks/auth/useSessionRequest';
 import type { IdentityCredential, IdentityProviderName } from '@/services/identity/types';
 import { useActions, usePreference } from '@/store';
 
-export interface IdentityAttempt {
+interface IdentityAttempt {
   provider: IdentityProviderName;
   /** Resolves with null when the user cancels. */
   requestCredential(): Promise<IdentityCredential | null>;
