@@ -50,3 +50,21 @@ test('a scrolled list shows rows after the window widens', async ({ openApp }) =
 
   await expect(page.getByText(`Place ${PLACE_COUNT - 1}`)).toBeInViewport();
 });
+
+test('Tab visits recycled rows in display order', async ({ openApp }) => {
+  const page = await openApp({ account: await createAccountWithLongList(), path: '/places' });
+  await expect(page.getByText(`${PLACE_COUNT} places`)).toBeVisible();
+  await scrollBy(page, 100_000);
+  await expect(page.getByText('Place 0')).toBeInViewport();
+  const getCard = (index: number) => getButton(page, new RegExp(`^Place ${index},`));
+  await getCard(0).focus();
+
+  for (let index = 1; index <= 12; index += 1) {
+    const likeInButton = page.getByRole('checkbox', { name: new RegExp(`^Like Place ${index},`) });
+    await expect(likeInButton).toBeVisible();
+    await page.keyboard.press('Shift+Tab');
+    await expect(likeInButton).toBeFocused();
+    await page.keyboard.press('Shift+Tab');
+    await expect(getCard(index)).toBeFocused();
+  }
+});

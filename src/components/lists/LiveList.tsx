@@ -8,6 +8,7 @@ import { useRefreshControl } from '@/store';
 import { useIsWideLayout, useTheme } from '@/theme';
 
 import { ReorderingCell, RowIdentitiesContext } from './ReorderingCell';
+import { useRowTabOrder } from './rowTabOrder';
 import { useCommittedValue } from './useCommittedValue';
 
 /** When enabled, FlashList scrolls to follow a visible row that changes rank. */
@@ -48,6 +49,7 @@ export function LiveList<Item>({
   // discards that render, or if its effects are stopped.
   const rows = useCommittedValue(latestRows, isCovered);
 
+  useRowTabOrder(listRef);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();

@@ -3,6 +3,8 @@ import { createContext, use, useLayoutEffect, useRef, type ReactNode, type Ref }
 import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { getCellTabOrderProps } from './rowTabOrder';
+
 const DURATION_MS = 320;
 
 interface RowIdentities {
@@ -62,7 +64,12 @@ export function ReorderingCell({
   }
 
   return (
-    <View {...viewProps} onLayout={forwardLayout} style={{ ...cellStyle, minHeight }}>
+    <View
+      {...viewProps}
+      {...getCellTabOrderProps(index)}
+      onLayout={forwardLayout}
+      style={{ ...cellStyle, minHeight }}
+    >
       <Animated.View style={[styles.content, offsetStyle]}>{children}</Animated.View>
     </View>
   );
