@@ -94,7 +94,7 @@ export function VenuePreview({
           ref={listRef}
           horizontal
           pagingEnabled
-          scrollEnabled={venues.length > 1}
+          alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
           data={venues}
           renderItem={renderCard}

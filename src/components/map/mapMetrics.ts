@@ -1,6 +1,6 @@
 import type { MapMarker } from './mapTypes';
 
-/** Pins closer than this many points merge into a cluster. It exceeds the widest pin. */
+/** Pins closer than this many points merge into a cluster. It exceeds a pin's diameter. */
 export const CLUSTER_RADIUS = 64;
 export const CAMERA_ANIMATION_MS = 400;
 export const ROUTE_WIDTH = 6;
