@@ -105,6 +105,14 @@ describe('filters', () => {
   });
 });
 
+test('a query matches the note on any place of a venue', () => {
+  const places = [
+    buildPlaceAt('Nova', 100, { likeInCount: 2 }),
+    buildPlaceAt('nova', 110, { ownerId: 'b', note: 'Window seat' }),
+  ];
+  expect(listSections(places, { query: 'window' }).picks).toEqual(['Nova']);
+});
+
 test('cities with picks are counted, largest first', () => {
   const cities = listCitiesWithPicks(
     buildVenues([
