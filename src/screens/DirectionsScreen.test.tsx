@@ -64,7 +64,7 @@ describe('with a route', () => {
     expect(await screen.findByText('4 min')).toBeOnTheScreen();
   });
 
-  test('a route that stops short of the place says by how much', async () => {
+  test('a route that ends before the place reports the remaining distance', async () => {
     const findRoute = (from, to, mode) =>
       createFakeRouting().findRoute(from, { ...to, lat: to.lat + 0.0027 }, mode);
     await renderDirections({ routing: createFakeRouting({ findRoute }) });

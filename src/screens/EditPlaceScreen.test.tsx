@@ -147,7 +147,7 @@ describe('photos', () => {
     expect(await screen.findByRole('button', { name: 'Photo 3, uploading, 50%' })).toBeVisible();
   });
 
-  test('a refused upload says why and can be sent again', async () => {
+  test('a refused upload can be retried', async () => {
     const { services } = await reopenWithQueuedPhoto(() => buildRefusal(422, 'invalid_image'));
     await screen.findAllByText(/isn’t a photo we can read/);
     services.network.stub('PUT /places/{id}/photos/{photoId}', () => new Promise(() => {}));
@@ -215,7 +215,7 @@ test('a friend’s place can be neither edited nor deleted', async () => {
   expect(screen.queryByRole('button', { name: 'Delete place' })).toBeNull();
 });
 
-test('a link to a missing place says so', async () => {
+test('a link to a missing place reports “No longer shared”', async () => {
   await renderApp({ path: EDIT_PATH, signedIn: {} });
 
   expect(await screen.findByText('No longer shared')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ export function PinStatus({ pinPosition, isPinAtDevice, cityName }: PinStatusPro
 
   function getStatusText(): string {
     if (isPinAtDevice) return 'At your current position. Tap to move it.';
-    if (cityName) return `Tap the map to put the pin in ${cityName}.`;
+    if (cityName && !pinPosition) return `Tap the map to put the pin in ${cityName}.`;
     if (!pinPosition)
       return isLocating ? 'Finding your position…' : 'Tap the map to place the pin.';
     if (!viewerPosition) return 'Tap the map or drag the pin to move it.';
