@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
@@ -18,7 +18,9 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowedRef = useRef(false);
-  useDeferredSessionExpiry(hasUnsavedChanges);
+  // A covered form must not keep an ended session open for the screens above it.
+  const isFocused = useIsFocused();
+  useDeferredSessionExpiry(hasUnsavedChanges && isFocused);
 
   usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
     if (isLeavingAllowedRef.current || (await confirm(DISCARD_CHANGES_OPTIONS))) {

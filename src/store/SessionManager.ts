@@ -185,9 +185,9 @@ export class SessionManager {
       if (deferral) {
         if (this.rejectedToken !== token) deferral.onDeferred();
         this.rejectedToken = token;
-        return;
+      } else {
+        this.closeSession({ isExpired: true });
       }
-      this.closeSession({ isExpired: true });
       // Another tab may have stored a newer token.
       const stored = await tokenStorage.readCredentials().catch(() => null);
       if (stored?.token === token) await Promise.allSettled([tokenStorage.clearCredentials()]);
@@ -220,5 +220,6 @@ export class SessionManager {
   private stopEngine(): void {
     this.engine?.stopSync();
     this.engine = null;
+    this.rejectedToken = null;
   }
 }
