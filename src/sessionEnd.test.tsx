@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildFriendship, buildId, buildLikeIn, buildMe, buildPlace } from '@test/factories';
+import { createFakeNotifications } from '@test/fakes/notifications';
 import { createFakeServices } from '@test/fakes/services';
 import { fillField, findButton, pressButton } from '@test/interactions';
 import { renderApp, startApp } from '@test/renderApp';
@@ -99,6 +100,27 @@ describe('a session that expires under an edited form', () => {
     expect(await findButton('Sign in')).toBeOnTheScreen();
   });
 
+  test('deletes the stored token at once', async () => {
+    const services = await expireSessionWhileEditing();
+
+    expect(await services.tokenStorage.readCredentials()).toBeNull();
+  });
+
+  test('returns to Sign-in when a notification opens another screen', async () => {
+    const notifications = createFakeNotifications();
+    const { services } = await renderApp({
+      path: '/places/new',
+      signedIn,
+      services: { notifications },
+    });
+    await fillField('Name', 'Hideout');
+    await expireSession(services);
+
+    await act(async () => notifications.tapNotification({ type: 'like_in', placeId: place.id }));
+
+    expect(await findButton('Sign in')).toBeOnTheScreen();
+  });
+
   test('shows the saved text after the next sign-in', async () => {
     const services = await expireSessionWhileEditing();
 
@@ -122,19 +144,35 @@ test.each([
   expect(screen.getByLabelText(label)).toHaveDisplayValue('Go early');
 });
 
-test('feedback that an expired session cannot send is offered after the next sign-in', async () => {
-  const { services, unmount } = await renderApp({ path: '/profile/feedback', signedIn });
-  await fillField('Your message', 'The map is blank');
-  await expireSession(services);
-  services.network.stub('POST /feedback', () => buildRefusal(401, 'unauthenticated'));
-  await pressButton('Send');
-  await signIn(services, 'aino@example.com');
-  await screen.findByRole('heading', { name: 'Places' });
-  await unmount();
+describe('feedback that an expired session cannot send', () => {
+  async function reopenUnsentFeedback() {
+    const app = await renderApp({ path: '/profile/feedback', signedIn });
+    await fillField('Your message', 'The map is blank');
+    await expireSession(app.services);
+    app.services.network.stub('POST /feedback', () => buildRefusal(401, 'unauthenticated'));
+    await pressButton('Send');
+    await signIn(app.services, 'aino@example.com');
+    await screen.findByText('Your feedback wasn’t sent');
+    await pressButton('Open');
+    return app;
+  }
 
-  await startApp(services, '/profile/feedback');
+  test('is offered after the next sign-in', async () => {
+    await reopenUnsentFeedback();
 
-  expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('The map is blank');
+    expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('The map is blank');
+  });
+
+  test('can be discarded', async () => {
+    const { services, unmount } = await reopenUnsentFeedback();
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await unmount();
+    await startApp(services, '/profile/feedback');
+    expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('');
+  });
 });
 
 describe('the next account', () => {

@@ -4,6 +4,7 @@ import { FriendReviewPrompt } from '@/components/auth/FriendReviewPrompt';
 import { FriendshipNotices } from '@/components/friends/FriendshipNotices';
 import { PendingInviteSheet } from '@/components/invites/PendingInviteSheet';
 import { PushNotifications } from '@/components/notifications/PushNotifications';
+import { UnsentFeedbackNotice } from '@/components/profile/UnsentFeedbackNotice';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 
 /** Components that stay mounted on every screen once onboarding is complete. */
@@ -15,6 +16,7 @@ export function SignedInOverlays(): ReactElement {
       <PushNotifications />
       <PendingInviteSheet />
       <FriendReviewPrompt />
+      <UnsentFeedbackNotice />
     </>
   );
 }

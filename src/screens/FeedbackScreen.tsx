@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '@/api/errors';
@@ -16,15 +16,18 @@ import { usePreference } from '@/store';
 export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): ReactNode {
   const [unsentFeedback, setUnsentFeedback] = usePreference('unsentFeedback');
   const [screenshotUri, setScreenshotUri] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: valibotResolver(feedbackFormSchema),
     defaultValues: { text: unsentFeedback },
   });
-  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty || screenshotUri !== null);
+  const hasText = useWatch({ control, name: 'text' }) !== '';
+  const { allowLeaving } = useUnsavedChangesGuard(hasText || screenshotUri !== null);
   const { mutate, isPending, error } = useSendFeedback();
 
-  function closeScreen(unsentText: string): void {
-    setUnsentFeedback(unsentText);
+  // The form holds the text from here on, so discarding it discards the only copy.
+  useEffect(() => setUnsentFeedback(''), [setUnsentFeedback]);
+
+  function closeScreen(): void {
     allowLeaving();
     navigation.goBack();
   }
@@ -34,12 +37,14 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>): Rea
       { text, screenshotUri },
       {
         onSuccess() {
-          closeScreen('');
+          closeScreen();
           showToast({ variant: 'success', message: 'Thanks! Your feedback was sent.' });
         },
         onError(cause) {
-          // Sign-in follows, and the form has the text again afterwards.
-          if (hasErrorCode(cause, 'unauthenticated')) closeScreen(text);
+          if (!hasErrorCode(cause, 'unauthenticated')) return;
+          // Sign-in follows, and `UnsentFeedbackNotice` then offers the text again.
+          setUnsentFeedback(text);
+          closeScreen();
         },
       },
     ),
