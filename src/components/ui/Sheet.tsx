@@ -48,10 +48,9 @@ export function Sheet(props: SheetProps): ReactNode {
   return isMounted ? <MountedSheet {...props} /> : null;
 }
 
-function useMaxHeight(isDialog: boolean): number {
+function useMaxHeight(isDialog: boolean, keyboardHeight: number): number {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const availableHeight = window.height - insets.top - keyboardHeight - spacing.xl;
   return isDialog ? Math.min(availableHeight - spacing.xl, MAX_DIALOG_HEIGHT) : availableHeight;
 }
@@ -72,7 +71,8 @@ function MountedSheet({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isDialog = useIsWideLayout();
-  const maxHeight = useMaxHeight(isDialog);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = useMaxHeight(isDialog, keyboardHeight);
   const bottomPadding = isDialog ? layout.sheetMargin : insets.bottom + spacing.lg;
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -80,14 +80,17 @@ function MountedSheet({
 
   // Runs from -1 when closed to 0 when open.
   const animatedIndex = useSharedValue(-1);
-  // The space above the sheet. A dialog moves up by half of it, which centres it.
+  // The space above the sheet, before the keyboard lifts it.
   const animatedPosition = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 + animatedIndex.get() }));
-  const dialogStyle = useAnimatedStyle(() => ({
-    // The index also changes while an open sheet resizes.
-    opacity: isDialog && !(isOpen && hasOpened) ? 1 + animatedIndex.get() : 1,
-    transform: [{ translateY: isDialog ? -Math.round(animatedPosition.get() / 2) : 0 }],
-  }));
+  const dialogStyle = useAnimatedStyle(() => {
+    const centeringOffset = Math.round(Math.max(0, animatedPosition.get() - keyboardHeight) / 2);
+    return {
+      // The index also changes while an open sheet resizes.
+      opacity: isDialog && !(isOpen && hasOpened) ? 1 + animatedIndex.get() : 1,
+      transform: [{ translateY: isDialog ? -centeringOffset : 0 }],
+    };
+  });
 
   useEffect(() => {
     // On iOS a field that the sheet covers would keep the keyboard, and receive what is typed.
