@@ -6,6 +6,7 @@ import '@test/mocks/reactNativeMaps';
 import { format } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
+import { Dimensions, Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -21,6 +22,14 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `pinfolk:/${path}`,
 }));
+
+// Between them, the two presets render the regular layouts and the compact, large-text ones.
+Dimensions.set({
+  window: Platform.select({
+    ios: { width: 390, height: 844, scale: 3, fontScale: 1 },
+    android: { width: 320, height: 640, scale: 2, fontScale: 2 },
+  }),
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
