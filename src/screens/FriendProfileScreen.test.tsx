@@ -72,7 +72,7 @@ describe('the profile', () => {
     await waitFor(() => expect(handler).toHaveBeenCalledTimes(1));
   });
 
-  test('says so when the other user ends the friendship', async () => {
+  test('reports that the other user ended the friendship', async () => {
     const { services } = await renderProfile();
     Object.assign(services.serverData, { friendships: [], places: [] });
     await act(async () => services.enterForeground());

@@ -159,7 +159,7 @@ describe('retries', () => {
 });
 
 describe('refusals', () => {
-  test('rolls back a refused write, and says so', async () => {
+  test('rolls back a refused write with a notice', async () => {
     const app = await startSignedIn({ places: [place] });
     app.services.network.stub('PUT .*/shares/.*', () => buildRefusal(409, 'not_friends'));
 
@@ -183,7 +183,7 @@ describe('refusals', () => {
     expect(listWrites(app.services).at(-1)).toBe(`DELETE /places/${place.id}/like-in`);
   });
 
-  test('shows the newer record after a stale edit, and says so', async () => {
+  test('shows the newer record and a notice after a stale edit', async () => {
     const app = await startSignedIn({ places: [place] });
     app.services.serverData.places = [{ ...place, notes: 'Newer', version: '2' }];
     app.services.network.stub('PATCH /places/{id}', () => buildRefusal(409, 'stale_edit'));
