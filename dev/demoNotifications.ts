@@ -17,6 +17,6 @@ export function createDemoNotifications(): NotificationService | null {
     getToken: async () => ({ token: `demo-${platform}-token`, platform }),
     subscribeToTokenRotation: () => () => {},
     subscribeToTaps: () => () => {},
-    dismissAll: async () => {},
+    dismissAllNotifications: async () => {},
   };
 }

@@ -14,7 +14,7 @@ const signedIn = { places: [place], friendships: [friendship] };
 const otherUser = buildMe({ id: buildId(), displayName: 'Leila Haddad', username: 'leila' });
 
 async function expireSession(services) {
-  await act(async () => services.network.sockets.at(-1).disconnect(4401));
+  await act(async () => services.network.sockets.at(-1).closeFromServer(4401));
   await screen.findByText('Your session has ended', { includeHiddenElements: true });
 }
 
@@ -69,7 +69,7 @@ describe('an expired session', () => {
 
   test('is detected by an export', async () => {
     const { services } = await renderApp({ path: '/profile', signedIn });
-    services.network.stub('GET /me(/export)?', () => buildRefusal(401, 'unauthenticated'));
+    services.network.stubRoute('GET /me(/export)?', () => buildRefusal(401, 'unauthenticated'));
 
     await pressButton(/^Export my places/);
 
@@ -149,7 +149,7 @@ describe('feedback that an expired session cannot send', () => {
     const app = await renderApp({ path: '/profile/feedback', signedIn });
     await fillField('Your message', 'The map is blank');
     await expireSession(app.services);
-    app.services.network.stub('POST /feedback', () => buildRefusal(401, 'unauthenticated'));
+    app.services.network.stubRoute('POST /feedback', () => buildRefusal(401, 'unauthenticated'));
     await pressButton('Send');
     await signIn(app.services, 'aino@example.com');
     await screen.findByText('Your feedback wasn’t sent');

@@ -21,7 +21,7 @@ export function stubSession(
 ) {
   serverData.me = overrides.user ?? serverData.me;
   const body = { token: serverData.token, user: serverData.me, ...overrides };
-  network.stub(route, () => ({ body }));
+  network.stubRoute(route, () => ({ body }));
 }
 
 /** Makes `route` apply `changes`, by default its request body, to the user and answer with it. */
@@ -30,7 +30,7 @@ export function stubMeUpdate(
   route: string,
   changes?: Partial<Me>,
 ) {
-  network.stub(route, ({ body }) => {
+  network.stubRoute(route, ({ body }) => {
     serverData.me = { ...serverData.me, ...(changes ?? body) };
     return { body: serverData.me };
   });

@@ -14,13 +14,13 @@ export async function startStore<Services extends SyncServices>(services: Servic
   const store = createAppStore(services);
   runningStores.push(store);
   await store.startSync();
-  return { ...store.actions, services, getState: store.state.getState, stop: store.stopSync };
+  return { ...store.actions, services, getState: store.state.getState, stopSync: store.stopSync };
 }
 
 /** Starts signed in with `signedIn` cached, once the first pull has finished or failed. */
 export async function startSignedIn(signedIn: SignedInData = {}, { isOnline = true } = {}) {
   const app = await startStore(createFakeSyncServices({ signedIn, isOnline }));
-  await app.refresh();
+  await app.refreshData();
   app.services.network.requests.length = 0;
   return app;
 }

@@ -16,14 +16,14 @@ function createClient(options = {}) {
 
 test('sends the token as a bearer header', async () => {
   const { network, getMe } = createClient({ token: 'secret' });
-  network.stub('GET /me', ({ headers }) => ({ body: headers.authorization }));
+  network.stubRoute('GET /me', ({ headers }) => ({ body: headers.authorization }));
 
   await expect(getMe()).resolves.toBe('Bearer secret');
 });
 
 test('rejects with the status, code and Retry-After of a refusal', async () => {
   const { network, getMe } = createClient();
-  network.stub('GET /me', () => ({
+  network.stubRoute('GET /me', () => ({
     ...buildRefusal(429, 'rate_limited'),
     headers: { 'Retry-After': '7' },
   }));
@@ -37,7 +37,7 @@ test('rejects with the status, code and Retry-After of a refusal', async () => {
 
 test('times out after 10 seconds', async () => {
   const { network, getMe } = createClient();
-  network.stub('GET /me', () => new Promise(() => {}));
+  network.stubRoute('GET /me', () => new Promise(() => {}));
   const result = getMe().catch((error) => error);
 
   await advanceTime(10_000);

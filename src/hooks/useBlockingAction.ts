@@ -4,7 +4,7 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { showToast } from '@/components/ui';
 
 export interface BlockingAction {
-  run: () => void;
+  runAction: () => void;
   isPending: boolean;
 }
 
@@ -18,5 +18,5 @@ export function useBlockingAction(
     onError: (error) =>
       showToast({ variant: 'error', message: failureMessage, detail: getErrorMessage(error) }),
   });
-  return { run: () => mutate(), isPending };
+  return { runAction: () => mutate(), isPending };
 }

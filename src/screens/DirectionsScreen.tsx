@@ -7,7 +7,7 @@ import type { RootScreenProps } from '@/navigation/types';
 import { useRequestedPlace } from '@/store';
 
 export function DirectionsScreen({ route }: RootScreenProps<'Directions'>): ReactElement {
-  const { place, status, retry } = useRequestedPlace(route.params.placeId);
+  const { place, status, retryLookup } = useRequestedPlace(route.params.placeId);
   const header = <StackHeader title="Directions" maxWidth="100%" />;
 
   if (place) {
@@ -21,7 +21,7 @@ export function DirectionsScreen({ route }: RootScreenProps<'Directions'>): Reac
   return (
     <ScrollScreen header={header}>
       {status === 'error' || status === 'unavailable' ? (
-        <MissingPlaceState status={status} onRetry={retry} />
+        <MissingPlaceState status={status} onRetry={retryLookup} />
       ) : (
         <SkeletonRows label="Loading the place" rowCount={2} />
       )}

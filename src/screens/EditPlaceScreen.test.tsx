@@ -121,7 +121,7 @@ describe('visibility', () => {
 describe('photos', () => {
   async function reopenWithQueuedPhoto(handleUpload) {
     const { services, unmount } = await renderEditPlace();
-    services.network.stub('PUT /places/{id}/photos/{photoId}', handleUpload);
+    services.network.stubRoute('PUT /places/{id}/photos/{photoId}', handleUpload);
     await addPhotos();
     await saveForm(services);
     await unmount();
@@ -150,7 +150,7 @@ describe('photos', () => {
   test('a refused upload can be retried', async () => {
     const { services } = await reopenWithQueuedPhoto(() => buildRefusal(422, 'invalid_image'));
     await screen.findAllByText(/isn’t a photo we can read/);
-    services.network.stub('PUT /places/{id}/photos/{photoId}', () => new Promise(() => {}));
+    services.network.stubRoute('PUT /places/{id}/photos/{photoId}', () => new Promise(() => {}));
 
     await choosePhotoAction('Photo 3, upload failed', 'Upload again');
 

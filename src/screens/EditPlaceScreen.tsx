@@ -8,7 +8,7 @@ import { useRequestedPlace, useViewerId } from '@/store';
 
 export function EditPlaceScreen({ navigation, route }: RootScreenProps<'EditPlace'>): ReactElement {
   const { placeId } = route.params;
-  const { place, status, retry } = useRequestedPlace(placeId);
+  const { place, status, retryLookup } = useRequestedPlace(placeId);
   const viewerId = useViewerId();
   // Kept, so that the form and its input outlive the place's deletion on another device.
   const [initialPlace, setInitialPlace] = useState(place);
@@ -22,7 +22,7 @@ export function EditPlaceScreen({ navigation, route }: RootScreenProps<'EditPlac
     <ScrollScreen header={<StackHeader title="Edit place" />}>
       {status === 'loading' && <SkeletonRows label="Loading the place" rowCount={4} />}
       {(status === 'error' || status === 'unavailable') && (
-        <MissingPlaceState status={status} onRetry={retry} />
+        <MissingPlaceState status={status} onRetry={retryLookup} />
       )}
       {status === 'available' && (
         <EmptyState

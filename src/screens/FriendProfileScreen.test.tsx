@@ -66,7 +66,7 @@ describe('the profile', () => {
     const { services, user } = await renderProfile();
     const path = `/friendships/${services.serverData.friendships[0].id}`;
     const handler = jest.fn(() => ({ status: 204 }));
-    services.network.stub(`DELETE ${path}`, handler);
+    services.network.stubRoute(`DELETE ${path}`, handler);
     await user.press(await findButton('Remove friend'));
     await user.press(await findButton('Remove'));
     await waitFor(() => expect(handler).toHaveBeenCalledTimes(1));
@@ -84,7 +84,7 @@ describe('Share places', () => {
   test('shares the unshared places of one city, with no recommendation', async () => {
     const { services, user } = await renderProfile();
     const handler = jest.fn(() => ({ body: [] }));
-    services.network.stub(`POST /friends/${marco.id}/shares`, handler);
+    services.network.stubRoute(`POST /friends/${marco.id}/shares`, handler);
     await user.press(await findButton('Share places'));
     await user.press(await findButton('Select all in Helsinki'));
     await user.press(await findButton('Share 1 place'));

@@ -21,12 +21,12 @@ function stubDeferredResponse(services, route) {
   const handler = jest.fn(() => deferredResponse);
   let resolveResponse;
   const deferredResponse = new Promise((resolve) => (resolveResponse = resolve));
-  services.network.stub(route, handler);
+  services.network.stubRoute(route, handler);
   return { handler, sendResponse: (response) => act(async () => resolveResponse(response)) };
 }
 
 async function searchUsers({ services, user }, text, response) {
-  services.network.stub('GET /users', () => response);
+  services.network.stubRoute('GET /users', () => response);
   await user.paste(screen.getByRole('searchbox', { name: 'Search username or email' }), text);
 }
 
@@ -95,7 +95,7 @@ describe('requests', () => {
     await writeMe(services.keyValueStorage, services.serverData.me);
     const offlineApp = await startStore(services);
     await offlineApp.createPlace({ name: 'Löyly', categoryId: 'sight', lat: 60.15, lng: 24.93 });
-    offlineApp.stop();
+    offlineApp.stopSync();
     await startApp(services, '/friends');
 
     await act(async () => services.network.setOnline(true));
@@ -113,7 +113,7 @@ describe('requests', () => {
 
   test('declines a request', async () => {
     const { services, user } = await renderFriends([incomingRequest]);
-    services.network.stub('PATCH /friendships/{id}', ({ body }) => {
+    services.network.stubRoute('PATCH /friendships/{id}', ({ body }) => {
       if (body.status === 'declined') services.serverData.friendships = [];
       return { body: { ...friendship, ...body } };
     });
@@ -125,7 +125,7 @@ describe('requests', () => {
   test('cancels a request only while it is pending', async () => {
     const { services, user } = await renderFriends([sentRequest]);
     const handler = jest.fn(() => ({ status: 204 }));
-    services.network.stub('DELETE /friendships/{id}', handler);
+    services.network.stubRoute('DELETE /friendships/{id}', handler);
 
     await user.press(await findButton('Cancel request to Marco Rossi'));
 
@@ -138,7 +138,7 @@ describe('requests', () => {
     ['Decline Marco Rossi', 'PATCH', incomingRequest],
   ])('"%s" announces a friendship that has already started', async (label, method, request) => {
     const { services, user } = await renderFriends([request]);
-    services.network.stub(`${method} /friendships/{id}`, () => {
+    services.network.stubRoute(`${method} /friendships/{id}`, () => {
       services.serverData.friendships = [friendship];
       return buildRefusal(409, 'friend_request_not_pending');
     });
@@ -151,7 +151,7 @@ describe('requests', () => {
 
   test('cancels a sent request without an error when it is already gone', async () => {
     const { services, user } = await renderFriends([sentRequest]);
-    services.network.stub('DELETE /friendships/{id}', () => {
+    services.network.stubRoute('DELETE /friendships/{id}', () => {
       services.serverData.friendships = [];
       return buildRefusal(404, 'friendship_not_found');
     });
@@ -198,7 +198,7 @@ describe('search', () => {
 
   test('gives the reason when a request is refused', async () => {
     const app = await renderFriends([]);
-    app.services.network.stub('POST /friendships', () =>
+    app.services.network.stubRoute('POST /friendships', () =>
       buildRefusal(409, 'friend_request_cooldown'),
     );
     await searchUsers(app, 'lei', { body: [leila] });
@@ -223,7 +223,7 @@ describe('search', () => {
     const app = await renderFriends([]);
     await searchUsers(app, 'lei', buildRefusal(500, 'internal_error'));
     const retryButton = await findButton('Try again');
-    app.services.network.stub('GET /users', () => ({ body: [leila] }));
+    app.services.network.stubRoute('GET /users', () => ({ body: [leila] }));
     await app.user.press(retryButton);
     expect(await findButton('Add Leila Haddad')).toBeOnTheScreen();
   });

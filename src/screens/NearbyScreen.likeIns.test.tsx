@@ -18,7 +18,7 @@ function findLikeInButton(name) {
 function recordLikeInRequests({ network }) {
   const requests = [];
   for (const method of ['PUT', 'DELETE']) {
-    network.stub(`${method} /places/{id}/like-in`, ({ path, body }) => {
+    network.stubRoute(`${method} /places/{id}/like-in`, ({ path, body }) => {
       requests.push({ method, placeId: path.split('/')[2], note: body?.note });
       return { status: 409, body: { code: 'already_applied', detail: 'Recorded by the test' } };
     });

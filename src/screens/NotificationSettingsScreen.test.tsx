@@ -34,7 +34,7 @@ function expectSwitchValue(expectedValue) {
 test('shows a change before the server answers', async () => {
   const { services } = await renderSettings();
   let sendResponse;
-  services.network.stub('PATCH /me', () => new Promise((resolve) => (sendResponse = resolve)));
+  services.network.stubRoute('PATCH /me', () => new Promise((resolve) => (sendResponse = resolve)));
 
   await turnSwitchOff();
   await waitFor(() => expect(sendResponse).toBeDefined());

@@ -16,10 +16,10 @@ function renderWithTwoPhotos() {
 async function renderWithUpload(response) {
   const place = buildPlace();
   const services = createFakeServices({ signedIn: { places: [place] } });
-  services.network.stub('PUT /places/{id}/photos/{photoId}', () => response);
+  services.network.stubRoute('PUT /places/{id}/photos/{photoId}', () => response);
   const store = await startStore(services);
   await store.addPhotos(place.id, ['file:///photo.jpg']);
-  store.stop();
+  store.stopSync();
   return startApp(services, `/places/${place.id}`);
 }
 
@@ -51,7 +51,7 @@ test('shows a queued photo', async () => {
 test('retries a failed upload', async () => {
   const { services, user } = await renderWithUpload(buildRefusal(422, 'invalid_image'));
   await findButton('Photo 1 of 1, Upload failed');
-  services.network.stub('PUT /places/{id}/photos/{photoId}', () => new Promise(() => {}));
+  services.network.stubRoute('PUT /places/{id}/photos/{photoId}', () => new Promise(() => {}));
   await user.press(await findButton('Try again'));
   expect(await findButton('Photo 1 of 1, Uploading 50%')).toBeOnTheScreen();
 });

@@ -270,7 +270,7 @@ describe('a place that is not in the cache', () => {
 
   test('shows a skeleton while a linked place loads', async () => {
     const services = createFakeServices({ signedIn: {} });
-    services.network.stub('GET /places/versions', () => new Promise(() => {}));
+    services.network.stubRoute('GET /places/versions', () => new Promise(() => {}));
     await startApp(services, `/places/${buildId()}`);
     expect(await screen.findByRole('progressbar', { name: 'Loading the place' })).toBeOnTheScreen();
   });

@@ -13,7 +13,7 @@ export function PlaceDetailScreen({
   route,
 }: RootScreenProps<'PlaceDetail'>): ReactElement {
   const { placeId } = route.params;
-  const { place, status, retry } = useRequestedPlace(placeId);
+  const { place, status, retryLookup } = useRequestedPlace(placeId);
   const venue = useVenue(placeId);
   const title = place?.name ?? 'Place';
 
@@ -22,7 +22,7 @@ export function PlaceDetailScreen({
   if (status === 'error' || status === 'unavailable') {
     return (
       <ScrollScreen header={<StackHeader title={title} />}>
-        <MissingPlaceState status={status} onRetry={retry} />
+        <MissingPlaceState status={status} onRetry={retryLookup} />
       </ScrollScreen>
     );
   }

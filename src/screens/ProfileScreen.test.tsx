@@ -55,7 +55,7 @@ describe('Profile', () => {
     const files = createFakeFiles();
     const body = { type: 'FeatureCollection', features: [] };
     const { services } = await renderProfile('', { services: { files } });
-    services.network.stub('GET /me/export', () => ({ body }));
+    services.network.stubRoute('GET /me/export', () => ({ body }));
 
     await pressButton(/^Export my places/);
 
@@ -127,7 +127,7 @@ describe('Profile', () => {
 
   test('a deletion returns to Sign-in', async () => {
     const { services } = await renderProfile();
-    services.network.stub('DELETE /me', () => ({ status: 204 }));
+    services.network.stubRoute('DELETE /me', () => ({ status: 204 }));
 
     await pressButton('Delete account');
     await pressButton('Delete for good');
@@ -161,7 +161,7 @@ describe('Edit profile', () => {
 
   test('reports a taken username', async () => {
     const { services } = await renderProfile('/edit');
-    services.network.stub('PATCH /me', () => buildRefusal(409, 'username_taken'));
+    services.network.stubRoute('PATCH /me', () => buildRefusal(409, 'username_taken'));
 
     await fillField('Username', 'marco');
     await pressButton('Save');

@@ -52,7 +52,9 @@ describe('sign-in', () => {
 
   test('shows the reason for a refusal', async () => {
     const { services } = await renderApp();
-    services.network.stub('POST /auth/session', () => buildRefusal(401, 'invalid_credentials'));
+    services.network.stubRoute('POST /auth/session', () =>
+      buildRefusal(401, 'invalid_credentials'),
+    );
 
     await submitCredentials('Sign in');
 
@@ -73,7 +75,7 @@ describe('sign-in', () => {
 
   test('explains an expired session', async () => {
     const services = createFakeServices({ signedIn: {} });
-    services.network.stub('GET /me', () => buildRefusal(401, 'unauthenticated'));
+    services.network.stubRoute('GET /me', () => buildRefusal(401, 'unauthenticated'));
 
     await startApp(services);
 
@@ -158,7 +160,7 @@ describe('an identity provider', () => {
 
   test('offers a reset when its address belongs to another account', async () => {
     const { services } = await renderWithApple();
-    services.network.stub('POST /auth/session', () => buildRefusal(409, 'email_in_use'));
+    services.network.stubRoute('POST /auth/session', () => buildRefusal(409, 'email_in_use'));
 
     await pressButton('Continue with Apple');
     await pressButton('Reset password');
@@ -208,7 +210,7 @@ describe('sign-up', () => {
 
   test('offers a reset for an address that is in use', async () => {
     const { services } = await renderApp({ path: '/sign-up' });
-    services.network.stub('POST /auth/accounts', () => buildRefusal(409, 'email_in_use'));
+    services.network.stubRoute('POST /auth/accounts', () => buildRefusal(409, 'email_in_use'));
 
     await submitCredentials('Create account');
     await pressButton('Reset password');
@@ -229,7 +231,7 @@ describe('password reset', () => {
 
   test('signs in with the mailed code and the new password', async () => {
     const { services } = await renderApp();
-    services.network.stub('POST /auth/password-reset/code', () => ({ status: 204 }));
+    services.network.stubRoute('POST /auth/password-reset/code', () => ({ status: 204 }));
     stubSession(services, 'POST /auth/password-reset');
 
     await fillField('Email', 'aino@example.com');
@@ -245,7 +247,9 @@ describe('password reset', () => {
 
   test('reports a wrong code', async () => {
     const { services } = await renderApp({ path: RESET_PATH });
-    services.network.stub('POST /auth/password-reset', () => buildRefusal(422, 'invalid_code'));
+    services.network.stubRoute('POST /auth/password-reset', () =>
+      buildRefusal(422, 'invalid_code'),
+    );
 
     await submitReset();
 

@@ -74,6 +74,6 @@ export function createDeviceNotifications(): NotificationService | null {
       if (launchResponse) deliverResponse(launchResponse);
       return () => subscription.remove();
     },
-    dismissAll: Notifications.dismissAllNotificationsAsync,
+    dismissAllNotifications: Notifications.dismissAllNotificationsAsync,
   };
 }

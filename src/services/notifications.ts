@@ -17,5 +17,5 @@ export interface NotificationService {
   /** Delivers each tapped notification's data once, including a tap that launched the app. */
   subscribeToTaps(listener: (data: unknown) => void): Unsubscribe;
   /** Removes the delivered notifications from the system's list. */
-  dismissAll(): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
 }

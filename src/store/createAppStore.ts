@@ -26,7 +26,7 @@ export interface AppActions extends OutboxActions {
    */
   deferSessionExpiry(onDeferred: () => void): Unsubscribe;
   /** Replays the outbox and then pulls. Resolves with whether the pull succeeded. */
-  refresh(): Promise<boolean>;
+  refreshData(): Promise<boolean>;
   setPreference<Key extends keyof Preferences>(key: Key, value: Preferences[Key]): void;
   dismissNotice(notice: SyncNotice): void;
 }
@@ -59,7 +59,7 @@ export function createAppStore(services: SyncServices): AppStore {
     updateMe: (me) => sessions.updateMe(me),
     signOut: () => sessions.signOut(),
     deferSessionExpiry: (onDeferred) => sessions.deferExpiry(onDeferred),
-    refresh: async () => (await sessions.engine?.refreshData()) ?? false,
+    refreshData: async () => (await sessions.engine?.refreshData()) ?? false,
 
     setPreference(key, value) {
       const { session, preferences } = state.getState();

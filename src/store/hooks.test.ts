@@ -62,7 +62,7 @@ describe('useRequestedPlace', () => {
     const result = await renderStoreHook(useStatus, services);
     services.serverData.places = [];
 
-    await act(() => result.current.actions.refresh());
+    await act(() => result.current.actions.refreshData());
 
     expect(result.current.value).toBe('unavailable');
   });
@@ -71,7 +71,7 @@ describe('useRequestedPlace', () => {
 test('useLoadStatus reports an error when the first pull fails', async () => {
   const services = createFakeSyncServices({ signedIn: {} });
   services.keyValueStorage.values.clear();
-  services.network.stub('GET /places/versions', () => ({ status: 503 }));
+  services.network.stubRoute('GET /places/versions', () => ({ status: 503 }));
 
   const result = await renderStoreHook(useLoadStatus, services);
 
@@ -92,7 +92,7 @@ test('useLocalPhotoUri gives the local copy of a queued photo', async () => {
 
 test('usePhotoUploads gives the reason for a refused upload', async () => {
   const services = createFakeSyncServices({ signedIn: { places: [place] } });
-  services.network.stub('PUT .*/photos/.*', () => buildRefusal(409, 'photo_limit_reached'));
+  services.network.stubRoute('PUT .*/photos/.*', () => buildRefusal(409, 'photo_limit_reached'));
   const result = await renderStoreHook(() => usePhotoUploads(place.id), services);
 
   await act(() => result.current.actions.addPhotos(place.id, ['file:///photo.jpg']));

@@ -120,12 +120,12 @@ export function useIsOnline(): boolean {
 
 /** The props of a list's pull-to-refresh. */
 export function useRefreshControl(): { refreshing: boolean; onRefresh: () => void } {
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = useCallback(() => {
     setRefreshing(true);
-    void refresh().finally(() => setRefreshing(false));
-  }, [refresh]);
+    void refreshData().finally(() => setRefreshing(false));
+  }, [refreshData]);
   return { refreshing, onRefresh };
 }
 

@@ -12,7 +12,7 @@ export interface LocationState {
   /** True when access is granted and the device gave no position. */
   hasFailed: boolean;
   /** Prompts for permission if needed, and reads the position. */
-  locate(): Promise<Coordinates | null>;
+  requestPosition(): Promise<Coordinates | null>;
   /** Reads the position if access is already granted. Never prompts. */
   refreshPosition(): Promise<Coordinates | null>;
 }
@@ -38,7 +38,7 @@ export function createLocationStore(location: LocationService): StoreApi<Locatio
       position: null,
       isLocating: false,
       hasFailed: false,
-      locate: () => updatePosition(location.requestPermission()),
+      requestPosition: () => updatePosition(location.requestPermission()),
       refreshPosition: () => updatePosition(location.getPermission()),
     };
   });

@@ -15,7 +15,7 @@ async function startExpired() {
   const app = await startSignedIn({ places: [place] }, OFFLINE);
   await app.editPlace(place.id, { notes: 'Book ahead' });
   app.setPreference('nearbyRadiusMeters', 5000);
-  app.services.network.stub('PATCH /places/{id}', () => buildRefusal(401, 'unauthenticated'));
+  app.services.network.stubRoute('PATCH /places/{id}', () => buildRefusal(401, 'unauthenticated'));
   app.services.network.setOnline(true);
   await advanceTime();
   app.services.network.setOnline(false);
@@ -41,12 +41,12 @@ test('a token without cached data restores the user from the server', async () =
 
 test('a pull that started earlier does not undo a profile update', async () => {
   const app = await startSignedIn();
-  app.services.network.stub('GET /me', () => {
+  app.services.network.stubRoute('GET /me', () => {
     app.updateMe({ ...me, displayName: 'New name' });
     return { body: me };
   });
 
-  await app.refresh();
+  await app.refreshData();
 
   expect(app.getState().me.displayName).toBe('New name');
 });
@@ -64,7 +64,7 @@ describe('an expired token', () => {
   test('is also detected from the socket', async () => {
     const app = await startSignedIn();
 
-    app.services.network.sockets.at(-1).disconnect(4401);
+    app.services.network.sockets.at(-1).closeFromServer(4401);
     await advanceTime();
 
     expect(app.getState().session).toEqual({ status: 'signedOut', isExpired: true });
@@ -109,8 +109,8 @@ describe('a deferred expiry', () => {
     const app = await startSignedIn({ places: [place] });
     const onDeferred = jest.fn();
     const endDeferral = app.deferSessionExpiry(onDeferred);
-    app.services.network.stub('.*', () => buildRefusal(401, 'unauthenticated'));
-    await app.refresh();
+    app.services.network.stubRoute('.*', () => buildRefusal(401, 'unauthenticated'));
+    await app.refreshData();
     await advanceTime();
     return { ...app, onDeferred, endDeferral };
   }
@@ -184,7 +184,7 @@ describe('signing out', () => {
     const app = await startSignedIn();
     app.setPreference('theme', 'dark');
     await app.signOut();
-    app.stop();
+    app.stopSync();
 
     const restarted = await startStore(app.services);
 
@@ -194,12 +194,12 @@ describe('signing out', () => {
   test('ignores a response that arrives afterwards', async () => {
     const app = await startSignedIn();
     app.services.serverData.places = [place];
-    app.services.network.stub('POST /places/batch-get', async () => {
+    app.services.network.stubRoute('POST /places/batch-get', async () => {
       await app.signOut();
       return { body: [place] };
     });
 
-    await app.refresh();
+    await app.refreshData();
 
     expect(app.getState()).toMatchObject({ places: [], notices: [] });
     expect(app.services.keyValueStorage.values.size).toBe(0);
@@ -207,8 +207,8 @@ describe('signing out', () => {
 
   test('aborts a request in flight and leaves no timer', async () => {
     const app = await startSignedIn();
-    app.services.network.stub('GET /places/versions', () => new Promise(() => {}));
-    void app.refresh();
+    app.services.network.stubRoute('GET /places/versions', () => new Promise(() => {}));
+    void app.refreshData();
     await advanceTime();
 
     await app.signOut();
@@ -220,10 +220,10 @@ describe('signing out', () => {
   test('offline revokes the token when the connection returns, even after a restart', async () => {
     const app = await startSignedIn({}, OFFLINE);
     await app.signOut();
-    app.stop();
+    app.stopSync();
     const { services } = await startStore(app.services);
     await advanceTime();
-    services.network.stub('DELETE /auth/session', () => ({ status: 204 }));
+    services.network.stubRoute('DELETE /auth/session', () => ({ status: 204 }));
 
     services.network.setOnline(true);
     await advanceTime();

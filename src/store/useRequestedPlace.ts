@@ -7,7 +7,7 @@ import { useAppState } from './StoreProvider';
 
 type MissingPlaceStatus = 'loading' | 'unavailable' | 'error';
 
-type RequestedPlace = { retry: () => void } & (
+type RequestedPlace = { retryLookup: () => void } & (
   { place: Place; status: 'available' } | { place: undefined; status: MissingPlaceStatus }
 );
 
@@ -16,7 +16,7 @@ type RequestedPlace = { retry: () => void } & (
  * means deleted or no longer shared, and `error` that the server could not be asked.
  */
 export function useRequestedPlace(placeId: string): RequestedPlace {
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const place = usePlace(placeId);
   const hasPullFailed = useAppState((state) => state.hasPullFailed);
   const [lookup, setLookup] = useState<{ placeId: string; isConclusive: boolean } | null>(null);
@@ -29,17 +29,17 @@ export function useRequestedPlace(placeId: string): RequestedPlace {
   useEffect(() => {
     if (!isLookupDue) return;
     let isCurrent = true;
-    void refresh().then((isConclusive) => {
+    void refreshData().then((isConclusive) => {
       if (isCurrent) setLookup({ placeId, isConclusive });
     });
     return () => {
       isCurrent = false;
     };
-  }, [isLookupDue, placeId, refresh]);
+  }, [isLookupDue, placeId, refreshData]);
 
-  const retry = useCallback(() => setLookup(null), []);
-  if (place) return { place, status: 'available', retry };
-  if (!currentLookup) return { place, status: 'loading', retry };
+  const retryLookup = useCallback(() => setLookup(null), []);
+  if (place) return { place, status: 'available', retryLookup };
+  if (!currentLookup) return { place, status: 'loading', retryLookup };
   const isUnknown = !currentLookup.isConclusive && hasPullFailed;
-  return { place, status: isUnknown ? 'error' : 'unavailable', retry };
+  return { place, status: isUnknown ? 'error' : 'unavailable', retryLookup };
 }

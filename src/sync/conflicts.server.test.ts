@@ -36,14 +36,14 @@ async function startDevice({ user, token }, clockOffsetMs = 0) {
     },
   });
   await waitFor(() => expect(isSocketReady).toBe(true), WAIT_OPTIONS);
-  await app.refresh();
+  await app.refreshData();
   return {
     ...app,
     getPlace: ({ id }) => app.getState().placesById.get(id),
     disableNetwork: () => services.network.setOnline(false),
     async restoreNetwork() {
       services.network.setOnline(true);
-      await app.refresh();
+      await app.refreshData();
     },
   };
 }
@@ -58,9 +58,9 @@ describe('an offline edit that is older than another device’s', () => {
     phone.disableNetwork();
     await phone.editPlace(place.id, { notes: 'Older' });
     await laptop.makePlacePrivate(place.id);
-    await laptop.refresh();
+    await laptop.refreshData();
     await laptop.editPlace(place.id, { notes: 'Newer' });
-    await laptop.refresh();
+    await laptop.refreshData();
 
     await phone.restoreNetwork();
 
@@ -85,7 +85,7 @@ test('a clock that is a year ahead does not lock the place', async () => {
   const [phone, laptop] = [await startDevice(owner, YEAR_MS), await startDevice(owner)];
   laptop.disableNetwork();
   await phone.editPlace(place.id, { notes: 'From the future' });
-  await phone.refresh();
+  await phone.refreshData();
 
   await laptop.editPlace(place.id, { notes: 'From the present' });
   await laptop.restoreNetwork();
@@ -99,7 +99,7 @@ test('a place deleted on another device stays deleted after an offline edit', as
   phone.disableNetwork();
   await phone.editPlace(place.id, { notes: 'Book ahead' });
   await laptop.deletePlace(place.id);
-  await laptop.refresh();
+  await laptop.refreshData();
 
   await phone.restoreNetwork();
 

@@ -12,11 +12,11 @@ const otherPlace = buildPlace();
 async function startWithRefusedEdit() {
   const app = await startSignedIn({ places: [place, otherPlace] });
   const { network } = app.services;
-  network.stub('PATCH /places/{id}', () => buildRefusal(422, 'invalid_request'));
+  network.stubRoute('PATCH /places/{id}', () => buildRefusal(422, 'invalid_request'));
   await app.editPlace(place.id, { name: 'Refused name', notes: 'Refused notes' });
   await advanceTime();
-  network.stub('(PATCH|PUT|DELETE) .*', acceptRequest);
-  network.stub('POST /(recommendations|friends/.*)', acceptRequest);
+  network.stubRoute('(PATCH|PUT|DELETE) .*', acceptRequest);
+  network.stubRoute('POST /(recommendations|friends/.*)', acceptRequest);
   network.requests.length = 0;
   return { ...app, draftId: app.getState().drafts[0].id };
 }
@@ -118,7 +118,7 @@ test('deleting a place discards its draft', async () => {
 
 test('discarding a refused create discards its photos and shares', async () => {
   const app = await startSignedIn();
-  app.services.network.stub('POST /places', () => buildRefusal(409, 'place_limit_reached'));
+  app.services.network.stubRoute('POST /places', () => buildRefusal(409, 'place_limit_reached'));
   await app.createPlace(
     { name: 'Löyly', categoryId: 'sight', lat: 60.15, lng: 24.93 },
     { friendIds: ['friend'], photoUris: ['file:///photo.jpg'] },
@@ -135,7 +135,7 @@ test('discarding a refused create discards its photos and shares', async () => {
 
 test('a draft with an unknown category is resent as Other', async () => {
   const app = await startSignedIn({ places: [place] });
-  app.services.network.stub('PATCH /places/{id}', () => buildRefusal(422, 'unknown_category'));
+  app.services.network.stubRoute('PATCH /places/{id}', () => buildRefusal(422, 'unknown_category'));
   await app.editPlace(place.id, { categoryId: 'missing' });
   await advanceTime();
   app.services.network.setOnline(false);

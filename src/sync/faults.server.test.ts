@@ -100,7 +100,7 @@ function injectFaults(network, pickOption, killApp) {
 async function drainOutbox(app) {
   await waitFor(
     async () => {
-      expect(await app.refresh()).toBe(true);
+      expect(await app.refreshData()).toBe(true);
       expect(app.getState().outboxEntries).toEqual([]);
     },
     { timeout: DRAIN_TIMEOUT_MS },
@@ -129,7 +129,7 @@ async function runRandomWrites(seed) {
   let isKilled = false;
   injectFaults(device.network, createPicker(-seed), () => {
     if (!isKillable) return;
-    app.stop();
+    app.stopSync();
     isKilled = true;
   });
 
@@ -139,10 +139,10 @@ async function runRandomWrites(seed) {
     const write = model.size === 0 ? writes[0] : pickOption(writes);
     await write(app, pickOption([...model.values()]), `Text ${step}`);
     isKillable = true;
-    if (pickOption([true, false])) await app.refresh();
+    if (pickOption([true, false])) await app.refreshData();
     isKillable = false;
     if (pickOption([false, false, false, false, true]) || isKilled) {
-      app.stop();
+      app.stopSync();
       isKilled = false;
       app = await startStore(device);
     }
@@ -150,7 +150,7 @@ async function runRandomWrites(seed) {
   device.network.interceptor = (_request, forwardRequest) => forwardRequest();
   device.network.setOnline(true);
   await drainOutbox(app);
-  app.stop();
+  app.stopSync();
 
   device.network.setOnline(false);
   const persistedPlaces = sortById((await startStore(device)).getState().places);
@@ -169,7 +169,7 @@ describe.each(seeds)('with seed %i', (seed) => {
   test('the stored cache equals a fresh pull', async () => {
     const freshApp = await startStore(createDevice(result.owner));
 
-    await freshApp.refresh();
+    await freshApp.refreshData();
 
     expect(result.persistedPlaces).toEqual(sortById(freshApp.getState().places));
   });

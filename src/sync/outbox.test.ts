@@ -25,10 +25,10 @@ describe('offline', () => {
     await app.editPlace(place.id, { notes: 'Book ahead' });
     await app.sharePlace(place.id, ['friend']);
     await app.removeLikeIn([place.id]);
-    app.stop();
+    app.stopSync();
 
     const { services } = await startStore(app.services);
-    services.network.stub('(PATCH|PUT|DELETE) /places/.*', acceptRequest);
+    services.network.stubRoute('(PATCH|PUT|DELETE) /places/.*', acceptRequest);
     services.network.setOnline(true);
     await advanceTime();
 
@@ -86,7 +86,9 @@ describe('offline', () => {
 describe('retries', () => {
   test.each([429, 502, 503, 504])('never drops a write that gets %i', async (status) => {
     const app = await startSignedIn({ places: [place] });
-    app.services.network.stub('DELETE /places/{id}', () => buildRefusal(status, 'rate_limited'));
+    app.services.network.stubRoute('DELETE /places/{id}', () =>
+      buildRefusal(status, 'rate_limited'),
+    );
 
     await app.deletePlace(place.id);
     await advanceTime(300_000);
@@ -98,7 +100,7 @@ describe('retries', () => {
   test('repeats the Idempotency-Key', async () => {
     const app = await startSignedIn();
     const keys = [];
-    app.services.network.stub('POST /places', ({ headers }) => {
+    app.services.network.stubRoute('POST /places', ({ headers }) => {
       if (keys.push(headers['idempotency-key']) === 1) throw new Error('Connection reset');
       return acceptRequest();
     });
@@ -111,7 +113,7 @@ describe('retries', () => {
 
   test('counts already_applied as success', async () => {
     const app = await startSignedIn();
-    app.services.network.stub('POST /places', () => buildRefusal(409, 'already_applied'));
+    app.services.network.stubRoute('POST /places', () => buildRefusal(409, 'already_applied'));
 
     await app.createPlace(NEW_PLACE);
     await advanceTime();
@@ -121,7 +123,7 @@ describe('retries', () => {
 
   test('waits for Retry-After', async () => {
     const app = await startSignedIn({ places: [place] });
-    app.services.network.stub('DELETE /places/{id}', () => ({
+    app.services.network.stubRoute('DELETE /places/{id}', () => ({
       ...buildRefusal(429, 'rate_limited'),
       headers: { 'Retry-After': '40' },
     }));
@@ -134,7 +136,7 @@ describe('retries', () => {
 
   test('stops retrying at the fifth 500', async () => {
     const app = await startSignedIn();
-    app.services.network.stub('POST /places', () => buildRefusal(500, 'internal_error'));
+    app.services.network.stubRoute('POST /places', () => buildRefusal(500, 'internal_error'));
 
     await app.createPlace(NEW_PLACE);
     await advanceTime(120_000);
@@ -145,11 +147,11 @@ describe('retries', () => {
 
   test('keeps an accepted write on screen when the pull after it fails', async () => {
     const app = await startSignedIn();
-    app.services.network.stub('POST /places', acceptRequest);
-    app.services.network.stub('GET /places/versions', () => ({ status: 503 }));
+    app.services.network.stubRoute('POST /places', acceptRequest);
+    app.services.network.stubRoute('GET /places/versions', () => ({ status: 503 }));
     await app.createPlace(NEW_PLACE);
     await advanceTime();
-    app.stop();
+    app.stopSync();
 
     const restarted = await startStore(app.services);
 
@@ -161,7 +163,7 @@ describe('retries', () => {
 describe('refusals', () => {
   test('rolls back a refused write with a notice', async () => {
     const app = await startSignedIn({ places: [place] });
-    app.services.network.stub('PUT .*/shares/.*', () => buildRefusal(409, 'not_friends'));
+    app.services.network.stubRoute('PUT .*/shares/.*', () => buildRefusal(409, 'not_friends'));
 
     await app.sharePlace(place.id, ['friend']);
     await advanceTime();
@@ -174,7 +176,7 @@ describe('refusals', () => {
 
   test('sends the write that follows a refused one', async () => {
     const app = await startSignedIn({ places: [place] });
-    app.services.network.stub('PUT .*/shares/.*', () => buildRefusal(409, 'not_friends'));
+    app.services.network.stubRoute('PUT .*/shares/.*', () => buildRefusal(409, 'not_friends'));
 
     await app.sharePlace(place.id, ['friend']);
     await app.removeLikeIn([place.id]);
@@ -186,7 +188,7 @@ describe('refusals', () => {
   test('shows the newer record and a notice after a stale edit', async () => {
     const app = await startSignedIn({ places: [place] });
     app.services.serverData.places = [{ ...place, notes: 'Newer', version: '2' }];
-    app.services.network.stub('PATCH /places/{id}', () => buildRefusal(409, 'stale_edit'));
+    app.services.network.stubRoute('PATCH /places/{id}', () => buildRefusal(409, 'stale_edit'));
 
     await app.editPlace(place.id, { notes: 'Older' });
     await advanceTime();
@@ -203,8 +205,8 @@ describe('refusals', () => {
     [403, 'not_place_owner'],
   ])('removes the place after %i %s, without waiting for a pull', async (status, code) => {
     const app = await startSignedIn({ places: [friendsPlace] });
-    app.services.network.stub('GET /places/versions', () => ({ status: 503 }));
-    app.services.network.stub('PUT .*/like-in', () => buildRefusal(status, code));
+    app.services.network.stubRoute('GET /places/versions', () => ({ status: 503 }));
+    app.services.network.stubRoute('PUT .*/like-in', () => buildRefusal(status, code));
 
     await app.likeIn([friendsPlace.id]);
     await advanceTime();
@@ -220,7 +222,7 @@ describe('refusals', () => {
     ['a 404 for the route', buildRefusal(404, 'not_found')],
   ])('keeps an edit as a draft after %s', async (_, response) => {
     const app = await startSignedIn({ places: [place] });
-    app.services.network.stub('PATCH /places/{id}', () => response);
+    app.services.network.stubRoute('PATCH /places/{id}', () => response);
 
     await app.editPlace(place.id, { notes: 'Book ahead' });
     await advanceTime();
@@ -233,7 +235,7 @@ describe('refusals', () => {
     const categoryId = await app.createCategory({ name: 'Sauna', icon: 'hot-tub' });
     await app.createPlace({ ...NEW_PLACE, categoryId });
     const { network } = app.services;
-    network.stub('POST /categories', () => buildRefusal(409, 'category_limit_reached'));
+    network.stubRoute('POST /categories', () => buildRefusal(409, 'category_limit_reached'));
 
     network.setOnline(true);
     await advanceTime();

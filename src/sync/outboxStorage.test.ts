@@ -28,7 +28,7 @@ describe('full storage', () => {
     const app = await startSignedIn({ places: [place] }, OFFLINE);
     await app.sharePlace(place.id, ['first', 'second']);
     app.services.keyValueStorage.isFull = true;
-    app.services.network.stub('PUT .*/shares/.*', acceptRequest);
+    app.services.network.stubRoute('PUT .*/shares/.*', acceptRequest);
 
     app.services.network.setOnline(true);
     await advanceTime(60_000);
@@ -65,7 +65,7 @@ describe('two tabs', () => {
 
   test('send each write once', async () => {
     const [{ services }] = await createPlaceInEachTab();
-    services.network.stub('POST /places', acceptRequest);
+    services.network.stubRoute('POST /places', acceptRequest);
 
     services.network.setOnline(true);
     await advanceTime();

@@ -12,7 +12,7 @@ const stallRequest = () => new Promise(() => {});
 
 test('a slow upload reports progress and delays no other write', async () => {
   const app = await startSignedIn({ places: [place] });
-  app.services.network.stub(UPLOAD_ROUTE, stallRequest);
+  app.services.network.stubRoute(UPLOAD_ROUTE, stallRequest);
   const [photoId] = await app.addPhotos(place.id, PHOTO_URIS);
   await advanceTime();
 
@@ -25,7 +25,7 @@ test('a slow upload reports progress and delays no other write', async () => {
 
 test('an upload that makes no progress for a minute is sent again', async () => {
   const app = await startSignedIn({ places: [place] });
-  app.services.network.stub(UPLOAD_ROUTE, stallRequest);
+  app.services.network.stubRoute(UPLOAD_ROUTE, stallRequest);
 
   await app.addPhotos(place.id, PHOTO_URIS);
   await advanceTime(62_000);
@@ -35,7 +35,7 @@ test('an upload that makes no progress for a minute is sent again', async () => 
 
 test('an upload waits until its place exists', async () => {
   const app = await startSignedIn();
-  app.services.network.stub('POST /places', stallRequest);
+  app.services.network.stubRoute('POST /places', stallRequest);
 
   await app.createPlace(
     { name: 'Löyly', categoryId: 'sight', lat: 60.15, lng: 24.93 },
@@ -48,7 +48,7 @@ test('an upload waits until its place exists', async () => {
 
 test('the local copy is deleted after the upload', async () => {
   const app = await startSignedIn({ places: [place] });
-  app.services.network.stub(UPLOAD_ROUTE, acceptRequest);
+  app.services.network.stubRoute(UPLOAD_ROUTE, acceptRequest);
 
   await app.addPhotos(place.id, PHOTO_URIS);
   await advanceTime();
@@ -60,7 +60,7 @@ test('a photo removed while queued is never uploaded', async () => {
   const app = await startSignedIn({ places: [place] }, { isOnline: false });
   const [photoId] = await app.addPhotos(place.id, PHOTO_URIS);
   await app.removePhoto(place.id, photoId);
-  app.services.network.stub('DELETE /photos/{id}', () => buildRefusal(404, 'photo_not_found'));
+  app.services.network.stubRoute('DELETE /photos/{id}', () => buildRefusal(404, 'photo_not_found'));
 
   app.services.network.setOnline(true);
   await advanceTime();
@@ -81,7 +81,7 @@ test('a queued photo can be shown as the cover', async () => {
 
 test('the choice of cover waits for the upload', async () => {
   const app = await startSignedIn({ places: [place] });
-  app.services.network.stub(UPLOAD_ROUTE, stallRequest);
+  app.services.network.stubRoute(UPLOAD_ROUTE, stallRequest);
   const [photoId] = await app.addPhotos(place.id, PHOTO_URIS);
 
   await app.setCoverPhoto(place.id, photoId);
@@ -92,10 +92,10 @@ test('the choice of cover waits for the upload', async () => {
 
 test('a refused upload keeps its file, and can be retried', async () => {
   const app = await startSignedIn({ places: [place] });
-  app.services.network.stub(UPLOAD_ROUTE, () => buildRefusal(409, 'photo_limit_reached'));
+  app.services.network.stubRoute(UPLOAD_ROUTE, () => buildRefusal(409, 'photo_limit_reached'));
   const [photoId] = await app.addPhotos(place.id, PHOTO_URIS);
   await advanceTime();
-  app.services.network.stub(UPLOAD_ROUTE, acceptRequest);
+  app.services.network.stubRoute(UPLOAD_ROUTE, acceptRequest);
 
   await app.retryPhoto(photoId);
   await advanceTime();

@@ -15,14 +15,14 @@ function listRequests({ services }, path) {
 async function startWithSocket(signedIn = {}) {
   const app = await startSignedIn(signedIn);
   const socket = app.services.network.sockets.at(-1);
-  socket.receive({ type: 'ready' });
+  socket.receiveMessage({ type: 'ready' });
   await advanceTime();
   app.services.network.requests.length = 0;
   return { ...app, socket };
 }
 
 function stubUnchangedList({ services }, route, body) {
-  services.network.stub(route, ({ headers }) =>
+  services.network.stubRoute(route, ({ headers }) =>
     headers['if-none-match'] ? { status: 304 } : { body, headers: { ETag: '"1"' } },
   );
 }
@@ -30,7 +30,7 @@ function stubUnchangedList({ services }, route, body) {
 async function startWithTaggedRecommendations(recommendations) {
   const app = await startWithSocket();
   stubUnchangedList(app, 'GET /recommendations', recommendations);
-  await app.refresh();
+  await app.refreshData();
   return app;
 }
 
@@ -39,7 +39,7 @@ describe('pull', () => {
     const app = await startSignedIn({ places: [place, otherPlace] });
     app.services.serverData.places = [{ ...place, version: '2' }, otherPlace];
 
-    await app.refresh();
+    await app.refreshData();
 
     expect(listRequests(app, '/places/batch-get')).toMatchObject([{ body: { ids: [place.id] } }]);
   });
@@ -47,8 +47,8 @@ describe('pull', () => {
   test('removes a place that is no longer listed, from storage too', async () => {
     const app = await startSignedIn({ places: [place, otherPlace] });
     app.services.serverData.places = [otherPlace];
-    await app.refresh();
-    app.stop();
+    await app.refreshData();
+    app.stopSync();
     app.services.network.setOnline(false);
 
     const restarted = await startStore(app.services);
@@ -61,7 +61,7 @@ describe('pull', () => {
     const { places, friends, categories, recommendations } = app.getState();
     app.services.keyValueStorage.writtenKeys.length = 0;
 
-    await app.refresh();
+    await app.refreshData();
 
     for (const [name, value] of Object.entries({ places, friends, categories, recommendations })) {
       expect(app.getState()[name]).toBe(value);
@@ -75,7 +75,7 @@ describe('pull', () => {
     app.services.keyValueStorage.writtenKeys.length = 0;
     places[0] = { ...places[0], likeInCount: 2, version: '2' };
 
-    await app.refresh();
+    await app.refreshData();
 
     const { writtenKeys, values } = app.services.keyValueStorage;
     expect(writtenKeys).toHaveLength(1);
@@ -86,11 +86,11 @@ describe('pull', () => {
     const app = await startSignedIn();
     const places = Array.from({ length: 501 }, () => buildPlace());
     app.services.serverData.places = places;
-    app.services.network.stub('POST /places/batch-get', ({ body }) =>
+    app.services.network.stubRoute('POST /places/batch-get', ({ body }) =>
       body.ids.length === 500 ? { body: places.slice(0, 500) } : new Promise(() => {}),
     );
 
-    void app.refresh();
+    void app.refreshData();
     await advanceTime();
 
     expect(app.getState().places).toHaveLength(500);
@@ -99,7 +99,7 @@ describe('pull', () => {
   test('keeps the cached recommendations on a 304', async () => {
     const app = await startWithTaggedRecommendations([recommendation]);
 
-    await expect(app.refresh()).resolves.toBe(true);
+    await expect(app.refreshData()).resolves.toBe(true);
 
     expect(listRequests(app, '/recommendations').at(-1).headers['if-none-match']).toBe('"1"');
     expect(app.getState().recommendations).toEqual([recommendation]);
@@ -108,10 +108,10 @@ describe('pull', () => {
   test('sends no ETag for recommendations that an event has changed', async () => {
     const app = await startWithTaggedRecommendations([]);
     app.services.serverData.recommendations = [recommendation];
-    app.socket.receive({ type: 'recommendation.created', id: recommendation.id });
+    app.socket.receiveMessage({ type: 'recommendation.created', id: recommendation.id });
     await advanceTime();
 
-    await app.refresh();
+    await app.refreshData();
 
     expect(listRequests(app, '/recommendations').at(-1).headers['if-none-match']).toBeUndefined();
   });
@@ -119,9 +119,9 @@ describe('pull', () => {
   test('keeps the cached places on a 304', async () => {
     const app = await startSignedIn({ places: [place] });
     stubUnchangedList(app, 'GET /places/versions', [place]);
-    await app.refresh();
+    await app.refreshData();
 
-    await expect(app.refresh()).resolves.toBe(true);
+    await expect(app.refreshData()).resolves.toBe(true);
 
     expect(listRequests(app, '/places/versions').at(-1).headers['if-none-match']).toBe('"1"');
     expect(app.getState().places).toEqual([place]);
@@ -131,16 +131,16 @@ describe('pull', () => {
     const app = await startSignedIn();
     const recommendations = [buildRecommendation({ placeId: place.id })];
     Object.assign(app.services.serverData, { places: [place], recommendations });
-    app.services.network.stub('GET /places/versions', () => ({ body: [] }));
+    app.services.network.stubRoute('GET /places/versions', () => ({ body: [] }));
 
-    await app.refresh();
+    await app.refreshData();
 
     expect(app.getState()).toMatchObject({ places: [place], recommendations });
   });
 
   test('refetches a corrupt bucket', async () => {
     const app = await startSignedIn({ places: [place] });
-    app.stop();
+    app.stopSync();
     const { values } = app.services.keyValueStorage;
     values.set(
       [...values.keys()].find((key) => key.includes('places:')),
@@ -148,7 +148,7 @@ describe('pull', () => {
     );
 
     const restarted = await startStore(app.services);
-    await restarted.refresh();
+    await restarted.refreshData();
 
     expect(restarted.getState().places).toEqual([place]);
   });
@@ -166,7 +166,7 @@ describe('pull', () => {
     const app = await startSignedIn();
     app.services.network.interceptor = () => Promise.reject(new Error('Connection refused'));
 
-    await app.refresh();
+    await app.refreshData();
 
     expect(app.getState().isOnline).toBe(false);
   });
@@ -177,7 +177,7 @@ describe('events', () => {
     const app = await startWithSocket({ places: [place] });
     app.services.serverData.places = [{ ...place, likeInCount: 2, version: '2' }];
 
-    app.socket.receive({ type: 'like.changed', id: place.id });
+    app.socket.receiveMessage({ type: 'like.changed', id: place.id });
     await advanceTime();
 
     expect(app.services.network.requests).toMatchObject([{ path: '/places/batch-get' }]);
@@ -190,7 +190,7 @@ describe('events', () => {
     const sharedPlace = buildPlace({ ownerId: 'friend', categoryId: category.id });
     Object.assign(app.services.serverData, { categories: [category], places: [sharedPlace] });
 
-    app.socket.receive({ type: 'place.updated', id: sharedPlace.id });
+    app.socket.receiveMessage({ type: 'place.updated', id: sharedPlace.id });
     await advanceTime();
 
     expect(app.getState().categoriesById.get(category.id)).toEqual(category);
@@ -202,7 +202,7 @@ describe('events', () => {
     const recommendations = [{ ...placeRecommendation, placeId: null }];
     Object.assign(app.services.serverData, { places: [], recommendations });
 
-    app.socket.receive({ type: 'place.removed', id: place.id });
+    app.socket.receiveMessage({ type: 'place.removed', id: place.id });
     await advanceTime();
 
     expect(app.getState()).toMatchObject({ places: [], recommendations });
@@ -212,7 +212,7 @@ describe('events', () => {
     const app = await startWithSocket({ recommendations: [recommendation] });
     app.services.serverData.recommendations = [{ ...recommendation, read: true }];
 
-    app.socket.receive({ type: 'inbox.changed', id: VIEWER_ID });
+    app.socket.receiveMessage({ type: 'inbox.changed', id: VIEWER_ID });
     await advanceTime();
 
     expect(app.getState().recommendations).toMatchObject([{ read: true }]);
@@ -226,7 +226,7 @@ describe('events', () => {
       recommendations: [placeRecommendation],
     });
 
-    app.socket.receive({ type: 'recommendation.created', id: placeRecommendation.id });
+    app.socket.receiveMessage({ type: 'recommendation.created', id: placeRecommendation.id });
     await advanceTime();
 
     expect(app.getState().notices).toEqual([
@@ -247,7 +247,7 @@ describe('socket', () => {
   test('polls every 15 s while it is down', async () => {
     const app = await startWithSocket();
 
-    app.socket.disconnect();
+    app.socket.closeFromServer();
     await advanceTime(60_000);
 
     expect(listRequests(app, '/places/versions')).toHaveLength(4);
@@ -269,7 +269,7 @@ describe('socket', () => {
 
     for (let attempt = 0; attempt < 7; attempt += 1) {
       const disconnectTime = Date.now();
-      sockets.at(-1).disconnect();
+      sockets.at(-1).closeFromServer();
       while (sockets.at(-1).isClosed) await advanceTime(1000);
       delays.push((Date.now() - disconnectTime) / 1000);
     }

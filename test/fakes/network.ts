@@ -28,9 +28,9 @@ type Interceptor = (
 interface FakeSocket extends Socket {
   isClosed: boolean;
   /** Delivers `message` as if the server had sent it. */
-  receive(message: unknown): void;
+  receiveMessage(message: unknown): void;
   /** Closes the socket as if the server had. */
-  disconnect(code?: number): void;
+  closeFromServer(code?: number): void;
 }
 
 const UNAVAILABLE: StubResponse = {
@@ -72,9 +72,9 @@ function createFakeSocket(): FakeSocket {
     onmessage: null,
     onclose: null,
     send: () => {},
-    close: () => socket.disconnect(),
-    receive: (message) => callHandler(socket.onmessage, { data: JSON.stringify(message) }),
-    disconnect(code = 1006) {
+    close: () => socket.closeFromServer(),
+    receiveMessage: (message) => callHandler(socket.onmessage, { data: JSON.stringify(message) }),
+    closeFromServer(code = 1006) {
       socket.isClosed = true;
       callHandler(socket.onclose, { code });
     },
@@ -98,7 +98,7 @@ export class FakeNetwork {
   ) {}
 
   /** `route` is a method and a path, such as `PATCH /places/{id}`. The latest stub takes precedence. */
-  stub(route: string, handler: StubHandler) {
+  stubRoute(route: string, handler: StubHandler) {
     this.stubs.unshift({ pattern: new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`), handler });
   }
 

@@ -30,7 +30,7 @@ export function createFakeNotifications({
       return promptResult;
     },
     getToken: async () => ({ token: device.token, platform: 'ios' }),
-    async dismissAll() {
+    async dismissAllNotifications() {
       device.dismissCount += 1;
     },
     subscribeToTokenRotation(listener) {

@@ -44,17 +44,19 @@ export interface FakeSyncServices extends SyncServices {
 }
 
 function stubPullRequests(network: FakeNetwork, data: Required<SignedInData>) {
-  network.stub('GET /me', () => ({ body: data.me }));
-  network.stub('GET /friendships', () => ({ body: data.friendships }));
-  network.stub('GET /categories', () => ({ body: [...BUILT_IN_CATEGORIES, ...data.categories] }));
-  network.stub('GET /recommendations', () => ({ body: data.recommendations }));
-  network.stub('GET /recommendations/{id}', ({ path }) => ({
+  network.stubRoute('GET /me', () => ({ body: data.me }));
+  network.stubRoute('GET /friendships', () => ({ body: data.friendships }));
+  network.stubRoute('GET /categories', () => ({
+    body: [...BUILT_IN_CATEGORIES, ...data.categories],
+  }));
+  network.stubRoute('GET /recommendations', () => ({ body: data.recommendations }));
+  network.stubRoute('GET /recommendations/{id}', ({ path }) => ({
     body: data.recommendations.find(({ id }) => path.endsWith(id)),
   }));
-  network.stub('GET /places/versions', () => ({
+  network.stubRoute('GET /places/versions', () => ({
     body: data.places.map(({ id, version }) => ({ id, version })),
   }));
-  network.stub('POST /places/batch-get', ({ body }) => ({
+  network.stubRoute('POST /places/batch-get', ({ body }) => ({
     body: data.places.filter(({ id }) => body.ids.includes(id)),
   }));
 }

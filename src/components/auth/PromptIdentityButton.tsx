@@ -16,7 +16,7 @@ export function PromptIdentityButton({
   provider,
   ...buttonProps
 }: PromptIdentityButtonProps): ReactNode {
-  useEffect(() => provider.preload?.(), [provider]);
+  useEffect(() => provider.preloadPrompt?.(), [provider]);
 
   if (provider.name === 'apple' && Platform.OS === 'ios') {
     return <AppleSystemButton {...buttonProps} />;

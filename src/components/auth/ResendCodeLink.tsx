@@ -6,7 +6,7 @@ import { useBlockingAction } from '@/hooks/useBlockingAction';
 import { PromptLink } from './PromptLink';
 
 export function ResendCodeLink({ sendCode }: { sendCode: () => Promise<unknown> }): ReactNode {
-  const { run, isPending } = useBlockingAction('No code was sent', async () => {
+  const { runAction, isPending } = useBlockingAction('No code was sent', async () => {
     await sendCode();
     showToast({
       variant: 'success',
@@ -16,6 +16,11 @@ export function ResendCodeLink({ sendCode }: { sendCode: () => Promise<unknown> 
   });
 
   return (
-    <PromptLink prompt="Need a code?" label="Send a new one" isLoading={isPending} onPress={run} />
+    <PromptLink
+      prompt="Need a code?"
+      label="Send a new one"
+      isLoading={isPending}
+      onPress={runAction}
+    />
   );
 }

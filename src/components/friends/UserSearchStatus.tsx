@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { PublicUser } from '@/api/types';
 import { EmptyState, ErrorState, SkeletonRows, type Action } from '@/components/ui';
-import type { RemoteSearch } from '@/hooks/nearby/useRemoteSearch';
+import type { RemoteSearch } from '@/hooks/useRemoteSearch';
 
 interface UserSearchStatusProps {
   search: RemoteSearch<PublicUser[]>;

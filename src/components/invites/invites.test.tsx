@@ -13,8 +13,8 @@ const marco = buildFriend({ displayName: 'Marco Rossi', username: 'marco' });
 
 function createServices(status = 'valid') {
   const services = createFakeServices({ signedIn: {} });
-  services.network.stub('GET /invites/{code}', () => buildRefusal(404, 'invite_not_found'));
-  services.network.stub(`GET /invites/${CODE}`, () => ({
+  services.network.stubRoute('GET /invites/{code}', () => buildRefusal(404, 'invite_not_found'));
+  services.network.stubRoute(`GET /invites/${CODE}`, () => ({
     body: { code: CODE, status, inviter: marco },
   }));
   return services;
@@ -33,7 +33,7 @@ async function submitTypedCode(text) {
 
 async function shareNewInvite() {
   const { services, user } = await startApp(createServices(), '/friends');
-  services.network.stub('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
+  services.network.stubRoute('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
   await user.press(await findButton('Invite a friend'));
   await screen.findByText(CODE);
   await user.press(await findButton('Share invite'));
@@ -63,7 +63,7 @@ describe('sending', () => {
     const { services, user } = await startApp(createServices(), '/friends');
     await user.press(await findButton('Invite a friend'));
     const retryButton = await findButton('Try again');
-    services.network.stub('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
+    services.network.stubRoute('POST /invites', () => ({ body: { code: CODE, url: INVITE_URL } }));
     await user.press(retryButton);
     expect(await screen.findByText(CODE)).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('sending', () => {
 describe('a link', () => {
   test('asks first, and makes the friendship only when accepted', async () => {
     const { services, user } = await openInviteLink();
-    services.network.stub(`POST /invites/${CODE}/redemption`, () => {
+    services.network.stubRoute(`POST /invites/${CODE}/redemption`, () => {
       services.serverData.friendships = [buildFriendship({ user: marco })];
       return { body: services.serverData.friendships[0] };
     });
@@ -129,7 +129,7 @@ describe('a link', () => {
   test.each(['used', 'expired'])('offers a friend request when it is %s', async (status) => {
     const { services, user } = await openInviteLink(status);
     const handler = jest.fn(() => ({ body: {} }));
-    services.network.stub('POST /friendships', handler);
+    services.network.stubRoute('POST /friendships', handler);
     await user.press(await findButton('Send friend request'));
     const request = expect.objectContaining({ body: { addresseeId: marco.id } });
     await waitFor(() => expect(handler).toHaveBeenCalledWith(request));
@@ -137,7 +137,7 @@ describe('a link', () => {
 
   test('offers a friend request when someone else accepts it first', async () => {
     const { services, user } = await openInviteLink();
-    services.network.stub('POST /invites/{code}/redemption', () =>
+    services.network.stubRoute('POST /invites/{code}/redemption', () =>
       buildRefusal(409, 'invite_used'),
     );
     await user.press(await findButton('Accept invite'));

@@ -20,7 +20,7 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
   const loadStatus = useLoadStatus();
   const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const { scope, query, setQuery } = usePlaceFilters();
 
   function getExplanation(): Explanation {
@@ -29,7 +29,7 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
         icon: 'cloud-off-outline',
         title: isOnline ? 'Couldn’t load your places' : 'Needs a connection',
         message: 'Your places aren’t on this device yet.',
-        action: { label: 'Try again', icon: 'refresh', onPress: refresh },
+        action: { label: 'Try again', icon: 'refresh', onPress: refreshData },
       };
     }
     if (hasPlaces && query.trim() !== '') {

@@ -15,12 +15,12 @@ export function LocateButton({
   onLocate: (position: Coordinates) => void;
 }): ReactElement {
   const { location } = useServices();
-  const { position, isLocating, locate } = useLocation();
+  const { position, isLocating, requestPosition } = useLocation();
 
   async function locateViewer(): Promise<void> {
     // Reading a fresh position can take seconds, so the map first moves to the known one.
     if (position) onLocate(position);
-    const freshPosition = await locate();
+    const freshPosition = await requestPosition();
     if (freshPosition) {
       const hasMoved = !position || !isWithinDistance(position, freshPosition, MIN_MOVE_METERS);
       if (hasMoved) onLocate(freshPosition);

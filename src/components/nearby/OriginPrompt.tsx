@@ -27,8 +27,8 @@ interface OriginPromptProps {
 }
 
 function useLocationPrompt(): { title: string; message: string; action: Action } {
-  const { permission, hasFailed, locate } = useLocation();
-  const retryAction = { label: 'Try again', onPress: () => void locate() };
+  const { permission, hasFailed, requestPosition } = useLocation();
+  const retryAction = { label: 'Try again', onPress: () => void requestPosition() };
 
   if (hasFailed) {
     const message = 'Check that location services are on, or choose a city.';

@@ -21,7 +21,7 @@ async function renderWithPush(
     signedIn: { friendships, places: [place] },
     services: { notifications },
   });
-  services.network.stub('PUT /me/push-token', () => ({ status: 204 }));
+  services.network.stubRoute('PUT /me/push-token', () => ({ status: 204 }));
   return { ...(await startApp(services, path)), notifications };
 }
 
@@ -40,7 +40,7 @@ async function signIn(services) {
 }
 
 async function expireSession(services) {
-  await act(async () => services.network.sockets.at(-1).disconnect(4401));
+  await act(async () => services.network.sockets.at(-1).closeFromServer(4401));
   await findButton('Sign in');
 }
 

@@ -14,7 +14,7 @@ export function ActionRow({
   return (
     <ListRow
       {...rowProps}
-      onPress={action.run}
+      onPress={action.runAction}
       disabled={action.isPending}
       aria-busy={action.isPending}
       trailing={action.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}

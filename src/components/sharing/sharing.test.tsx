@@ -18,7 +18,7 @@ async function renderDetail(places, { friends = [marco, leila, paivi], isOnline 
   const path = `/places/${places[0].id}`;
   const app = await renderApp({ path, signedIn: { places, friendships }, isOnline });
   for (const route of ['POST /places', 'POST /recommendations', 'DELETE /places/{id}/shares.*']) {
-    app.services.network.stub(route, () => ({ body: {} }));
+    app.services.network.stubRoute(route, () => ({ body: {} }));
   }
   return app;
 }

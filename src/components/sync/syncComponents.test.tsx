@@ -13,8 +13,8 @@ async function openWithRefusedEdit(refusal = buildRefusal(422, 'unknown_category
   const services = createFakeServices({ signedIn: { places: [place] }, isOnline: false });
   const offlineApp = await startStore(services);
   await offlineApp.editPlace(place.id, { notes: 'Book the smoke sauna' });
-  offlineApp.stop();
-  services.network.stub('PATCH /places/{id}', () => refusal);
+  offlineApp.stopSync();
+  services.network.stubRoute('PATCH /places/{id}', () => refusal);
   services.network.setOnline(true);
   return startApp(services);
 }
@@ -37,7 +37,7 @@ async function receiveRecommendation() {
   await act(async () =>
     services.network.sockets
       .at(-1)
-      .receive({ type: 'recommendation.created', id: recommendation.id }),
+      .receiveMessage({ type: 'recommendation.created', id: recommendation.id }),
   );
 }
 
@@ -73,7 +73,9 @@ test('shows the text of a refused edit', async () => {
 test('resends a refused edit', async () => {
   const { services } = await openDraftsSheet();
   const resentBodies = [];
-  services.network.stub('PATCH /places/{id}', ({ body }) => ({ body: resentBodies.push(body) }));
+  services.network.stubRoute('PATCH /places/{id}', ({ body }) => ({
+    body: resentBodies.push(body),
+  }));
 
   await pressButton('Try again: Edit, Löyly');
 

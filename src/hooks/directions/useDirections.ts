@@ -49,12 +49,12 @@ function classifyRouteError(error: Error): DirectionsProblem {
 export function useDirections({ lat, lng }: Coordinates): Directions {
   const routing = useRouting();
   const isOnline = useIsOnline();
-  const { permission, position: origin, hasFailed, locate } = useLocation();
+  const { permission, position: origin, hasFailed, requestPosition } = useLocation();
   const [selectedMode, setMode] = useState<TravelMode | null>(null);
 
   useEffect(() => {
-    void locate();
-  }, [locate]);
+    void requestPosition();
+  }, [requestPosition]);
 
   const destination = { lat, lng };
   const straightLineMeters = origin && getDistanceMeters(origin, destination);
@@ -92,6 +92,6 @@ export function useDirections({ lat, lng }: Coordinates): Directions {
     straightLineMeters,
     mode,
     setMode,
-    retry: () => void (origin ? query.refetch() : locate()),
+    retry: () => void (origin ? query.refetch() : requestPosition()),
   };
 }

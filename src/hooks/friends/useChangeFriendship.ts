@@ -58,20 +58,20 @@ function describeFailure({ type, user }: FriendshipChange): string {
 /** Returns a function that sends a change. A failure reverts `useRelationships` and shows a toast. */
 export function useChangeFriendship(): (change: FriendshipChange) => void {
   const api = useApi();
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const { mutate } = useMutation({
     mutationKey: FRIENDSHIP_MUTATION_KEY,
     mutationFn: (change: FriendshipChange) => sendChange(api, change),
     // The mutation stays pending until the pull that holds its result has finished.
-    onSuccess: () => refresh(),
+    onSuccess: () => refreshData(),
     onError(error, change) {
-      if (isSuperseded(change, error)) return refresh();
+      if (isSuperseded(change, error)) return refreshData();
       showToast({
         variant: 'error',
         message: describeFailure(change),
         detail: getErrorMessage(error),
       });
-      void refresh();
+      void refreshData();
     },
   });
   return mutate;

@@ -1,7 +1,7 @@
 import { unwrapResponse } from '@/api/client';
 import type { PublicUser } from '@/api/types';
 import { truncateQuery } from '@/domain/search';
-import { useRemoteSearch, type RemoteSearch } from '@/hooks/nearby/useRemoteSearch';
+import { useRemoteSearch, type RemoteSearch } from '@/hooks/useRemoteSearch';
 import { useApi } from '@/store';
 
 /** Searches by username prefix or whole email address. Idle for a blank `text`. */

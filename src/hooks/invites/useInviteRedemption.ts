@@ -9,11 +9,11 @@ export function useInviteRedemption(
   onRedeemed: () => void,
 ): { redeemInvite: () => void; isRedeeming: boolean; error: Error | null } {
   const api = useApi();
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const { mutate, isPending, error } = useMutation({
     mutationFn: () =>
       unwrapResponse(api.POST('/invites/{code}/redemption', { params: { path: { code } } })),
-    onSuccess: () => refresh(),
+    onSuccess: () => refreshData(),
   });
   return {
     redeemInvite: () => mutate(undefined, { onSuccess: onRedeemed }),

@@ -2,7 +2,7 @@ import type { City } from '@/api/types';
 import { truncateQuery } from '@/domain/search';
 import { useGeo } from '@/hooks/useGeo';
 
-import { useRemoteSearch, type RemoteSearch } from './useRemoteSearch';
+import { useRemoteSearch, type RemoteSearch } from '@/hooks/useRemoteSearch';
 
 export function useCitySearch(query: string): RemoteSearch<City[]> {
   const geo = useGeo();

@@ -64,7 +64,7 @@ export function useNearbyOrigin(): NearbyOriginState {
     permission,
     position: devicePosition,
     isLocating,
-    locate,
+    requestPosition,
     refreshPosition,
   } = useLocation();
   const position = useStablePosition(devicePosition);
@@ -104,7 +104,7 @@ export function useNearbyOrigin(): NearbyOriginState {
     chooseCurrentPosition: () => {
       setChosenCity(null);
       setLastCity(null);
-      void locate();
+      void requestPosition();
     },
   };
 }

@@ -15,7 +15,7 @@ import { useCategories } from '@/store';
 
 import type { NearbyFilterState } from './useNearbyFilters';
 import { useProviderSearch } from './useProviderSearch';
-import type { RemoteSearch } from './useRemoteSearch';
+import type { RemoteSearch } from '@/hooks/useRemoteSearch';
 
 /** Its chip is short, so a phone shows part of the next one, which signals that the row scrolls. */
 const FIRST_CATEGORY_ID = 'cafe';

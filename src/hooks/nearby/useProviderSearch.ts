@@ -3,7 +3,7 @@ import { truncateQuery } from '@/domain/search';
 import { useGeo } from '@/hooks/useGeo';
 import type { PlaceSearchResult } from '@/services/geo';
 
-import { useRemoteSearch, type RemoteSearch } from './useRemoteSearch';
+import { useRemoteSearch, type RemoteSearch } from '@/hooks/useRemoteSearch';
 
 interface ProviderSearchOptions {
   /** Null leaves the search idle. */

@@ -9,6 +9,6 @@ export function useNotificationCleanup(): void {
   const isSignedOut = useSession().status === 'signedOut';
 
   useEffect(() => {
-    if (isSignedOut) void Promise.allSettled([notifications?.dismissAll()]);
+    if (isSignedOut) void Promise.allSettled([notifications?.dismissAllNotifications()]);
   }, [isSignedOut, notifications]);
 }

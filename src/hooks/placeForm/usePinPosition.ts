@@ -26,7 +26,7 @@ export interface PinPosition {
 /** Moves the pin, and keeps the address and city in step with it unless the user typed them. */
 export function usePinPosition(form: PlaceFormMethods): PinPosition {
   const geo = useGeo();
-  const { locate, refreshPosition } = useLocation();
+  const { requestPosition, refreshPosition } = useLocation();
   const [cityCenter, setCityCenter] = useState<CityOption | null>(null);
   const [lastCity, setLastCity] = usePreference('lastCity');
   const [hasRequestedLocation, setHasRequestedLocation] = useState(false);
@@ -117,7 +117,7 @@ export function usePinPosition(form: PlaceFormMethods): PinPosition {
     movePin: (position) => void setPin(position, false),
     movePinToDevice() {
       setHasRequestedLocation(true);
-      return setPinToDevice(locate);
+      return setPinToDevice(requestPosition);
     },
     showCity,
     applyProviderPlace,

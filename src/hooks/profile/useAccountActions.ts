@@ -54,8 +54,8 @@ export function useAccountActions(): AccountActions {
   function requireConfirmation(options: ConfirmOptions, action: BlockingAction): BlockingAction {
     return {
       isPending: action.isPending,
-      async run() {
-        if (await confirm(options)) action.run();
+      async runAction() {
+        if (await confirm(options)) action.runAction();
       },
     };
   }

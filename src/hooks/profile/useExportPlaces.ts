@@ -9,12 +9,12 @@ import { useActions, useUnsyncedCount } from '@/store';
 export function useExportPlaces(): BlockingAction {
   const api = useTransferApi();
   const { files, getCurrentTime } = useServices();
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const unsyncedCount = useUnsyncedCount();
 
   return useBlockingAction('Your places weren’t exported', async () => {
     // The server writes the file, so it must first receive the queued changes.
-    if (unsyncedCount > 0) await refresh();
+    if (unsyncedCount > 0) await refreshData();
     const featureCollection = await unwrapResponse(api.GET('/me/export'));
     await files.exportFile({
       name: `pinfolk-places-${dayjs(getCurrentTime()).format('YYYY-MM-DD')}.geojson`,

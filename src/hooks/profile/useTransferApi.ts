@@ -8,7 +8,7 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 export function useTransferApi(): ApiClient {
   const { apiUrl: baseUrl, fetch } = useServices();
   const session = useSession();
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const token = session.status === 'signedIn' ? session.token : undefined;
   return createApiClient({
     baseUrl,
@@ -16,6 +16,6 @@ export function useTransferApi(): ApiClient {
     token,
     timeoutMs: TRANSFER_TIMEOUT_MS,
     // The pull gets the same 401, which expires the session.
-    onUnauthorized: () => void refresh(),
+    onUnauthorized: () => void refreshData(),
   });
 }

@@ -42,7 +42,7 @@ export function createAppleWebProvider(
   return {
     kind: 'prompt',
     name: 'apple',
-    preload() {
+    preloadPrompt() {
       nextNonce = createNonce();
       // `requestCredential` reports a failure.
       void Promise.allSettled([nextNonce, loadScript(SCRIPT_URL)]);

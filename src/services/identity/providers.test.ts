@@ -107,7 +107,7 @@ describe('Apple on the web', () => {
 
   test('receives the digest of a new nonce for each attempt', async () => {
     auth.signIn.mockResolvedValue({ authorization: { id_token: 'token' } });
-    provider.preload?.();
+    provider.preloadPrompt?.();
 
     const first = await provider.requestCredential();
     const second = await provider.requestCredential();

@@ -15,7 +15,7 @@ export interface PromptIdentityProvider {
   kind: 'prompt';
   name: IdentityProviderName;
   /** Loads what `requestCredential` needs to open its prompt without delay. */
-  preload?(): void;
+  preloadPrompt?(): void;
   /** Resolves with null when the user cancels. */
   requestCredential(): Promise<IdentityCredential | null>;
 }

@@ -36,7 +36,7 @@ export function useRemoteSearch<Data>({
   staleTimeMs = DEFAULT_STALE_TIME_MS,
 }: RemoteSearchOptions<Data>): RemoteSearch<Data> {
   const isOnline = useIsOnline();
-  const { refresh } = useActions();
+  const { refreshData } = useActions();
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey,
@@ -55,7 +55,7 @@ export function useRemoteSearch<Data>({
 
   function retrySearch(): void {
     // A successful pull brings the app back online, which enables the query again.
-    if (!isOnline) void refresh();
+    if (!isOnline) void refreshData();
     else if (fetchData) void refetch();
   }
 
