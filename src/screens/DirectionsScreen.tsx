@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { DirectionsSkeleton } from '@/components/directions/DirectionsSkeleton';
 import { PlaceDirections } from '@/components/directions/PlaceDirections';
 import { MissingPlaceState } from '@/components/places/MissingPlaceState';
-import { Screen, ScrollScreen, SkeletonRows, StackHeader } from '@/components/ui';
+import { Screen, ScrollScreen, StackHeader } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
 import { useRequestedPlace } from '@/store';
 
@@ -10,21 +11,17 @@ export function DirectionsScreen({ route }: RootScreenProps<'Directions'>): Reac
   const { place, status, retryLookup } = useRequestedPlace(route.params.placeId);
   const header = <StackHeader title="Directions" maxWidth="100%" />;
 
-  if (place) {
+  if (status === 'error' || status === 'unavailable') {
     return (
-      <Screen header={header}>
-        <PlaceDirections place={place} />
-      </Screen>
+      <ScrollScreen header={header}>
+        <MissingPlaceState status={status} onRetry={retryLookup} />
+      </ScrollScreen>
     );
   }
 
   return (
-    <ScrollScreen header={header}>
-      {status === 'error' || status === 'unavailable' ? (
-        <MissingPlaceState status={status} onRetry={retryLookup} />
-      ) : (
-        <SkeletonRows label="Loading the place" rowCount={2} />
-      )}
-    </ScrollScreen>
+    <Screen header={header}>
+      {place ? <PlaceDirections place={place} /> : <DirectionsSkeleton />}
+    </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { EditPlaceForm } from '@/components/placeForm/EditPlaceForm';
+import { PlaceFormSkeleton } from '@/components/placeForm/PlaceFormSkeleton';
 import { MissingPlaceState } from '@/components/places/MissingPlaceState';
-import { EmptyState, ScrollScreen, SkeletonRows, StackHeader } from '@/components/ui';
+import { EmptyState, ScrollScreen, StackHeader } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
 import { useRequestedPlace, useViewerId } from '@/store';
 
@@ -20,7 +21,7 @@ export function EditPlaceScreen({ navigation, route }: RootScreenProps<'EditPlac
 
   return (
     <ScrollScreen header={<StackHeader title="Edit place" />}>
-      {status === 'loading' && <SkeletonRows label="Loading the place" rowCount={4} />}
+      {status === 'loading' && <PlaceFormSkeleton />}
       {(status === 'error' || status === 'unavailable') && (
         <MissingPlaceState status={status} onRetry={retryLookup} />
       )}
