@@ -182,6 +182,9 @@ function buildLabelLayers({ colors, fonts }: BaseMapOptions): LayerSpecification
       id: 'country-label',
       'source-layer': 'country_label',
       maxzoom: 7,
+      // `rank` orders countries by area. At low zoom, the label of a small territory would cover
+      // its neighbours.
+      filter: ['<=', ['get', 'rank'], ['step', ['zoom'], 115, 3, 175, 5, 999]],
       layout: {
         'symbol-sort-key': ['get', 'rank'],
         'text-field': ['get', 'name'],
