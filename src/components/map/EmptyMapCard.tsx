@@ -28,7 +28,7 @@ export function EmptyMapCard({ hasPlaces }: { hasPlaces: boolean }): ReactElemen
       return {
         icon: 'cloud-off-outline',
         title: isOnline ? 'Couldn’t load your places' : 'Needs a connection',
-        message: 'Your places aren’t on this device yet.',
+        message: isOnline ? 'Try again in a moment.' : 'Your places aren’t on this device yet.',
         action: { label: 'Try again', icon: 'refresh', onPress: refreshData },
       };
     }

@@ -42,7 +42,7 @@ export function EditPlaceForm({ initialPlace }: { initialPlace: Place }): ReactN
   async function handleDelete({ id, name }: Place): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this place?',
-      message: `${name} goes for good, with its photos, like-ins and shares.`,
+      message: `${name} will be deleted for good, with its photos, like-ins and shares.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
