@@ -106,6 +106,18 @@ test('a double tap zooms a photo in the viewer', async ({ openApp }) => {
   await expect.poll(getImageWidth).toBeGreaterThan(900);
 });
 
+test('the wide layout shows the name in the top bar only after a scroll', async ({ openApp }) => {
+  const { aino, trattoria } = await createFriendGroup();
+  const page = await openApp({ account: aino, path: `/places/${trattoria.id}` });
+  await page.setViewportSize({ width: 1280, height: 640 });
+  const barTitle = page.locator('[aria-hidden="true"]').getByText('Trattoria Nova').locator('..');
+  await page.getByRole('heading', { name: 'Trattoria Nova' }).hover();
+  await expect(barTitle).toHaveCSS('opacity', '0');
+
+  await page.mouse.wheel(0, 4000);
+  await expect(barTitle).toHaveCSS('opacity', '1');
+});
+
 test('the wide layout scrolls from over the hero and from over the margin', async ({ openApp }) => {
   const { aino, marco, trattoria } = await createFriendGroup();
   await uploadPhotos(marco, trattoria, ['pasta', 'wine']);

@@ -24,6 +24,8 @@ import { layout, radii, spacing, useIsWideLayout, useTheme } from '@/theme';
 const BAR_HEIGHT = 64;
 const BAR_FADE_DISTANCE = 48;
 const HERO_HEIGHTS = { artwork: 156, photo: 250 };
+/** The scroll offset at which the wide layout's bar covers the first line of the heading. */
+const WIDE_HEADING_END_OFFSET = 56;
 const WIDE_HERO_SIZE = 400;
 const WIDE_MAX_WIDTH = 1040;
 
@@ -35,7 +37,7 @@ export interface HeroFrame {
 }
 
 interface DetailLayoutProps {
-  /** Shown in the top bar once the hero has scrolled away. */
+  /** Shown in the top bar once the hero, or in the wide layout the heading, has scrolled away. */
   title: string;
   /** Selects the hero's artwork. */
   category: Category;
@@ -82,25 +84,35 @@ export function DetailLayout({
     // An opaque bar must not pass taps to the controls that it hides.
     return { opacity, pointerEvents: opacity === 1 ? 'auto' : 'none' };
   });
+  const barTitleStyle = useAnimatedStyle(() => {
+    const fadeRange = [WIDE_HEADING_END_OFFSET - BAR_FADE_DISTANCE, WIDE_HEADING_END_OFFSET];
+    return { opacity: isWide ? interpolate(scrollOffset.get(), fadeRange, [0, 1], 'clamp') : 1 };
+  });
 
   const barRowStyle = [contentColumnStyle, styles.barRow, isWide && styles.wideBarRow];
   const topBar = (
     <View style={styles.topBar}>
       <Animated.View aria-hidden style={barStyle}>
         <WaveBackground style={barRowStyle}>
-          <AppText
-            variant="headline"
-            color="onArtwork"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.barTitle}
-          >
-            {title}
-          </AppText>
+          <Animated.View style={[styles.barTitle, barTitleStyle]}>
+            <AppText
+              variant="headline"
+              color="onArtwork"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </AppText>
+          </Animated.View>
         </WaveBackground>
       </Animated.View>
       <View style={[barRowStyle, styles.backRow, { top: insets.top }]}>
-        <IconButton variant="raised" icon="chevron-left" label="Back" onPress={navigation.goBack} />
+        <IconButton
+          variant={isWide ? 'header' : 'raised'}
+          icon="chevron-left"
+          label="Back"
+          onPress={navigation.goBack}
+        />
       </View>
     </View>
   );
@@ -149,7 +161,7 @@ export function DetailLayout({
     <Screen header={topBar} footer={isWide ? undefined : footer}>
       <View style={[styles.fill, isWide && { marginTop: insets.top + BAR_HEIGHT }]}>
         {scrollView}
-        {isWide && (
+        {isWide && footer && (
           <View style={[styles.wideRow, styles.besideHero, { paddingBottom: insets.bottom }]}>
             <View style={[styles.wideFooter, { borderColor: colors.border }]}>{footer}</View>
           </View>
