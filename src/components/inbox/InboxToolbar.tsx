@@ -28,6 +28,7 @@ export function InboxToolbar(): ReactNode {
               icon="check-all"
               label="Mark all as read"
               onPress={() => void markRecommendationsRead(unreadIds)}
+              style={styles.markAllButton}
             />
           )}
         </View>
@@ -46,4 +47,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
   },
+  // Offsets the button's padding, so that its label aligns with the edge of the cards.
+  markAllButton: { marginRight: -spacing.sm },
 });

@@ -55,7 +55,7 @@ export function FailedUploads({ place }: { place: Place }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.tile },
+  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.tile },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },

@@ -34,7 +34,7 @@ export function MissingLikeInOffer({ venue }: { venue: Venue }): ReactNode {
       <View style={!isCompact && styles.text}>
         <AppText variant="bodyStrong">{`${names} saved it too`}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {`Add ${subject} to their ${owners.length === 1 ? 'place' : 'places'}, for the friends who see it there.`}
+          {`Add ${subject} to their ${owners.length === 1 ? 'place' : 'places'}, so friends see it there.`}
         </AppText>
       </View>
       <Button

@@ -64,7 +64,7 @@ export function PhotoCarousel({
           style={[styles.statusBarScrim, { height: 2 * insets.top }]}
         />
       )}
-      <View aria-hidden style={[styles.captions, { bottom: overlap + spacing.md }]}>
+      <View aria-hidden style={[styles.captions, { bottom: overlap + spacing.lg }]}>
         <View style={styles.caption}>{visiblePhoto && <PhotoCaption photo={visiblePhoto} />}</View>
         {photos.length > 1 && (
           <View style={[styles.counter, { backgroundColor: colors.scrim }]}>

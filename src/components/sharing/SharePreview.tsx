@@ -38,8 +38,8 @@ export function SharePreview({ venue, place }: { venue: Venue; place: Place }): 
     : viewerLikeIn;
   const location = [fields.address, fields.city].filter(Boolean).join(', ');
   const details = [
-    fields.phone && formatPhoneNumber(fields.phone),
     fields.tags.join(', '),
+    fields.phone && formatPhoneNumber(fields.phone),
     fields.website && formatWebsite(fields.website),
   ].filter(Boolean);
 
