@@ -19,7 +19,10 @@ const ANIMATION_CONFIG = { duration: 240 };
 interface SheetProps extends SheetHeaderProps {
   /** The caller must set it to false in `onClose`. */
   isOpen: boolean;
-  /** Called after the entry animation. A field inside can take the focus only from then on. */
+  /**
+   * Called after the entry animation, when a field inside can first take the focus. Skipped if a
+   * confirmation dialog has the focus by then.
+   */
   onOpened?: () => void;
   /** Makes dismissal ask for confirmation. */
   hasUnsavedInput?: boolean;
@@ -99,7 +102,9 @@ function MountedSheet({
     else sheetRef.current?.close();
   }, [isOpen]);
 
-  const notifyOpened = useEffectEvent(() => onOpened?.());
+  const notifyOpened = useEffectEvent(() => {
+    if (!isConfirmOpen) onOpened?.();
+  });
   useEffect(() => {
     if (hasOpened) notifyOpened();
   }, [hasOpened]);

@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -9,13 +9,14 @@ function renderUi(element) {
   return render(<UiProvider>{element}</UiProvider>);
 }
 
-function OpenSheet({ hasUnsavedInput = false }) {
+function OpenSheet({ hasUnsavedInput = false, onOpened = () => {} }) {
   const [isOpen, setIsOpen] = useState(true);
   return (
     <Sheet
       title="Note"
       isOpen={isOpen}
       onClose={() => setIsOpen(false)}
+      onOpened={onOpened}
       hasUnsavedInput={hasUnsavedInput}
     >
       <AppText>Content</AppText>
@@ -43,6 +44,27 @@ describe('useConfirm', () => {
 });
 
 describe('Sheet', () => {
+  /** Reports snap point 0, which the library reaches only with a native layout. */
+  async function finishEntryAnimation() {
+    await fireEvent(screen.getByText('Content', { includeHiddenElements: true }), 'change', 0);
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+  }
+
+  test('calls onOpened after the entry animation', async () => {
+    const onOpened = jest.fn();
+    await renderUi(<OpenSheet onOpened={onOpened} />);
+    await finishEntryAnimation();
+    expect(onOpened).toHaveBeenCalledTimes(1);
+  });
+
+  test('skips onOpened while a confirmation dialog is open', async () => {
+    const onOpened = jest.fn();
+    await renderUi(<OpenSheet hasUnsavedInput onOpened={onOpened} />);
+    await pressButton('Close');
+    await finishEntryAnimation();
+    expect(onOpened).not.toHaveBeenCalled();
+  });
+
   test('dismisses the keyboard when it opens', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
     await renderUi(<OpenSheet />);
