@@ -45,13 +45,15 @@ export function SheetHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 10, paddingLeft: layout.sheetMargin, paddingRight: spacing.sm },
+  header: { paddingTop: 10 },
   handle: { width: 40, height: 5, alignSelf: 'center', borderRadius: radii.round },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingLeft: layout.sheetMargin,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });
