@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
-import { fonts, radii, spacing, useTheme } from '@/theme';
+import { fonts, radii, spacing, useIsCompactLayout, useTheme } from '@/theme';
 
 /** Overlaps the top left corner of its parent. */
 export function RankBadge({ rank }: { rank: number }): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   return (
     <View
-      style={[styles.badge, { backgroundColor: colors.textHeading, borderColor: colors.surface }]}
+      style={[
+        styles.badge,
+        isCompact && styles.compactBadge,
+        { backgroundColor: colors.textHeading, borderColor: colors.surface },
+      ]}
     >
       <AppText color="surface" maxFontSizeMultiplier={1.2} style={styles.text}>
         {rank}
@@ -31,5 +36,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.round,
   },
+  // Clears the category icon of the smaller thumbnail.
+  compactBadge: { minWidth: 22, minHeight: 22 },
   text: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 });

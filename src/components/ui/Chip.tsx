@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { layout, radii, spacing, useTheme } from '@/theme';
+import { layout, radii, spacing, useIsCompactLayout, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -56,13 +56,14 @@ export function Chip({
 
 /** A horizontally scrolling row that extends over its parent's screen margins. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={[styles.rowContent, isCompact && styles.compactRowContent]}
     >
       {children}
     </ScrollView>
@@ -90,4 +91,5 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -layout.screenMargin },
   rowContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: layout.screenMargin },
+  compactRowContent: { gap: 6 },
 });
