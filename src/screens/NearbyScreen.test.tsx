@@ -105,4 +105,11 @@ describe('first load', () => {
     await startApp(createServicesWithoutCache({ isOnline: false }), '/nearby');
     expect(await screen.findByText('Couldn’t load the picks')).toBeOnTheScreen();
   });
+
+  test('offers a single retry after a load that failed offline', async () => {
+    await startApp(createServicesWithoutCache({ isOnline: false }), '/nearby');
+    await screen.findByText('Couldn’t load the picks');
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
+  });
 });

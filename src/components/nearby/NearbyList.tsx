@@ -10,7 +10,7 @@ import { formatRadius, type NearbyOrigin } from '@/domain/nearby';
 import type { NearbyFilterState } from '@/hooks/nearby/useNearbyFilters';
 import { useNearbyResults } from '@/hooks/nearby/useNearbyResults';
 import { useLocation } from '@/hooks/useLocation';
-import { useIsOnline } from '@/store';
+import { useIsOnline, useLoadStatus } from '@/store';
 import { spacing } from '@/theme';
 
 import { MoreNearbyStatus } from './MoreNearbyStatus';
@@ -39,6 +39,7 @@ export function NearbyList({
   onScroll,
 }: NearbyListProps): ReactNode {
   const isOnline = useIsOnline();
+  const loadStatus = useLoadStatus();
   const columnCount = useGridColumnCount();
   const { refreshPosition } = useLocation();
   const { locatedVenues, sections, providerSearch, moreNearby, filterCategories } =
@@ -119,7 +120,7 @@ export function NearbyList({
             categories={filterCategories}
             locatedVenues={locatedVenues}
           />
-          {isOffline && (
+          {isOffline && loadStatus === 'ready' && (
             <Banner
               variant="offline"
               title="Needs a connection"
@@ -127,6 +128,9 @@ export function NearbyList({
               action={{ label: 'Try again', onPress: providerSearch.retry }}
               style={styles.notice}
             />
+          )}
+          {isOffline && loadStatus !== 'ready' && (
+            <Banner variant="offline" message="Needs a connection" style={styles.notice} />
           )}
           {origin.city !== null && (
             <AppText variant="caption" color="textSecondary" style={styles.notice}>
