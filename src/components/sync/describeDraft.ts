@@ -38,7 +38,7 @@ export function listDraftFields(
 export function describeDiscard({ operation, heldCount }: Draft): string {
   if (operation.type === 'uploadPhoto') return 'The photo won’t be added to the place.';
   if (operation.type === 'createPlace') {
-    return 'The place won’t be saved, along with anything you added to it.';
+    return 'The place and everything you added to it will be lost.';
   }
   return heldCount > 0
     ? 'The place stays as it was. The photos and shares that wait for this edit will be sent without it.'
