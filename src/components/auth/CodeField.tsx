@@ -99,5 +99,8 @@ const styles = StyleSheet.create({
     opacity: 0.02,
     color: 'transparent',
     fontSize: 16,
+    // The active cell shows the focus, so the browser's outline is removed.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });
