@@ -57,7 +57,8 @@ describe('the profile', () => {
   test('says what both lose before removing the friend', async () => {
     const { services, user } = await renderProfile();
     await user.press(await findButton('Remove friend'));
-    const message = /lose the 1 place Marco shares with you. Marco will lose the 1 place you share/;
+    const message =
+      /lose 1 place that Marco shares with you. Marco will lose 1 place that you share/;
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(listWrites(services)).toEqual([]);
   });

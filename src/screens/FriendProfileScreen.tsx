@@ -14,8 +14,8 @@ import type { RootScreenProps } from '@/navigation/types';
 function describeRemoval(name: string, receivedCount = 0, sharedCount = 0): string {
   const sentences = [
     receivedCount > 0 &&
-      `You’ll lose the ${formatCount(receivedCount, 'place')} ${name} shares with you.`,
-    sharedCount > 0 && `${name} will lose the ${formatCount(sharedCount, 'place')} you share.`,
+      `You’ll lose ${formatCount(receivedCount, 'place')} that ${name} shares with you.`,
+    sharedCount > 0 && `${name} will lose ${formatCount(sharedCount, 'place')} that you share.`,
     'Neither of you will see the other’s notes or phone number. Copies you’ve saved stay.',
   ];
   return sentences.filter(Boolean).join(' ');

@@ -18,7 +18,7 @@ const TOPICS = [
     topic: 'friendRequests',
     icon: 'account-plus',
     title: 'Friend requests',
-    subtitle: 'Someone asks, or accepts',
+    subtitle: 'New and accepted requests',
   },
   {
     topic: 'likeIns',

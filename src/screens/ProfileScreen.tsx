@@ -17,6 +17,8 @@ export function ProfileScreen(): ReactNode {
   const { collapseProgress, onScroll } = useCollapsingHeader();
   const exportPlaces = useExportPlaces();
   const { signOut, signOutOtherDevices, deleteAccount } = useAccountActions();
+  // The zero-width space makes a long address wrap before the @ instead of inside the domain.
+  const wrappableEmail = me.email.replace('@', '\u200b@');
 
   return (
     <ScrollScreen
@@ -31,7 +33,7 @@ export function ProfileScreen(): ReactNode {
           variant="warning"
           icon="email-alert-outline"
           title="Email not confirmed"
-          message={me.email}
+          message={wrappableEmail}
           action={{ label: 'Confirm', onPress: () => navigation.navigate('ConfirmEmail') }}
         />
       )}
@@ -66,7 +68,7 @@ export function ProfileScreen(): ReactNode {
 
       <RowGroup title="Account">
         {me.isEmailConfirmed && (
-          <ListRow icon="email-check-outline" title="Email" subtitle={me.email} />
+          <ListRow icon="email-check-outline" title="Email" subtitle={wrappableEmail} />
         )}
         <ActionRow icon="logout" title="Sign out" action={signOut} />
         <ActionRow icon="devices" title="Sign out other devices" action={signOutOtherDevices} />

@@ -46,7 +46,7 @@ export function FriendProfileHeader({
           <AppText variant="sectionTitle" color="textHeading" style={styles.name}>
             {friend.displayName}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             @{friend.username}
           </AppText>
           {phone !== null && (

@@ -26,8 +26,8 @@ export function NewInviteSheet({
       ) : (
         <>
           <AppText color="textSecondary">
-            An invite works for one person and lasts 14 days. They’ll see only the places you choose
-            to share.
+            An invite works for one person and lasts 14&nbsp;days. They’ll see only the places you
+            choose to share.
           </AppText>
           <InviteCodeCard invite={invite} />
           <SendInviteButton invite={invite} onClose={onClose} />

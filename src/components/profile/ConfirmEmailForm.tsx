@@ -39,7 +39,7 @@ export function ConfirmEmailForm(): ReactNode {
         isCompact
         illustration="inbox"
         title="Check your email"
-        message={`Enter the code we sent to ${email}. It lasts 15 minutes.`}
+        message={`Enter the code we sent to ${email}.\nIt lasts 15 minutes.`}
       />
       <CodeField control={control} name="code" onComplete={submitForm} />
       <SubmitButton
