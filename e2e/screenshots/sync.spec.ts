@@ -64,7 +64,7 @@ test('refused changes', async ({ openApp }) => {
 
   await page.reload();
   await expect(page.getByText('2 changes couldn’t be saved')).toBeVisible();
-  await captureScreenWithText(page, 'sync-refusal', 'Couldn’t save your changes to Trattoria Nova');
+  await captureScreenWithText(page, 'sync-refusal', 'Couldn’t update Trattoria Nova');
   await getButton(page, 'Review').click();
   await captureScreen(page, 'sync-drafts');
   await getButton(page, /^Discard: New place/).click();

@@ -10,7 +10,7 @@ function describeRefusedAction({ operationType, placeName }: Refusal): string {
   const place = placeName ?? 'this place';
   const actions: Record<Refusal['operationType'], string> = {
     createPlace: `save ${place}`,
-    editPlace: `save your changes to ${place}`,
+    editPlace: `update ${place}`,
     deletePlace: `delete ${place}`,
     createCategory: 'create your category',
     uploadPhoto: `add a photo to ${place}`,

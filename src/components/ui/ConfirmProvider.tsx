@@ -15,7 +15,7 @@ type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 export const DISCARD_CHANGES_OPTIONS: ConfirmOptions = {
   title: 'Discard changes?',
-  message: 'What you entered has not been saved.',
+  message: 'What you entered will be lost.',
   confirmLabel: 'Discard',
   cancelLabel: 'Keep editing',
   isDestructive: true,
