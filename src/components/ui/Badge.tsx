@@ -71,8 +71,8 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   countBadge: {
-    minWidth: 19,
-    minHeight: 19,
+    minWidth: 20,
+    minHeight: 20,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 5,
