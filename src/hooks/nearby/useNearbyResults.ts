@@ -9,13 +9,13 @@ import {
   type NearbyVenue,
 } from '@/domain/nearby';
 import { matchProviderResults } from '@/domain/providerMatches';
+import type { RemoteSearch } from '@/hooks/useRemoteSearch';
 import { useVenues } from '@/hooks/venues/useVenues';
 import type { PlaceSearchResult } from '@/services/geo';
 import { useCategories } from '@/store';
 
 import type { NearbyFilterState } from './useNearbyFilters';
 import { useProviderSearch } from './useProviderSearch';
-import type { RemoteSearch } from '@/hooks/useRemoteSearch';
 
 /** Its chip is short, so a phone shows part of the next one, which signals that the row scrolls. */
 const FIRST_CATEGORY_ID = 'cafe';
